@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { unitsSchema, visibilitySchema } from './workout';
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_HR_RANGE = { min: 120, max: 230 } as const;
+
+export const profileSchema = z.object({
+    displayName: z.string().min(1).max(MAX_DISPLAY_NAME_LENGTH),
+    /** Epoch milliseconds. */
+    createdAt: z.number(),
+});
+
+/** Preferences that follow the account to every device. */
+export const settingsSchema = z.object({
+    units: unitsSchema,
+    defaultVisibility: visibilitySchema,
+    /** 0 is Sunday, 1 is Monday and 6 is Saturday. */
+    firstWeekday: z.literal([0, 1, 6]),
+    /** `null` until the user enters a value. */
+    maxHr: z.int().min(MAX_HR_RANGE.min).max(MAX_HR_RANGE.max).nullable(),
+    /** Secret unsigned 32-bit integer that shifts the hidden circles of `normalizedRoute`. */
+    routePrivacySeed: z.uint32(),
+});
+
+export const settingsPatchSchema = settingsSchema.omit({ routePrivacySeed: true }).partial();
+
+export type Profile = z.infer<typeof profileSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingsPatch = z.infer<typeof settingsPatchSchema>;

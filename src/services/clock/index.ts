@@ -1,0 +1,8 @@
+export interface ClockService {
+    /** Epoch milliseconds. Jumps when the user or the network sets the time. */
+    getWallTimeMs(): number;
+    /** Milliseconds from an arbitrary origin. Never decreases within one process. */
+    getMonotonicTimeMs(): number;
+    /** The offset of the device's time zone at `timeMs`; positive east of Greenwich. */
+    getUtcOffsetMin(timeMs: number): number;
+}

@@ -1,0 +1,23 @@
+import type { AppleAuthService } from './apple-auth';
+import type { ClockService } from './clock';
+import type { HapticsService } from './haptics';
+import type { HealthService } from './health';
+import type { HeartRateService } from './heart-rate';
+import type { KeyValueService } from './key-value';
+import type { LocationService } from './location';
+import type { NetworkService } from './network';
+import type { SystemService } from './system';
+
+/** The device capabilities that an entry point passes to the app. */
+export interface Services {
+    /** `null` on platforms without Sign in with Apple. */
+    appleAuth: AppleAuthService | null;
+    clock: ClockService;
+    haptics: HapticsService;
+    health: HealthService;
+    heartRate: HeartRateService;
+    keyValue: KeyValueService;
+    location: LocationService;
+    network: NetworkService;
+    system: SystemService;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../subscription';
+
+export interface NetworkService {
+    /** Calls `listener` with the current state as soon as it is known, then on each change. */
+    watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import type { KeyValueService, KeyValueStore } from '@/services/key-value';
+import type { Unsubscribe } from '@/services/subscription';
+
+export interface StoredFormat<Value> {
+    /** The key prefix. It must not contain `/`. */
+    name: string;
+    version: number;
+    schema: z.ZodType<Value>;
+    /** `migrations[n]` converts a value of version `n` to version `n + 1`. */
+    migrations?: Record<number, (value: unknown) => unknown>;
+}
+
+/** The id of a format that stores one value. */
+const SINGLETON_ID = 'current';
+
+const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });
+
+export class StoredValueError extends Error {
+    constructor(key: string, cause: unknown) {
+        super(`Stored value with key "${key}" is unreadable`, { cause });
+        this.name = 'StoredValueError';
+    }
+}
+
+function parseStoredValue<Value>(format: StoredFormat<Value>, json: string): Value {
+    let { version, value } = envelopeSchema.parse(JSON.parse(json));
+    for (; version !== format.version; version++) {
+        const migrateValue = format.migrations?.[version];
+        if (!migrateValue) {
+            throw new RangeError(`No migration from version ${version} to ${format.version}`);
+        }
+        value = migrateValue(value);
+    }
+    return format.schema.parse(value);
+}
+
+/** Stores versioned JSON under `<format name>/<id>` and validates it on each read. */
+export class TypedStorage {
+    private readonly listeners = new Set<(formatName: string) => void>();
+
+    constructor(private readonly store: KeyValueStore) {}
+
+    /** Returns `null` for an absent value. Throws `StoredValueError` for an unreadable one. */
+    readValue<Value>(format: StoredFormat<Value>, id: string = SINGLETON_ID): Value | null {
+        const key = `${format.name}/${id}`;
+        const json = this.store.getString(key);
+        if (json === undefined) return null;
+        try {
+            return parseStoredValue(format, json);
+        } catch (error) {
+            throw new StoredValueError(key, error);
+        }
+    }
+
+    writeValue<Value>(format: StoredFormat<Value>, value: Value, id: string = SINGLETON_ID): void {
+        this.store.set(`${format.name}/${id}`, JSON.stringify({ version: format.version, value }));
+        this.notifyListeners(format.name);
+    }
+
+    removeValue(format: StoredFormat<unknown>, id: string = SINGLETON_ID): void {
+        this.store.remove(`${format.name}/${id}`);
+        this.notifyListeners(format.name);
+    }
+
+    /** Scans every key of the store, so the cost grows with the account's history. */
+    listIds(format: StoredFormat<unknown>): string[] {
+        const prefix = `${format.name}/`;
+        return this.store
+            .getAllKeys()
+            .filter((key) => key.startsWith(prefix))
+            .map((key) => key.slice(prefix.length));
+    }
+
+    /** Calls `listener` synchronously after each write and removal. */
+    watchChanges(listener: (formatName: string) => void): Unsubscribe {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+    }
+
+    private notifyListeners(formatName: string): void {
+        this.listeners.forEach((listener) => listener(formatName));
+    }
+}
+
+/** Values that belong to the device, whichever account is signed in. */
+export function openDeviceStorage(keyValue: KeyValueService): TypedStorage {
+    return new TypedStorage(keyValue.openStore('device'));
+}
+
+/** Each account has its own store, so one account cannot read the values of another. */
+export function openAccountStorage(keyValue: KeyValueService, userId: string): TypedStorage {
+    return new TypedStorage(keyValue.openStore(`account-${userId}`));
+}
