@@ -1,0 +1,45 @@
+import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
+
+import { LiveRoute } from './live-route';
+import { TrackFilter } from './track-filter';
+import type { Pause, TrackPoint, WorkoutStats } from './types';
+
+/**
+ * The live statistics and route of a recording. Pass points through `roundTrackPoint` first, so
+ * that the saved track yields identical statistics. Add no point during a pause.
+ */
+export class TrackAccumulator {
+    private readonly filter: TrackFilter;
+    private readonly route = new LiveRoute();
+
+    constructor(type: WorkoutType) {
+        this.filter = new TrackFilter(type);
+    }
+
+    addPoint(point: TrackPoint): void {
+        if (!this.filter.addPoint(point)) return;
+
+        const { anchorSec, anchorX, anchorY, lineCount } = this.filter.odometer;
+        if (anchorSec !== point.t) return;
+        this.route.addVertex({ x: anchorX, y: anchorY, lineIndex: lineCount - 1 });
+    }
+
+    /** Call it when `pause` has ended, before any later point is added. */
+    addPause(pause: Pause): void {
+        this.filter.addPause(pause);
+    }
+
+    /** `endSec` is the elapsed time, pauses included. It defaults to the last point's `t`. */
+    getStats(endSec?: number): WorkoutStats {
+        return this.filter.getStats(endSec);
+    }
+
+    /** Returns null when stationary, or if no fix was accepted in the 10 s before `nowSec`. */
+    getCurrentSpeedMps(nowSec: number): number | null {
+        return this.filter.odometer.getCurrentSpeedMps(nowSec);
+    }
+
+    getRouteShape(): NormalizedRoute {
+        return this.route.getShape();
+    }
+}
