@@ -1,2 +1,3 @@
+export * from './remote';
 export * from './user';
 export * from './workout';

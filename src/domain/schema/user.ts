@@ -11,6 +11,8 @@ export const profileSchema = z.object({
     createdAt: z.number(),
 });
 
+export const profilePatchSchema = profileSchema.pick({ displayName: true }).partial();
+
 /** Preferences that follow the account to every device. */
 export const settingsSchema = z.object({
     units: unitsSchema,
@@ -26,5 +28,6 @@ export const settingsSchema = z.object({
 export const settingsPatchSchema = settingsSchema.omit({ routePrivacySeed: true }).partial();
 
 export type Profile = z.infer<typeof profileSchema>;
+export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingsPatch = z.infer<typeof settingsPatchSchema>;

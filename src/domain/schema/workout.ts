@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 2000;
 
+/** Usable as one segment of a Firestore path and of a storage key. */
+export const recordIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,128}$/);
 export const workoutTypeSchema = z.enum(['run', 'ride', 'hike', 'walk']);
 export const visibilitySchema = z.enum(['private', 'followers']);
 export const unitsSchema = z.enum(['mi', 'km']);
@@ -30,7 +32,7 @@ export const splitSchema = z.object({
 });
 
 export const workoutSchema = z.object({
-    id: z.string().min(1),
+    id: recordIdSchema,
     userId: z.string().min(1),
     type: workoutTypeSchema,
     source: z.enum(['phone', 'watch']),
@@ -54,7 +56,7 @@ export const workoutSchema = z.object({
     title: z.string().min(1).max(MAX_TITLE_LENGTH),
     notes: z.string().max(MAX_NOTES_LENGTH),
     visibility: visibilitySchema,
-    planWorkoutId: z.string().nullable(),
+    planWorkoutId: recordIdSchema.nullable(),
     healthSynced: z.boolean(),
     stravaStatus: z.enum(['none', 'pending', 'done', 'failed']),
     /** Epoch milliseconds. */
@@ -66,6 +68,21 @@ export const workoutPatchSchema = workoutSchema
     .pick({ title: true, notes: true, visibility: true })
     .partial();
 
+/** The fields that totals, charts and personal bests need. None changes after saving. */
+export const workoutSummarySchema = workoutSchema.pick({
+    id: true,
+    type: true,
+    startedAt: true,
+    localDate: true,
+    distanceM: true,
+    movingSec: true,
+    durationSec: true,
+    elevGainM: true,
+    bestEffortsSec: true,
+});
+
+export const splitsByUnitSchema = z.record(unitsSchema, z.array(splitSchema));
+
 export type WorkoutType = z.infer<typeof workoutTypeSchema>;
 export type Visibility = z.infer<typeof visibilitySchema>;
 export type Units = z.infer<typeof unitsSchema>;
@@ -74,3 +91,5 @@ export type NormalizedRoute = z.infer<typeof normalizedRouteSchema>;
 export type Split = z.infer<typeof splitSchema>;
 export type Workout = z.infer<typeof workoutSchema>;
 export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
+export type WorkoutSummary = z.infer<typeof workoutSummarySchema>;
+export type SplitsByUnit = z.infer<typeof splitsByUnitSchema>;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { recordIdSchema } from './workout';
+
+/** The `schemaVersion` field of every Firestore document and callable request. */
+export const SCHEMA_VERSION = 1;
+
+export const versionedSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
+
+/** The app and the functions both derive the name and request type of a callable from this map. */
+export const callableRequestSchemas = {
+    deleteWorkout: versionedSchema.extend({ workoutId: recordIdSchema }),
+};
+
+/** A Firestore timestamp. Epoch milliseconds would lose its microseconds. */
+const serverTimeSchema = z.object({ seconds: z.int(), nanoseconds: z.int() });
+
+/** The progress of a listener through a collection in order of server time. */
+export const changeCursorSchema = z.object({
+    /** The time of the latest document received. */
+    endTime: serverTimeSchema,
+    /** The exclusive start of the period up to `endTime` in which a write can commit late. */
+    overlapStartTime: serverTimeSchema,
+    /** The number of documents received from that period. */
+    overlapCount: z.int().nonnegative(),
+});
+
+export type CallableName = keyof typeof callableRequestSchemas;
+export type CallableRequest<Name extends CallableName> = z.infer<
+    (typeof callableRequestSchemas)[Name]
+>;
+export type ServerTime = z.infer<typeof serverTimeSchema>;
+export type ChangeCursor = z.infer<typeof changeCursorSchema>;
