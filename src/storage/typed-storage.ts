@@ -54,6 +54,21 @@ export class TypedStorage {
         }
     }
 
+    /** Returns `null` for an absent or unreadable value. An unreadable value stays stored. */
+    tryReadValue<Value>(format: StoredFormat<Value>, id: string = SINGLETON_ID): Value | null {
+        try {
+            return this.readValue(format, id);
+        } catch (error) {
+            if (error instanceof StoredValueError) return null;
+            throw error;
+        }
+    }
+
+    /** Also true for an unreadable value. */
+    hasValue(format: StoredFormat<unknown>, id: string = SINGLETON_ID): boolean {
+        return this.store.getString(`${format.name}/${id}`) !== undefined;
+    }
+
     writeValue<Value>(format: StoredFormat<Value>, value: Value, id: string = SINGLETON_ID): void {
         this.store.set(`${format.name}/${id}`, JSON.stringify({ version: format.version, value }));
         this.notifyListeners(format.name);

@@ -1,0 +1,76 @@
+import type { User } from 'firebase/auth';
+import { type Firestore, runTransaction, type Transaction } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+
+import { type CallableName, type CallableRequest, SCHEMA_VERSION } from '@/domain/schema';
+
+import { ApiError } from './api-error';
+import type { FirebaseClient } from './firebase-client';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Sends the requests of one account, and only while Firebase Auth has that account's user. */
+export class AccountApi {
+    readonly firestore: Firestore;
+
+    constructor(
+        private readonly client: FirebaseClient,
+        readonly userId: string,
+    ) {
+        this.firestore = client.firestore;
+    }
+
+    /** Rejects only with `ApiError`. */
+    sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+        return this.client.sendRequest(REQUEST_TIMEOUT_MS, async () => {
+            await this.client.auth.authStateReady();
+            // The functions SDK would send the request without a token if the refresh failed.
+            await this.requireUser().getIdToken();
+            const user = this.requireUser();
+            try {
+                return await request();
+            } catch (error) {
+                if (this.client.auth.currentUser === user) throw error;
+                // A denial under other credentials is not a refusal of the request.
+                throw new ApiError('unknown', `userId ${this.userId} signed out during a request`);
+            }
+        });
+    }
+
+    /**
+     * Every write is a transaction, because the SDK queues a plain write while offline and replays
+     * it at an arbitrary later time. The outbox owns retries, hence a single attempt.
+     */
+    runTransaction(updateDocuments: (transaction: Transaction) => Promise<void>): Promise<void> {
+        return this.sendRequest(() =>
+            runTransaction(
+                this.firestore,
+                async (transaction) => {
+                    await updateDocuments(transaction);
+                    // The user can change between the reads and the commit.
+                    this.requireUser();
+                },
+                { maxAttempts: 1 },
+            ),
+        );
+    }
+
+    async callFunction<Name extends CallableName>(
+        name: Name,
+        request: Omit<CallableRequest<Name>, 'schemaVersion'>,
+    ): Promise<unknown> {
+        const callable = httpsCallable(this.client.functions, name);
+        const { data } = await this.sendRequest(() =>
+            callable({ ...request, schemaVersion: SCHEMA_VERSION }),
+        );
+        return data;
+    }
+
+    private requireUser(): User {
+        const user = this.client.auth.currentUser;
+        if (user?.uid !== this.userId) {
+            throw new ApiError('unknown', `userId ${this.userId} is not signed in`);
+        }
+        return user;
+    }
+}

@@ -1,0 +1,27 @@
+import { type DocumentData, type DocumentSnapshot, serverTimestamp } from 'firebase/firestore';
+import type { z } from 'zod';
+
+import { SCHEMA_VERSION, versionedSchema } from '@/domain/schema';
+
+export function addSchemaVersion(fields: DocumentData): DocumentData {
+    return { ...fields, schemaVersion: SCHEMA_VERSION };
+}
+
+export function addUpdatedAt(fields: DocumentData): DocumentData {
+    return { ...fields, updatedAt: serverTimestamp() };
+}
+
+/** Returns `null` for a document that fails `schema` or has another `schemaVersion`. */
+export function parseDocument<Value>(
+    snapshot: DocumentSnapshot,
+    schema: z.ZodType<Value>,
+): Value | null {
+    const fields = { ...snapshot.data(), id: snapshot.id };
+    try {
+        versionedSchema.parse(fields);
+        return schema.parse(fields);
+    } catch (error) {
+        console.warn(`Document ${snapshot.ref.path} is invalid`, error);
+        return null;
+    }
+}

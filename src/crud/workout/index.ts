@@ -1,0 +1,7 @@
+export { deleteWorkout } from './delete-workout';
+export { getWorkout } from './get-workout';
+export { listLatestWorkouts } from './list-latest-workouts';
+export { type DateRange, listWorkoutSummaries } from './list-workout-summaries';
+export { loadTrack } from './load-track';
+export { type FinishedRecording, saveWorkout } from './save-workout';
+export { updateWorkout } from './update-workout';

@@ -1,0 +1,77 @@
+import { getLocalDate, getLocalHour } from '@/domain/dates';
+import { type Workout, workoutSchema } from '@/domain/schema';
+import {
+    analyzeTrack,
+    computeBestEfforts,
+    computeSplits,
+    createNormalizedRoute,
+    encodeTrack,
+    type Track,
+    type TrackAnalysis,
+} from '@/domain/track';
+import { getDefaultWorkoutTitle } from '@/locale/workout-title';
+import { trackFormat, workoutFormat } from '@/storage/formats';
+import { addToIndex } from '@/storage/workout-index';
+import { isWorkoutDeleted, storeWorkouts } from '@/storage/workouts';
+import { createWorkoutOperation } from '@/sync';
+
+import type { AccountContext } from '../account-context';
+import { createDefaultSettings, getSettings } from '../settings';
+
+export interface FinishedRecording extends Pick<
+    Workout,
+    'id' | 'type' | 'source' | 'startedAt' | 'utcOffsetMin' | 'planWorkoutId'
+> {
+    track: Track;
+}
+
+function createWorkout(
+    account: AccountContext,
+    { id, type, source, startedAt, utcOffsetMin, planWorkoutId }: FinishedRecording,
+    analysis: TrackAnalysis,
+): Workout {
+    // Missing settings must not prevent a save.
+    const settings = getSettings(account) ?? createDefaultSettings();
+    return workoutSchema.parse({
+        ...analysis.stats,
+        id,
+        userId: account.userId,
+        type,
+        source,
+        startedAt,
+        localDate: getLocalDate(startedAt, utcOffsetMin),
+        utcOffsetMin,
+        bestEffortsSec: computeBestEfforts(analysis),
+        normalizedRoute: createNormalizedRoute(analysis, settings.routePrivacySeed),
+        title: getDefaultWorkoutTitle(type, getLocalHour(startedAt, utcOffsetMin)),
+        notes: '',
+        visibility: settings.defaultVisibility,
+        planWorkoutId,
+        healthSynced: false,
+        stravaStatus: 'none',
+        createdAt: account.services.clock.getWallTimeMs(),
+    } satisfies Workout);
+}
+
+/**
+ * Idempotent by `recording.id`, and a repeated call completes an interrupted one. The order of the
+ * writes is track, outbox entry, workout, index, so a stored workout can lack only its index item.
+ */
+export function saveWorkout(account: AccountContext, recording: FinishedRecording): void {
+    const { storage, outbox } = account;
+    if (isWorkoutDeleted(storage, recording.id)) return;
+
+    const storedWorkout = storage.tryReadValue(workoutFormat, recording.id);
+    if (storedWorkout) {
+        addToIndex(storage, [storedWorkout]);
+        return;
+    }
+
+    const analysis = analyzeTrack(recording.track, recording.type);
+    const workout = createWorkout(account, recording, analysis);
+    const splitsByUnit = { mi: computeSplits(analysis, 'mi'), km: computeSplits(analysis, 'km') };
+
+    storage.writeValue(trackFormat, encodeTrack(recording.track), workout.id);
+    outbox.enqueueEntry(createWorkoutOperation, { workout, splitsByUnit });
+    storeWorkouts(storage, [workout]);
+}

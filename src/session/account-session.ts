@@ -1,0 +1,44 @@
+import { AccountApi, type AuthUser, type FirebaseClient } from '@/api';
+import type { AccountContext } from '@/crud/account-context';
+import { saveWorkout } from '@/crud/workout';
+import { type HeartRateMonitor, Recorder } from '@/recording';
+import type { Services } from '@/services';
+import { openAccountStorage } from '@/storage/typed-storage';
+import { startAccountSync } from '@/sync';
+
+/** Everything that exists only while one account is signed in. */
+export interface AccountSession extends AccountContext {
+    recorder: Recorder;
+    /** Called by the runtime. It removes no stored value. */
+    dispose(): void;
+}
+
+interface SessionDependencies {
+    services: Services;
+    client: FirebaseClient;
+    heartRateMonitor: HeartRateMonitor;
+}
+
+export function openAccountSession(
+    user: AuthUser,
+    { services, client, heartRateMonitor }: SessionDependencies,
+): AccountSession {
+    const storage = openAccountStorage(services.keyValue, user.userId);
+    const sync = startAccountSync({ api: new AccountApi(client, user.userId), storage }, services);
+    const account: AccountContext = { ...user, ...sync.context, services };
+    const recorder = new Recorder({
+        services,
+        storage,
+        heartRateMonitor,
+        saveWorkout: (recording) => saveWorkout(account, recording),
+    });
+
+    return {
+        ...account,
+        recorder,
+        dispose() {
+            recorder.dispose();
+            sync.dispose();
+        },
+    };
+}

@@ -1,0 +1,106 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+    type AuthApi,
+    AuthClient,
+    type AuthUser,
+    FirebaseClient,
+    type FirebaseSettings,
+} from '@/api';
+import { HeartRateMonitor } from '@/recording';
+import type { Services } from '@/services';
+import { activeAccountFormat } from '@/storage/formats';
+import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
+
+import { type AccountSession, openAccountSession } from './account-session';
+
+export interface AppDependencies {
+    services: Services;
+    firebase: FirebaseSettings;
+}
+
+export interface AppState {
+    session: AccountSession | null;
+    /** True until the network service reports otherwise. */
+    isOnline: boolean;
+}
+
+export interface AppRuntime {
+    services: Services;
+    deviceStorage: TypedStorage;
+    auth: AuthApi;
+    heartRateMonitor: HeartRateMonitor;
+    store: StoreApi<AppState>;
+    /** Closes the session at once. Unsynced data stays stored until the account's next sign-in. */
+    signOut(): Promise<void>;
+    dispose(): Promise<void>;
+}
+
+/**
+ * Opens the stored account synchronously, because Firebase Auth can wait for the network before
+ * it reports the user. From its first report onward, the session follows Firebase Auth.
+ */
+export function createAppRuntime({ services, firebase }: AppDependencies): AppRuntime {
+    const deviceStorage = openDeviceStorage(services.keyValue);
+    const client = new FirebaseClient(firebase, services);
+    const auth = new AuthClient(client);
+    const heartRateMonitor = new HeartRateMonitor({ services, deviceStorage });
+    const store = createStore<AppState>(() => ({ session: null, isOnline: true }));
+    let hasAuthReported = false;
+
+    function openSession(user: AuthUser): void {
+        const session = openAccountSession(user, { services, client, heartRateMonitor });
+        store.setState({ session });
+    }
+
+    function closeSession(): void {
+        const { session } = store.getState();
+        if (!session) return;
+        deviceStorage.removeValue(activeAccountFormat);
+        session.dispose();
+        store.setState({ session: null });
+    }
+
+    function reconcileSession(user: AuthUser | null): void {
+        const { session } = store.getState();
+        const isInterruptedSignOut = !hasAuthReported && user !== null && session === null;
+        hasAuthReported = true;
+        if (isInterruptedSignOut) {
+            void auth.signOut();
+            return;
+        }
+        if (user?.userId === session?.userId) return;
+
+        closeSession();
+        if (!user) return;
+        deviceStorage.writeValue(activeAccountFormat, user);
+        openSession(user);
+    }
+
+    const activeAccount = deviceStorage.tryReadValue(activeAccountFormat);
+    if (activeAccount) openSession(activeAccount);
+
+    const unwatchUser = auth.watchUser(reconcileSession);
+    const unwatchConnectivity = services.network.watchConnectivity((isOnline) =>
+        store.setState({ isOnline }),
+    );
+
+    return {
+        services,
+        deviceStorage,
+        auth,
+        heartRateMonitor,
+        store,
+        async signOut() {
+            closeSession();
+            await auth.signOut();
+        },
+        async dispose() {
+            unwatchUser();
+            unwatchConnectivity();
+            store.getState().session?.dispose();
+            heartRateMonitor.dispose();
+            await client.dispose();
+        },
+    };
+}

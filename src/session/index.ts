@@ -1,0 +1,7 @@
+export type { AccountSession } from './account-session';
+export {
+    type AppDependencies,
+    type AppRuntime,
+    type AppState,
+    createAppRuntime,
+} from './app-runtime';

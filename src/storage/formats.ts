@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import {
+    changeCursorSchema,
+    profileSchema,
+    settingsSchema,
+    workoutSchema,
+    workoutSummarySchema,
+} from '@/domain/schema';
+
+import type { StoredFormat } from './typed-storage';
+
+/** Infers `Value` from the schema. */
+function defineFormat<Value>(format: StoredFormat<Value>): StoredFormat<Value> {
+    return format;
+}
+
+/** The signed-in user. This format is in the device's store; the others are in the account's. */
+export const activeAccountFormat = defineFormat({
+    name: 'activeAccount',
+    version: 1,
+    schema: z.object({
+        userId: z.string().min(1),
+        email: z.string().nullable(),
+        suggestedDisplayName: z.string().nullable(),
+    }),
+});
+
+export const profileFormat = defineFormat({ name: 'profile', version: 1, schema: profileSchema });
+
+export const settingsFormat = defineFormat({
+    name: 'settings',
+    version: 1,
+    schema: settingsSchema,
+});
+
+/** By workout id. */
+export const workoutFormat = defineFormat({ name: 'workout', version: 1, schema: workoutSchema });
+
+/** By the `YYYY-MM` of `localDate`. */
+export const workoutIndexFormat = defineFormat({
+    name: 'workoutIndex',
+    version: 1,
+    schema: z.array(workoutSummarySchema),
+});
+
+/** The ids of `workoutIndexFormat`, newest first. */
+export const workoutMonthsFormat = defineFormat({
+    name: 'workoutMonths',
+    version: 1,
+    schema: z.array(z.string()),
+});
+
+/** A tombstone, by workout id. */
+export const deletedWorkoutFormat = defineFormat({
+    name: 'deletedWorkout',
+    version: 1,
+    schema: z.literal(true),
+});
+
+/** The output of `encodeTrack`, by workout id. */
+export const trackFormat = defineFormat({ name: 'track', version: 1, schema: z.string() });
+
+/** The ids of the stored tracks that the server also has, most recently used first. */
+export const trackCacheFormat = defineFormat({
+    name: 'trackCache',
+    version: 1,
+    schema: z.array(z.string()),
+});
+
+/** By sequence number. The operation named by `type` validates `payload`. */
+export const outboxEntryFormat = defineFormat({
+    name: 'outboxEntry',
+    version: 1,
+    schema: z.object({ type: z.string(), payload: z.unknown(), isRefused: z.boolean() }),
+});
+
+/** The ids of `outboxEntryFormat`, oldest first. */
+export const outboxIndexFormat = defineFormat({
+    name: 'outboxIndex',
+    version: 1,
+    schema: z.array(z.string()),
+});
+
+/** By listener. */
+export const changeCursorFormat = defineFormat({
+    name: 'changeCursor',
+    version: 1,
+    schema: changeCursorSchema,
+});
+
+/** Present once the first download of workouts on this device is complete. */
+export const initialDownloadFormat = defineFormat({
+    name: 'initialDownload',
+    version: 1,
+    schema: z.literal(true),
+});

@@ -1,0 +1,99 @@
+import type { LocalDate } from '@/domain/dates';
+import { type Workout, type WorkoutSummary, workoutSummarySchema } from '@/domain/schema';
+
+import { workoutFormat, workoutIndexFormat, workoutMonthsFormat } from './formats';
+import { type StoredFormat, StoredValueError, type TypedStorage } from './typed-storage';
+
+/** `YYYY-MM`. Its string order is its date order. */
+type Month = string;
+
+export function getMonth(date: LocalDate): Month {
+    return date.slice(0, 'YYYY-MM'.length);
+}
+
+function groupSummariesByMonth(workouts: Workout[]): Map<Month, WorkoutSummary[]> {
+    const summariesByMonth = new Map<Month, WorkoutSummary[]>();
+    for (const workout of workouts) {
+        const month = getMonth(workout.localDate);
+        const summaries = summariesByMonth.get(month) ?? [];
+        summaries.push(workoutSummarySchema.parse(workout));
+        summariesByMonth.set(month, summaries);
+    }
+    return summariesByMonth;
+}
+
+function writeMonths(storage: TypedStorage, months: Month[]): void {
+    storage.writeValue(workoutMonthsFormat, [...months].sort().reverse());
+}
+
+/** Scans every stored workout. */
+function rebuildIndex(storage: TypedStorage): void {
+    const workouts = storage
+        .listIds(workoutFormat)
+        .flatMap((workoutId) => storage.tryReadValue(workoutFormat, workoutId) ?? []);
+    const summariesByMonth = groupSummariesByMonth(workouts);
+    const months = new Set([...summariesByMonth.keys(), ...storage.listIds(workoutIndexFormat)]);
+
+    for (const month of months) {
+        // A readable bucket is kept, because it also lists the workouts that are unreadable.
+        if (storage.tryReadValue(workoutIndexFormat, month)) continue;
+        storage.writeValue(workoutIndexFormat, summariesByMonth.get(month) ?? [], month);
+    }
+    writeMonths(storage, [...months]);
+}
+
+/** The index is derived from the workouts, so an unreadable part is rebuilt. */
+function readIndexValue<Item>(
+    storage: TypedStorage,
+    format: StoredFormat<Item[]>,
+    id?: string,
+): Item[] {
+    try {
+        return storage.readValue(format, id) ?? [];
+    } catch (error) {
+        if (!(error instanceof StoredValueError)) throw error;
+        rebuildIndex(storage);
+        return storage.readValue(format, id) ?? [];
+    }
+}
+
+/** Newest first. */
+export function readMonths(storage: TypedStorage): Month[] {
+    return readIndexValue(storage, workoutMonthsFormat);
+}
+
+/** Newest first. */
+export function readSummaries(storage: TypedStorage, months: Month[]): WorkoutSummary[] {
+    return months
+        .flatMap((month) => readIndexValue(storage, workoutIndexFormat, month))
+        .sort((first, second) => second.startedAt - first.startedAt);
+}
+
+/** Idempotent. Writes each affected bucket once. */
+export function addToIndex(storage: TypedStorage, workouts: Workout[]): void {
+    const summariesByMonth = groupSummariesByMonth(workouts);
+    const months = readMonths(storage);
+    const newMonths = [...summariesByMonth.keys()].filter((month) => !months.includes(month));
+    if (newMonths.length > 0) writeMonths(storage, [...months, ...newMonths]);
+
+    for (const [month, summaries] of summariesByMonth) {
+        const ids = new Set(summaries.map(({ id }) => id));
+        const otherSummaries = readSummaries(storage, [month]).filter(({ id }) => !ids.has(id));
+        storage.writeValue(workoutIndexFormat, [...summaries, ...otherSummaries], month);
+    }
+}
+
+/** Searches every bucket if `localDate` is unknown. */
+export function removeFromIndex(
+    storage: TypedStorage,
+    workoutId: string,
+    localDate?: LocalDate,
+): void {
+    for (const month of localDate ? [getMonth(localDate)] : readMonths(storage)) {
+        const summaries = readSummaries(storage, [month]);
+        const otherSummaries = summaries.filter(({ id }) => id !== workoutId);
+        if (otherSummaries.length < summaries.length) {
+            storage.writeValue(workoutIndexFormat, otherSummaries, month);
+        }
+    }
+}

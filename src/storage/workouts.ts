@@ -1,0 +1,27 @@
+import type { Workout } from '@/domain/schema';
+
+import { deletedWorkoutFormat, trackFormat, workoutFormat } from './formats';
+import type { TypedStorage } from './typed-storage';
+import { addToIndex, removeFromIndex } from './workout-index';
+
+export function isWorkoutDeleted(storage: TypedStorage, workoutId: string): boolean {
+    return storage.hasValue(deletedWorkoutFormat, workoutId);
+}
+
+/** Idempotent. Writes and indexes those of `workouts` that have no tombstone. */
+export function storeWorkouts(storage: TypedStorage, workouts: Workout[]): void {
+    const undeletedWorkouts = workouts.filter(({ id }) => !isWorkoutDeleted(storage, id));
+    for (const workout of undeletedWorkouts) storage.writeValue(workoutFormat, workout, workout.id);
+    addToIndex(storage, undeletedWorkouts);
+}
+
+/** Idempotent. The tombstone prevents a late snapshot or a repeated save from restoring it. */
+export function removeWorkout(storage: TypedStorage, workoutId: string): void {
+    storage.writeValue(deletedWorkoutFormat, true, workoutId);
+    if (storage.hasValue(workoutFormat, workoutId)) {
+        const localDate = storage.tryReadValue(workoutFormat, workoutId)?.localDate;
+        removeFromIndex(storage, workoutId, localDate);
+        storage.removeValue(workoutFormat, workoutId);
+    }
+    storage.removeValue(trackFormat, workoutId);
+}

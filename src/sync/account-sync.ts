@@ -1,0 +1,67 @@
+import type { Services } from '@/services';
+
+import { LISTENERS } from './listeners';
+import type { OperationContext } from './operation';
+import { OPERATIONS } from './operations';
+import { Outbox } from './outbox';
+import { RestartingListener } from './restarting-listener';
+import type { SyncContext } from './sync-context';
+import { createSyncStore } from './sync-store';
+
+export interface AccountSync {
+    context: SyncContext;
+    dispose(): void;
+}
+
+/** Runs the outbox and the listeners of one account according to connectivity. */
+export function startAccountSync(
+    { api, storage }: OperationContext,
+    { network, system }: Pick<Services, 'network' | 'system'>,
+): AccountSync {
+    const syncStore = createSyncStore(storage);
+    const outbox = new Outbox({
+        context: { api, storage },
+        operations: OPERATIONS,
+        onStateChange: (state) => syncStore.setState(state),
+        // New snapshots replace the dismissed edits with the server's values.
+        onDismiss: () => {
+            stopListeners();
+            updateListeners();
+        },
+    });
+    const context: SyncContext = { api, storage, outbox, syncStore };
+    const listeners = LISTENERS.map(
+        (subscribe) => new RestartingListener((events) => subscribe(context, events)),
+    );
+    let isOnline = false;
+
+    function stopListeners(): void {
+        listeners.forEach((listener) => listener.stop());
+    }
+
+    function updateListeners(): void {
+        if (isOnline) listeners.forEach((listener) => listener.start());
+        else stopListeners();
+    }
+
+    const unwatchConnectivity = network.watchConnectivity((isNowOnline) => {
+        isOnline = isNowOnline;
+        outbox.setOnline(isOnline);
+        updateListeners();
+    });
+    const unwatchForeground = system.watchForeground(() => {
+        outbox.resetBackoff();
+        updateListeners();
+    });
+
+    return {
+        context,
+        dispose() {
+            unwatchConnectivity();
+            unwatchForeground();
+            outbox.dispose();
+            isOnline = false;
+            stopListeners();
+        },
+    };
+}

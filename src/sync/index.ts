@@ -1,0 +1,6 @@
+export { type AccountSync, startAccountSync } from './account-sync';
+export * from './operations/profile';
+export * from './operations/workout';
+export type { Outbox } from './outbox';
+export type { SyncContext } from './sync-context';
+export type { ProfileStatus, RefusedEntry, SyncState } from './sync-store';

@@ -1,0 +1,16 @@
+import type { Unsubscribe } from '@/services/subscription';
+
+import type { ListenerEvents } from '../restarting-listener';
+import type { SyncContext } from '../sync-context';
+import { syncProfile, syncSettings } from './profile';
+import { syncDeletedWorkouts, syncWorkouts } from './workouts';
+
+/** Copies remote changes to local storage until it is unsubscribed. */
+type SyncListener = (context: SyncContext, events: ListenerEvents) => Unsubscribe;
+
+export const LISTENERS: SyncListener[] = [
+    syncProfile,
+    syncSettings,
+    syncWorkouts,
+    syncDeletedWorkouts,
+];

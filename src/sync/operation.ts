@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+
+import type { AccountApi } from '@/api';
+import type { TypedStorage } from '@/storage/typed-storage';
+
+export interface OperationContext {
+    api: AccountApi;
+    storage: TypedStorage;
+}
+
+/** The entries for one record and one destination, which are sent in order. */
+export interface OutboxQueue {
+    /** `<destination>/<record>`. */
+    key: string;
+    requiresNetwork: boolean;
+    /** The workout that is shown as unsynced while the queue has entries. */
+    workoutId: string | null;
+}
+
+/** One kind of write that the outbox can send. */
+export interface Operation<Payload = unknown> {
+    /** Stored in each entry, so it must never change. */
+    type: string;
+    /** It must accept the payloads that earlier releases stored. */
+    payloadSchema: z.ZodType<Payload>;
+    /** A new entry removes the earlier entries of its queue. */
+    supersedesQueue?: boolean;
+    getQueue(payload: Payload): OutboxQueue;
+    /** It must be idempotent: an entry is sent again whenever the outcome is unknown. */
+    sendPayload(context: OperationContext, payload: Payload): Promise<unknown>;
+    /** Called when the user dismisses a refused entry, before the listeners restart. */
+    onDismiss?(context: OperationContext, payload: Payload): void;
+}
+
+/** Infers `Payload` from `payloadSchema`. */
+export function defineOperation<Payload>(operation: Operation<Payload>): Operation<Payload> {
+    return operation;
+}

@@ -1,0 +1,180 @@
+import { ApiError } from '@/api/api-error';
+
+import { getRetryDelayMs } from './backoff';
+import type { Operation, OperationContext, OutboxQueue } from './operation';
+import { OutboxEntries, type OutboxEntry } from './outbox-entries';
+import type { OutboxState } from './sync-store';
+
+/** More parallel uploads would divide a slow connection until each one times out. */
+const MAX_CONCURRENT_SEND_COUNT = 4;
+
+export interface OutboxOptions {
+    context: OperationContext;
+    operations: Operation[];
+    onStateChange(state: OutboxState): void;
+    /** Called after refused entries are dismissed. */
+    onDismiss(): void;
+}
+
+function getOutboxState(entries: OutboxEntry[]): OutboxState {
+    const pendingEntries = entries.filter(({ isRefused }) => !isRefused);
+    const workoutIds = pendingEntries.flatMap(({ queue }) => queue.workoutId ?? []);
+    return {
+        pendingWorkoutIds: [...new Set(workoutIds)],
+        pendingCount: pendingEntries.length,
+        refusedEntries: entries
+            .filter(({ isRefused }) => isRefused)
+            .map(({ id, queue }) => ({ id, workoutId: queue.workoutId })),
+    };
+}
+
+/**
+ * Sends the persisted writes of one account. Only the first entry of a queue is sent, so a
+ * failing or refused entry delays its own queue and no other.
+ */
+export class Outbox {
+    private readonly entries: OutboxEntries;
+    private readonly inFlightQueueKeys = new Set<string>();
+    private readonly failureCountsById = new Map<string, number>();
+    private readonly retryTimersById = new Map<string, ReturnType<typeof setTimeout>>();
+    private isOnline = false;
+    private isDisposed = false;
+
+    constructor(private readonly options: OutboxOptions) {
+        this.entries = new OutboxEntries(options.context.storage, options.operations);
+        this.processEntries();
+    }
+
+    /** The entry is persisted when this returns. Throws for an invalid `payload`. */
+    enqueueEntry<Payload>(operation: Operation<Payload>, payload: Payload): void {
+        const validPayload = operation.payloadSchema.parse(payload);
+        const supersededEntries = operation.supersedesQueue
+            ? this.listQueueEntries(operation.getQueue(validPayload))
+            : [];
+        this.entries.addEntry(operation, validPayload);
+        this.removeEntries(supersededEntries);
+        this.processEntries();
+    }
+
+    /** The unacknowledged payloads of `operation`, oldest first. */
+    listPayloads<Payload>(operation: Operation<Payload>): Payload[] {
+        return this.entries
+            .listEntries()
+            .filter((entry) => entry.operation === operation)
+            .map((entry) => entry.payload as Payload);
+    }
+
+    /** For a record that no longer exists. A request in flight is not cancelled. */
+    clearQueue(queue: OutboxQueue): void {
+        this.removeEntries(this.listQueueEntries(queue));
+        this.processEntries();
+    }
+
+    setOnline(isOnline: boolean): void {
+        this.isOnline = isOnline;
+        this.resetBackoff();
+    }
+
+    /** Sends the entries that are waiting for a retry at once. */
+    resetBackoff(): void {
+        this.cancelRetries();
+        this.processEntries();
+    }
+
+    retryRefusedEntries(): void {
+        for (const entry of this.listRefusedEntries()) this.entries.setRefused(entry, false);
+        this.processEntries();
+    }
+
+    dismissRefusedEntries(): void {
+        const refusedEntries = this.listRefusedEntries();
+        for (const { operation, payload } of refusedEntries) {
+            operation.onDismiss?.(this.options.context, payload);
+        }
+        this.removeEntries(refusedEntries);
+        this.processEntries();
+        this.options.onDismiss();
+    }
+
+    /** Entries stay stored, including those in flight, whose outcome is then ignored. */
+    dispose(): void {
+        this.isDisposed = true;
+        this.cancelRetries();
+    }
+
+    private listQueueEntries({ key }: OutboxQueue): OutboxEntry[] {
+        return this.entries.listEntries().filter(({ queue }) => queue.key === key);
+    }
+
+    private listRefusedEntries(): OutboxEntry[] {
+        return this.entries.listEntries().filter(({ isRefused }) => isRefused);
+    }
+
+    private removeEntries(entries: OutboxEntry[]): void {
+        for (const { id } of entries) this.entries.removeEntry(id);
+    }
+
+    private processEntries(): void {
+        if (this.isDisposed) return;
+        const visitedQueueKeys = new Set<string>();
+        for (const entry of this.entries.listEntries()) {
+            if (!visitedQueueKeys.has(entry.queue.key) && this.canSend(entry))
+                this.startSend(entry);
+            visitedQueueKeys.add(entry.queue.key);
+        }
+        this.options.onStateChange(getOutboxState(this.entries.listEntries()));
+    }
+
+    private canSend({ id, queue, isRefused }: OutboxEntry): boolean {
+        return (
+            !isRefused &&
+            (this.isOnline || !queue.requiresNetwork) &&
+            !this.retryTimersById.has(id) &&
+            !this.inFlightQueueKeys.has(queue.key) &&
+            this.inFlightQueueKeys.size < MAX_CONCURRENT_SEND_COUNT
+        );
+    }
+
+    private startSend(entry: OutboxEntry): void {
+        this.inFlightQueueKeys.add(entry.queue.key);
+        void this.sendEntry(entry)
+            .catch(() => this.scheduleRetry(entry))
+            .finally(() => {
+                this.inFlightQueueKeys.delete(entry.queue.key);
+                this.processEntries();
+            });
+    }
+
+    /** Rejects if the entry must be sent again. */
+    private async sendEntry(entry: OutboxEntry): Promise<void> {
+        try {
+            await entry.operation.sendPayload(this.options.context, entry.payload);
+            if (this.isActive(entry)) this.entries.removeEntry(entry.id);
+        } catch (error) {
+            if (!(error instanceof ApiError && error.code === 'refused')) throw error;
+            if (this.isActive(entry)) this.entries.setRefused(entry, true);
+        }
+    }
+
+    /** An entry can be superseded, and the outbox disposed, while a request is in flight. */
+    private isActive({ id }: OutboxEntry): boolean {
+        return !this.isDisposed && this.entries.hasEntry(id);
+    }
+
+    private scheduleRetry(entry: OutboxEntry): void {
+        if (!this.isActive(entry)) return;
+        const failureCount = (this.failureCountsById.get(entry.id) ?? 0) + 1;
+        const timer = setTimeout(() => {
+            this.retryTimersById.delete(entry.id);
+            this.processEntries();
+        }, getRetryDelayMs(failureCount));
+        this.failureCountsById.set(entry.id, failureCount);
+        this.retryTimersById.set(entry.id, timer);
+    }
+
+    private cancelRetries(): void {
+        this.retryTimersById.forEach((timer) => clearTimeout(timer));
+        this.retryTimersById.clear();
+        this.failureCountsById.clear();
+    }
+}

@@ -1,0 +1,41 @@
+import type { Unsubscribe } from '@/services/subscription';
+
+import { getRetryDelayMs } from './backoff';
+
+export interface ListenerEvents {
+    /** A snapshot from the server has been stored. */
+    onSynced(): void;
+    onError(error: unknown): void;
+}
+
+/** Keeps a subscription alive: Firestore ends a listener at its first error. */
+export class RestartingListener {
+    private unsubscribe: Unsubscribe | null = null;
+    private retryTimer: ReturnType<typeof setTimeout> | undefined;
+    private failureCount = 0;
+
+    constructor(private readonly subscribe: (events: ListenerEvents) => Unsubscribe) {}
+
+    /** Idempotent. Ends a wait for a retry. */
+    start(): void {
+        clearTimeout(this.retryTimer);
+        this.unsubscribe ??= this.subscribe({
+            onSynced: () => {
+                this.failureCount = 0;
+            },
+            onError: () => this.scheduleRestart(),
+        });
+    }
+
+    stop(): void {
+        clearTimeout(this.retryTimer);
+        this.unsubscribe?.();
+        this.unsubscribe = null;
+    }
+
+    private scheduleRestart(): void {
+        this.stop();
+        this.failureCount++;
+        this.retryTimer = setTimeout(() => this.start(), getRetryDelayMs(this.failureCount));
+    }
+}

@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { initialDownloadFormat, profileFormat, settingsFormat } from '@/storage/formats';
+import type { TypedStorage } from '@/storage/typed-storage';
+
+/** `loaded`: profile and settings are both local. `missing`: the server confirmed one absent. */
+export type ProfileStatus = 'loading' | 'missing' | 'loaded';
+
+export interface RefusedEntry {
+    id: string;
+    workoutId: string | null;
+}
+
+export interface OutboxState {
+    /** The workouts of the entries in `pendingCount`. */
+    pendingWorkoutIds: string[];
+    /** The number of outbox entries that are not refused. */
+    pendingCount: number;
+    refusedEntries: RefusedEntry[];
+}
+
+export interface SyncState extends OutboxState {
+    profileStatus: ProfileStatus;
+    /** The first download of workouts on this device is complete. */
+    hasLoadedWorkouts: boolean;
+}
+
+export function hasLocalProfile(storage: TypedStorage): boolean {
+    return (
+        storage.tryReadValue(profileFormat) !== null &&
+        storage.tryReadValue(settingsFormat) !== null
+    );
+}
+
+export function createSyncStore(storage: TypedStorage): StoreApi<SyncState> {
+    return createStore<SyncState>(() => ({
+        profileStatus: hasLocalProfile(storage) ? 'loaded' : 'loading',
+        hasLoadedWorkouts: storage.hasValue(initialDownloadFormat),
+        pendingWorkoutIds: [],
+        pendingCount: 0,
+        refusedEntries: [],
+    }));
+}
