@@ -1,0 +1,25 @@
+import type { Services } from '.';
+import { createAppleAuthAdapter } from './apple-auth/adapter';
+import { createClockAdapter } from './clock/adapter';
+import { createHapticsAdapter } from './haptics/adapter';
+import { createHealthAdapter } from './health/adapter';
+import { createHeartRateAdapter } from './heart-rate/adapter';
+import { createKeyValueAdapter } from './key-value/adapter';
+import { createLocationAdapter } from './location/adapter';
+import { createNetworkAdapter } from './network/adapter';
+import { createSystemAdapter } from './system/adapter';
+
+/** Creating an adapter shows no permission prompt. */
+export function createAdapters(): Services {
+    return {
+        appleAuth: createAppleAuthAdapter(),
+        clock: createClockAdapter(),
+        haptics: createHapticsAdapter(),
+        health: createHealthAdapter(),
+        heartRate: createHeartRateAdapter(),
+        keyValue: createKeyValueAdapter(),
+        location: createLocationAdapter(),
+        network: createNetworkAdapter(),
+        system: createSystemAdapter(),
+    };
+}

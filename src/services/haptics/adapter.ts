@@ -1,0 +1,20 @@
+import * as Haptics from 'expo-haptics';
+
+import type { HapticPattern, HapticsService } from '.';
+
+const PLAYERS: Record<HapticPattern, () => Promise<void>> = {
+    selection: () => Haptics.selectionAsync(),
+    impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+    success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export function createHapticsAdapter(): HapticsService {
+    return {
+        playPattern(pattern) {
+            PLAYERS[pattern]().catch((error: unknown) => {
+                console.warn(`Haptic pattern "${pattern}" failed`, error);
+            });
+        },
+    };
+}

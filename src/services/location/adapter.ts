@@ -1,0 +1,94 @@
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
+
+import type { LocationPermission, LocationSample, LocationService, TrackingNotification } from '.';
+import type { Unsubscribe } from '../subscription';
+import { convertLocations, convertPermission } from './conversion';
+import { SampleBuffer } from './sample-buffer';
+
+const TASK_NAME = 'record-location';
+
+const FIX_OPTIONS: Location.LocationOptions = {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: 1000,
+    distanceInterval: 0,
+};
+
+const sampleBuffer = new SampleBuffer();
+
+// Defined at module load, because the system can launch the process only to run this task.
+defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+    // iOS reports a temporary loss of signal as an error, and updates continue afterwards.
+    if (error) return;
+    sampleBuffer.addSamples(convertLocations(data.locations));
+});
+
+async function getPermission(): Promise<LocationPermission> {
+    if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
+    return convertPermission(await Location.getForegroundPermissionsAsync());
+}
+
+async function requestPermission(): Promise<LocationPermission> {
+    await Location.requestForegroundPermissionsAsync();
+    const permission = await getPermission();
+    return permission === 'undetermined' ? 'denied' : permission;
+}
+
+async function startUpdates({ title, body }: TrackingNotification): Promise<void> {
+    // After a background relaunch the task is already registered, and Android refuses a new start.
+    const hasStarted = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+    if (hasStarted && AppState.currentState !== 'active') return;
+
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
+        ...FIX_OPTIONS,
+        activityType: Location.ActivityType.Fitness,
+        // The native default is true, which ends updates at a long stop.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+            notificationTitle: title,
+            notificationBody: body,
+            killServiceOnDestroy: false,
+        },
+    });
+}
+
+async function stopUpdates(): Promise<void> {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+}
+
+function watchForegroundPosition(listener: (sample: LocationSample) => void): Unsubscribe {
+    let isSubscribed = true;
+    const pendingSubscription = Location.watchPositionAsync(FIX_OPTIONS, (location) => {
+        if (isSubscribed) convertLocations([location]).forEach((sample) => listener(sample));
+    }).catch((error: unknown) => {
+        console.warn('watchPositionAsync failed', error);
+        return null;
+    });
+
+    return () => {
+        isSubscribed = false;
+        void pendingSubscription.then((subscription) => subscription?.remove());
+    };
+}
+
+export function createLocationAdapter(): LocationService {
+    // A start and a stop each take two native calls. Interleaved, a stop could undo a later start.
+    let lastOperation = Promise.resolve();
+    const enqueueOperation = (operation: () => Promise<void>): Promise<void> => {
+        lastOperation = lastOperation.then(operation, operation);
+        return lastOperation;
+    };
+
+    return {
+        getPermission,
+        requestPermission,
+        startUpdates: (notification) => enqueueOperation(() => startUpdates(notification)),
+        stopUpdates: () => enqueueOperation(stopUpdates),
+        watchSamples: (listener) => sampleBuffer.watchSamples(listener),
+        watchForegroundPosition,
+    };
+}
