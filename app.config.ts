@@ -1,0 +1,90 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.unweary';
+const ICON_BACKGROUND_COLOR = '#0A0A0A';
+
+const LOCATION_USAGE =
+    'Unweary uses your location to measure distance and pace and to draw your route while you record a workout.';
+
+const config: ExpoConfig = {
+    name: 'Unweary',
+    slug: 'unweary',
+    scheme: 'unweary',
+    version: '0.1.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/images/icon.png',
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        supportsTablet: false,
+        usesAppleSignIn: true,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: { UIBackgroundModes: ['bluetooth-central'] },
+    },
+    android: {
+        package: APPLICATION_ID,
+        adaptiveIcon: {
+            foregroundImage: './assets/images/adaptive-icon.png',
+            monochromeImage: './assets/images/monochrome-icon.png',
+            backgroundColor: ICON_BACKGROUND_COLOR,
+        },
+        permissions: [
+            // expo-task-manager delivers locations through a persisted job, which requires it.
+            'android.permission.RECEIVE_BOOT_COMPLETED',
+            'android.permission.health.READ_STEPS',
+        ],
+        // The project template declares these, and the app does not use them.
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+        ],
+    },
+    plugins: [
+        ['expo-router', { root: './src/routes' }],
+        // Health Connect requires API level 26.
+        ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+        [
+            'expo-splash-screen',
+            {
+                image: './assets/images/splash-icon.png',
+                imageWidth: 120,
+                backgroundColor: ICON_BACKGROUND_COLOR,
+            },
+        ],
+        'expo-apple-authentication',
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: LOCATION_USAGE,
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+                motionUsagePermission: false,
+                isIosBackgroundLocationEnabled: true,
+                isAndroidBackgroundLocationEnabled: false,
+                isAndroidForegroundServiceEnabled: true,
+                androidForegroundServiceIcon: './assets/images/notification-icon.png',
+            },
+        ],
+        [
+            'react-native-ble-manager',
+            {
+                neverForLocation: true,
+                bluetoothAlwaysPermission:
+                    'Unweary uses Bluetooth to read your heart-rate sensor while you train.',
+            },
+        ],
+        [
+            '@kingstinct/react-native-healthkit',
+            {
+                background: false,
+                NSHealthShareUsageDescription: 'Unweary reads your steps to show today’s total.',
+                NSHealthUpdateUsageDescription: false,
+            },
+        ],
+        'react-native-health-connect',
+        './plugins/without-background-fetch',
+    ],
+};
+
+export default config;
