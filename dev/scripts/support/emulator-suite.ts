@@ -1,0 +1,105 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import firebaseConfig from '../../../firebase.dev.json';
+import { type EmulatorAddress, LOOPBACK_HOST, PROJECT_ID } from '../../emulator-settings';
+import { bundleDevFunctions } from './functions-bundle';
+import { assertPortsFree, findFreePort } from './ports';
+import { assertEmulatorPrerequisites } from './prerequisites';
+import { type RunningProcess, startProcess } from './processes';
+import { registerCleanup, ROOT_DIRECTORY, ScriptError } from './script';
+import { createTemporaryDirectory } from './temporary-directory';
+
+export interface EmulatorOptions {
+    shouldWatchFunctions?: boolean;
+    /** Receives each line that the emulators print after they are ready. */
+    onOutput?(line: string): void;
+}
+
+const READY_MESSAGE = 'All emulators ready';
+
+/**
+ * The CLI takes addresses only from its configuration file, and refuses sources outside the
+ * directory of that file. Each instance therefore gets a copy of firebase.dev.json in the root.
+ */
+async function writeInstanceConfig(address: EmulatorAddress): Promise<string> {
+    const { host, authPort, firestorePort, functionsPort } = address;
+    const emulators = {
+        ...firebaseConfig.emulators,
+        auth: { host, port: authPort },
+        firestore: { host, port: firestorePort, websocketPort: await findFreePort() },
+        functions: { host, port: functionsPort },
+        hub: { host: LOOPBACK_HOST, port: await findFreePort() },
+        eventarc: { host: LOOPBACK_HOST, port: await findFreePort() },
+        tasks: { host: LOOPBACK_HOST, port: await findFreePort() },
+    };
+
+    const configPath = path.join(ROOT_DIRECTORY, `firebase.${process.pid}.tmp.json`);
+    registerCleanup(() => rm(configPath, { force: true }));
+    await writeFile(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
+    return configPath;
+}
+
+function watchOutput({ child }: RunningProcess, listener: (line: string) => void): void {
+    for (const input of [child.stdout, child.stderr]) {
+        if (input) createInterface({ input }).on('line', listener);
+    }
+}
+
+function waitUntilReady(cli: RunningProcess, { onOutput }: EmulatorOptions): Promise<void> {
+    const startupLines: string[] = [];
+    let isReady = false;
+
+    return new Promise((resolve, reject) => {
+        watchOutput(cli, (line) => {
+            if (isReady) return onOutput?.(line);
+            startupLines.push(line);
+            isReady = line.includes(READY_MESSAGE);
+            if (isReady) resolve();
+        });
+        cli.child.once('close', () => {
+            reject(new ScriptError(`${startupLines.join('\n')}\nThe emulators failed to start.`));
+        });
+    });
+}
+
+/** Resolves when the Auth, Firestore and Functions emulators accept requests at `address`. */
+export async function startEmulators(
+    address: EmulatorAddress,
+    options: EmulatorOptions = {},
+): Promise<RunningProcess> {
+    const { host, ...ports } = address;
+    assertEmulatorPrerequisites();
+    await assertPortsFree(host, Object.values(ports));
+
+    console.log('Starting the Firebase emulators...');
+    await bundleDevFunctions(options.shouldWatchFunctions ?? false);
+    const configPath = await writeInstanceConfig(address);
+    // The CLI writes logs to its working directory and a locator file for PROJECT_ID to TMPDIR.
+    const instanceDirectory = await createTemporaryDirectory();
+
+    const cli = startProcess(
+        'firebase',
+        [
+            'emulators:start',
+            '--only=auth,firestore,functions',
+            `--project=${PROJECT_ID}`,
+            `--config=${configPath}`,
+        ],
+        {
+            cwd: instanceDirectory,
+            stdio: ['ignore', 'pipe', 'pipe'],
+            // Keeps the terminal's SIGINT from the CLI, which skips its shutdown on a second one.
+            detached: true,
+            env: {
+                TMPDIR: instanceDirectory,
+                FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+                METADATA_SERVER_DETECTION: 'none',
+                NO_UPDATE_NOTIFIER: '1',
+            },
+        },
+    );
+    await waitUntilReady(cli, options);
+    return cli;
+}

@@ -1,0 +1,48 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const NodeXMLHttpRequest = require('xhr2');
+
+/**
+ * React Native's test environment with working network APIs, so that the React Native build of
+ * the Firebase SDK reaches the emulators. Timers and requests end with the test file, as they do
+ * with an app's process; the SDK's would otherwise keep Jest running for about 45 s.
+ */
+module.exports = class NativeEnvironment extends ReactNativeEnvironment {
+    timers = new Set();
+    openRequests = new Set();
+
+    async setup() {
+        await super.setup();
+        const { timers, openRequests } = this;
+
+        class XMLHttpRequest extends NodeXMLHttpRequest {
+            send(body) {
+                openRequests.add(this);
+                this.addEventListener('loadend', () => openRequests.delete(this));
+                // xhr2 warns about the empty string that Firestore sends as the body of a GET.
+                super.send(body || undefined);
+            }
+        }
+
+        const trackTimers =
+            (createTimer) =>
+            (...args) => {
+                const timer = createTimer(...args);
+                timers.add(timer);
+                return timer;
+            };
+
+        this.global.setTimeout = trackTimers(setTimeout);
+        this.global.setInterval = trackTimers(setInterval);
+        // The presets' setup files replace these globals; native-setup.ts restores them.
+        this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
+    }
+
+    async teardown() {
+        for (const request of this.openRequests) {
+            request.onreadystatechange = null;
+            request.abort();
+        }
+        this.timers.forEach(clearTimeout);
+        await super.teardown();
+    }
+};

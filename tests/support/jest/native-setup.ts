@@ -1,0 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+import 'react-native-unistyles/mocks';
+
+import { configure } from '@testing-library/react-native';
+
+Object.assign(globalThis, globalThis.nodeNetworkGlobals);
+
+// `findBy` and `waitFor` wait for real requests to the emulators.
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// FlashList renders no item until it has measured its layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
