@@ -1,0 +1,39 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/use-runtime';
+import { useSession, useSyncState } from '@/hooks/use-session';
+
+import { Banner } from './banner';
+
+export function OfflineBanner(): ReactElement | null {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+    const count = useSyncState((state) => state.pendingWorkoutIds.length);
+    if (isOnline) return null;
+
+    return (
+        <Banner
+            icon={CloudOff}
+            message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')}
+        />
+    );
+}
+
+export function RefusedWritesBanner(): ReactElement | null {
+    const { t } = useTranslation();
+    const { outbox } = useSession();
+    const count = useSyncState((state) => state.refusedEntries.length);
+    if (count === 0) return null;
+
+    return (
+        <Banner
+            message={t('sync.refused', { count })}
+            actions={[
+                { label: t('common.dismiss'), onPress: () => outbox.dismissRefusedEntries() },
+                { label: t('common.retry'), onPress: () => outbox.retryRefusedEntries() },
+            ]}
+        />
+    );
+}

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName } from '@/theme/colors';
+
+import { Icon } from '../primitives/icon';
+import { Pressable } from '../primitives/pressable';
+import { Column, Row } from '../primitives/stack';
+import { Text } from '../primitives/text';
+import { Card } from './card';
+
+/** A card of rows with a separator between each pair. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+    return (
+        <Card style={styles.group}>
+            {Children.map(Children.toArray(children), (row, index) => (
+                <View style={index > 0 && styles.separator}>{row}</View>
+            ))}
+        </Card>
+    );
+}
+
+export interface ListRowProps {
+    label: string;
+    icon?: LucideIcon;
+    description?: string;
+    value?: string;
+    valueColor?: ColorName;
+    /** Replaces the chevron of a pressable row. */
+    accessory?: ReactNode;
+    isDestructive?: boolean;
+    onPress?(): void;
+}
+
+export function ListRow({
+    label,
+    icon,
+    description,
+    value,
+    valueColor,
+    isDestructive = false,
+    onPress,
+    accessory = onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />,
+}: ListRowProps): ReactElement {
+    const content = (
+        <Row gap={3} style={styles.row}>
+            {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+            <Row isFlexible justify="space-between" style={styles.text}>
+                <Column style={styles.label}>
+                    <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+                    {description !== undefined && (
+                        <Text variant="caption" color="textMuted">
+                            {description}
+                        </Text>
+                    )}
+                </Column>
+                {value !== undefined && (
+                    <Text
+                        variant={valueColor ? 'bodyStrong' : 'body'}
+                        color={valueColor ?? 'textMuted'}
+                        numberOfLines={1}
+                    >
+                        {value}
+                    </Text>
+                )}
+            </Row>
+            {accessory}
+        </Row>
+    );
+
+    return onPress ? <Pressable onPress={() => onPress()}>{content}</Pressable> : content;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    group: { gap: 0, paddingVertical: theme.getSpacing(1) },
+    separator: { borderTopWidth: 1, borderTopColor: theme.colors.surfaceRaised },
+    row: { minHeight: theme.getSpacing(13), paddingVertical: theme.getSpacing(2) },
+    text: { flexWrap: 'wrap', columnGap: theme.getSpacing(3) },
+    label: { flexShrink: 1 },
+}));

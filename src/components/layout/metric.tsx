@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { formatMeasurement, type Measurement } from '@/locale/measurements';
+import type { ColorName } from '@/theme/colors';
+
+import { Column } from '../primitives/stack';
+import { Text } from '../primitives/text';
+import { Card } from './card';
+
+export interface MetricProps {
+    label: string;
+    measurement: Measurement;
+    variant?: 'number' | 'numberLarge';
+    color?: ColorName;
+}
+
+export function Metric({
+    label,
+    measurement,
+    variant = 'number',
+    color,
+}: MetricProps): ReactElement {
+    return (
+        <Column accessible role="group" aria-label={`${label}: ${formatMeasurement(measurement)}`}>
+            <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {measurement.value}
+                {measurement.unit !== undefined && (
+                    <Text variant="captionStrong" color="textMuted" style={styles.unit}>
+                        {` ${measurement.unit}`}
+                    </Text>
+                )}
+            </Text>
+            <Text variant="caption" color="textMuted">
+                {label}
+            </Text>
+        </Column>
+    );
+}
+
+/** A metric on a card that fills a `Grid` cell. */
+export function MetricCard(props: MetricProps): ReactElement {
+    return (
+        <Card style={styles.card}>
+            <Metric {...props} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    unit: { letterSpacing: 0 },
+    card: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingVertical: theme.getSpacing(3.5),
+        paddingRight: theme.getSpacing(2),
+    },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/colors-context';
+import { type TextVariant, typography } from '@/theme/typography';
+
+/** Text scales to 200%, but large variants stop at this size so that they fit a 320 pt screen. */
+const MAX_SCALED_FONT_SIZE = 40;
+const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+    variant = 'body',
+    color = 'text',
+    align,
+    style,
+    ...props
+}: TextProps): ReactElement {
+    const colors = useColors();
+    const fontStyle = typography[variant];
+    const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontStyle.fontSize);
+
+    return (
+        <NativeText
+            maxFontSizeMultiplier={Math.max(1, maxScale)}
+            style={[fontStyle, { color: colors[color], textAlign: align }, style]}
+            {...props}
+        />
+    );
+}

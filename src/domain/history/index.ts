@@ -1,0 +1,2 @@
+export * from './personal-bests';
+export * from './weeks';

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { RecorderState } from '@/recording';
+
+import { useSession } from './use-session';
+
+/** Shorter than a second, so that timer drift never makes the display skip one. */
+const REFRESH_INTERVAL_MS = 500;
+
+export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => Slice): Slice {
+    return useStore(useSession().recorder.store, selectSlice);
+}
+
+/** Keeps the displayed time advancing while no fixes arrive. */
+export function useRecorderRefresh(): void {
+    const { recorder } = useSession();
+    const isRecording = useRecorderState((state) => state.recording?.status === 'recording');
+
+    useEffect(() => {
+        if (!isRecording) return;
+        const timer = setInterval(() => recorder.refreshState(), REFRESH_INTERVAL_MS);
+        return () => clearInterval(timer);
+    }, [recorder, isRecording]);
+}

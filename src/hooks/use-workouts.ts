@@ -1,0 +1,81 @@
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+    deleteWorkout,
+    getWorkout,
+    listLatestWorkouts,
+    listWorkoutSummaries,
+    loadTrack,
+    updateWorkout,
+} from '@/crud/workout';
+import type { LocalDate } from '@/domain/dates';
+import type { Workout, WorkoutPatch, WorkoutSummary } from '@/domain/schema';
+import { analyzeTrack, type TrackAnalysis } from '@/domain/track';
+import { workoutFormat, workoutIndexFormat } from '@/storage/formats';
+
+import { useLocalMutation, useLocalQuery } from './use-local-query';
+import { useSession, useSyncState } from './use-session';
+
+export function useStoredWorkout(workoutId: string): Workout | null {
+    const session = useSession();
+
+    return useLocalQuery({
+        queryKey: ['workout', workoutId],
+        formats: [workoutFormat],
+        readData: () => getWorkout(session, workoutId),
+    });
+}
+
+export function useLatestWorkouts(count: number): Workout[] {
+    const session = useSession();
+
+    return useLocalQuery({
+        queryKey: ['latestWorkouts', count],
+        formats: [workoutFormat, workoutIndexFormat],
+        readData: () => listLatestWorkouts(session, count),
+    });
+}
+
+/** Newest first. Without `dateRange`, the whole history. */
+export function useWorkoutSummaries(dateRange?: {
+    startDate: LocalDate;
+    endDate: LocalDate;
+}): WorkoutSummary[] {
+    const session = useSession();
+
+    return useLocalQuery({
+        queryKey: ['workoutSummaries', dateRange],
+        formats: [workoutIndexFormat],
+        readData: () => listWorkoutSummaries(session, dateRange),
+    });
+}
+
+/** Downloads the track if it is not on this device. */
+export function useTrackAnalysisQuery({ id, type }: Workout): UseQueryResult<TrackAnalysis> {
+    const session = useSession();
+
+    return useQuery({
+        queryKey: ['trackAnalysis', id],
+        queryFn: async () => analyzeTrack(await loadTrack(session, id), type),
+        staleTime: Infinity,
+        structuralSharing: false,
+    });
+}
+
+export function useIsWorkoutPending(workoutId: string): boolean {
+    return useSyncState((state) => state.pendingWorkoutIds.includes(workoutId));
+}
+
+export function usePatchWorkoutMutation(
+    workoutId: string,
+): UseMutationResult<void, Error, WorkoutPatch> {
+    const session = useSession();
+
+    return useLocalMutation((patch: WorkoutPatch) => updateWorkout(session, workoutId, patch));
+}
+
+export function useRemoveWorkoutMutation(workoutId: string): UseMutationResult<void, Error, void> {
+    const session = useSession();
+
+    return useLocalMutation(() => deleteWorkout(session, workoutId));
+}

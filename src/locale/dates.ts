@@ -1,0 +1,31 @@
+import {
+    addDays,
+    countDaysBetween,
+    DAYS_PER_WEEK,
+    formatLocalDate,
+    type LocalDate,
+} from '@/domain/dates';
+
+import { i18n } from '.';
+
+/** "Jan 14", with the year if it differs from that of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+    const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatLocalDate(date, isSameYear ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** "Today", "Yesterday", the weekday within the last week, otherwise the date. */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+    const ageDays = countDaysBetween(date, today);
+    if (ageDays === 0) return i18n.t('common.today');
+    if (ageDays === 1) return i18n.t('common.yesterday');
+    if (ageDays > 1 && ageDays < DAYS_PER_WEEK) return formatLocalDate(date, 'dddd');
+    return formatShortDate(date, today);
+}
+
+/** "Jan 11–17" or "Dec 28–Jan 3", with the year if it differs from that of `today`. */
+export function formatWeekRange(startDate: LocalDate, today: LocalDate): string {
+    const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+    const startMonth = formatLocalDate(startDate, 'MMM ');
+    return `${formatLocalDate(startDate, 'MMM D')}–${formatShortDate(endDate, today).replace(startMonth, '')}`;
+}

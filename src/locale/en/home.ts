@@ -1,0 +1,20 @@
+export const home = {
+    title: 'Today',
+    thisWeek: 'This week',
+    latest: 'Latest',
+    seeAll: 'See all',
+    day: { withWorkout: '{{date}}: workout recorded', withoutWorkout: '{{date}}: no workout' },
+    steps: {
+        label: 'Steps today',
+        connect: 'Connect',
+        connectLabel: 'Connect {{store}} to see today’s steps',
+        unavailable: 'Steps need {{store}}',
+    },
+    healthStore: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
+    start: { title: 'Start a workout', description: 'Run, ride, hike or walk' },
+    empty: {
+        title: 'No workouts yet',
+        message: 'A walk around the block counts.',
+        action: 'Record a workout',
+    },
+};

@@ -1,0 +1,25 @@
+import { auth } from './auth';
+import { common, errors, sync, tabs, units } from './common';
+import { home } from './home';
+import { onboarding } from './onboarding';
+import { record, sensor } from './record';
+import { settings } from './settings';
+import { summary, workout } from './workout';
+import { you } from './you';
+
+export const en = {
+    auth,
+    common,
+    errors,
+    home,
+    onboarding,
+    record,
+    sensor,
+    settings,
+    summary,
+    sync,
+    tabs,
+    units,
+    workout,
+    you,
+};

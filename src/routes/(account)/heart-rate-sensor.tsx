@@ -1,0 +1,1 @@
+export { HeartRateSensorScreen as default } from '@/screens/heart-rate-sensor';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldProps } from '@/components/forms/text-field';
+
+export function EmailField<Values extends FieldValues>(
+    props: Omit<TextFieldProps<Values, Values>, 'label'>,
+): ReactElement {
+    const { t } = useTranslation();
+
+    return (
+        <TextField
+            label={t('auth.email')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { MetricCard } from '@/components/layout/metric';
+import { Pressable } from '@/components/primitives/pressable';
+import type { LocalDate } from '@/domain/dates';
+import { formatNumber, VALUE_PLACEHOLDER } from '@/domain/units';
+import { useHealthPermission } from '@/hooks/use-permissions';
+import { useServices } from '@/hooks/use-runtime';
+
+import { useStepCount } from '../hooks/use-step-count';
+
+export function StepsCard({ today }: { today: LocalDate }): ReactElement {
+    const { t } = useTranslation();
+    const { health } = useServices();
+    const { permission, requestPermission } = useHealthPermission();
+    const stepCount = useStepCount(today, permission === 'granted');
+    const store = t(`home.healthStore.${health.storeName}`);
+
+    if (permission === 'undetermined' || permission === 'denied') {
+        return (
+            <Pressable
+                aria-label={t('home.steps.connectLabel', { store })}
+                onPress={() =>
+                    permission === 'denied' ? health.openSettings() : requestPermission()
+                }
+                style={styles.button}
+            >
+                <MetricCard
+                    label={t('home.steps.label')}
+                    measurement={{ value: t('home.steps.connect') }}
+                    color="accentText"
+                />
+            </Pressable>
+        );
+    }
+
+    return (
+        <MetricCard
+            label={
+                permission === 'unavailable'
+                    ? t('home.steps.unavailable', { store })
+                    : t('home.steps.label')
+            }
+            measurement={{
+                value: stepCount === undefined ? VALUE_PLACEHOLDER : formatNumber(stepCount),
+            }}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1 },
+});

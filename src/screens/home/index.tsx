@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner, RefusedWritesBanner } from '@/components/feedback/sync-banners';
+import { Grid } from '@/components/layout/grid';
+import { TabHeader } from '@/components/layout/headers';
+import { MetricCard } from '@/components/layout/metric';
+import { Screen } from '@/components/layout/screen';
+import { useSettings } from '@/hooks/use-settings';
+import { useToday } from '@/hooks/use-today';
+import { describeTotalDistance } from '@/locale/measurements';
+
+import { LatestWorkouts } from './components/latest-workouts';
+import { StartCard } from './components/start-card';
+import { StepsCard } from './components/steps-card';
+import { WeekStrip } from './components/week-strip';
+import { useCurrentWeek } from './hooks/use-current-week';
+
+export function TodayScreen(): ReactElement {
+    const { t } = useTranslation();
+    const today = useToday();
+    const { units } = useSettings();
+    const week = useCurrentWeek(today);
+
+    return (
+        <Screen isTab header={<TabHeader title={t('home.title')} />}>
+            <OfflineBanner />
+            <RefusedWritesBanner />
+            <WeekStrip days={week.days} />
+            <StartCard />
+            <Grid columnCount={2}>
+                <MetricCard
+                    label={t('home.thisWeek')}
+                    measurement={describeTotalDistance(week.distanceM, units)}
+                />
+                <StepsCard today={today} />
+            </Grid>
+            <LatestWorkouts today={today} />
+        </Screen>
+    );
+}

@@ -1,0 +1,60 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useDevicePreferences } from '@/hooks/use-device-preferences';
+import { useRecorderRefresh } from '@/hooks/use-recorder';
+import { useRuntime } from '@/hooks/use-runtime';
+import { SessionContext, useSyncState } from '@/hooks/use-session';
+
+import { AutoSaveNotice } from '../record/components/auto-save-notice';
+import { QueryProvider } from './query-provider';
+
+/** The routes that need an onboarded account. A route missing from this list is unprotected. */
+const MAIN_ROUTE_NAMES = [
+    'heart-rate-sensor',
+    'settings/index',
+    'workout/[workoutId]/edit',
+    'workout/[workoutId]/index',
+];
+
+function AccountStack(): ReactElement {
+    const hasProfile = useSyncState((state) => state.profileStatus === 'loaded');
+    const { hasSeenPermissionPrompts } = useDevicePreferences();
+    useRecorderRefresh();
+
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={hasProfile && hasSeenPermissionPrompts}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="record" options={{ animation: 'slide_from_bottom' }} />
+                {MAIN_ROUTE_NAMES.map((name) => (
+                    <Stack.Screen key={name} name={name} />
+                ))}
+            </Stack.Protected>
+            <Stack.Protected guard={!hasProfile}>
+                <Stack.Screen name="setup" />
+            </Stack.Protected>
+            <Stack.Protected guard={hasProfile && !hasSeenPermissionPrompts}>
+                <Stack.Screen name="permissions" />
+            </Stack.Protected>
+        </Stack>
+    );
+}
+
+export function AccountNavigator(): ReactElement | null {
+    const session = useStore(useRuntime().store, (state) => state.session);
+    if (!session) return null;
+
+    return (
+        <SessionContext key={session.userId} value={session}>
+            <QueryProvider accountStorage={session.storage}>
+                <BottomSheetModalProvider>
+                    <AccountStack />
+                    <AutoSaveNotice />
+                </BottomSheetModalProvider>
+            </QueryProvider>
+        </SessionContext>
+    );
+}

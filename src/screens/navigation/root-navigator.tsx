@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useIsSignedIn } from '@/hooks/use-runtime';
+
+export function RootNavigator(): ReactElement {
+    const isSignedIn = useIsSignedIn();
+
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+                <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+                <Stack.Screen name="sign-up" />
+                <Stack.Screen name="sign-in" />
+                <Stack.Screen name="reset-password" />
+            </Stack.Protected>
+        </Stack>
+    );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Grid } from '@/components/layout/grid';
+import { MetricCard } from '@/components/layout/metric';
+import { Column } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import { computeSpeedMps } from '@/domain/units';
+import { useHeartRateState } from '@/hooks/use-heart-rate';
+import { useSettings } from '@/hooks/use-settings';
+import {
+    describeDistance,
+    describeDuration,
+    describeElevation,
+    describeHeartRate,
+    describePaceOrSpeed,
+    getSpeedMetric,
+} from '@/locale/measurements';
+import type { Recording } from '@/recording';
+
+/** The current pace or speed; while paused, the average. */
+function MainMetric({
+    recording: { type, status, stats, currentSpeedMps },
+}: {
+    recording: Recording;
+}): ReactElement {
+    const { t } = useTranslation();
+    const { units } = useSettings();
+    const isPaused = status === 'paused';
+    const speedMps = isPaused ? computeSpeedMps(stats.distanceM, stats.movingSec) : currentSpeedMps;
+    const { value, unit } = describePaceOrSpeed(speedMps, type, units);
+    const label = `${t(`workout.${isPaused ? 'average' : 'metric'}.${getSpeedMetric(type)}`)} ${unit}`;
+
+    return (
+        <Column accessible role="group" aria-label={`${label}: ${value}`} style={styles.mainMetric}>
+            <Text
+                variant="numberLive"
+                color={isPaused || speedMps === null ? 'textMuted' : 'text'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+            >
+                {value}
+            </Text>
+            <Text color="textMuted" align="center">
+                {label}
+            </Text>
+        </Column>
+    );
+}
+
+export function LiveMetrics({ recording }: { recording: Recording }): ReactElement {
+    const { t } = useTranslation();
+    const { units } = useSettings();
+    const { bpm } = useHeartRateState();
+    const { distanceM, durationSec, elevGainM } = recording.stats;
+
+    return (
+        <>
+            <MainMetric recording={recording} />
+            <Grid columnCount={2}>
+                <MetricCard
+                    variant="numberLarge"
+                    label={t('workout.metric.distance')}
+                    measurement={describeDistance(distanceM, units)}
+                />
+                <MetricCard
+                    variant="numberLarge"
+                    label={t('workout.metric.time')}
+                    measurement={describeDuration(durationSec)}
+                />
+                <MetricCard
+                    variant="numberLarge"
+                    label={t('workout.metric.heartRate')}
+                    measurement={describeHeartRate(bpm)}
+                />
+                <MetricCard
+                    variant="numberLarge"
+                    label={t('workout.metric.elevationGain')}
+                    measurement={describeElevation(elevGainM, units)}
+                />
+            </Grid>
+        </>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    mainMetric: { paddingBottom: theme.getSpacing(3) },
+}));

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/layout/screen';
+import { useHeartRateConnection } from '@/hooks/use-heart-rate';
+import { useRecorderState } from '@/hooks/use-recorder';
+
+import { ActiveRecording } from './components/active-recording';
+import { LocationExplanation } from './components/location-explanation';
+import { RecordingSetup } from './components/recording-setup';
+import { useLocationGuard } from './hooks/use-location-guard';
+
+export function RecordScreen(): ReactElement {
+    const recording = useRecorderState((state) => state.recording);
+    const locationGuard = useLocationGuard();
+    const [isSaved, setIsSaved] = useState(false);
+    useHeartRateConnection();
+
+    function openSummary(workoutId: string): void {
+        setIsSaved(true);
+        router.replace(`/workout/${workoutId}`);
+    }
+
+    // Without this, the Start button would show during the transition to Summary.
+    if (isSaved) return <Screen />;
+    if (locationGuard.blockingPermission) {
+        return (
+            <LocationExplanation
+                permission={locationGuard.blockingPermission}
+                onDismiss={locationGuard.dismissExplanation}
+            />
+        );
+    }
+    if (!recording) return <RecordingSetup locationGuard={locationGuard} />;
+
+    return (
+        <ActiveRecording
+            recording={recording}
+            locationGuard={locationGuard}
+            onSaved={openSummary}
+        />
+    );
+}
