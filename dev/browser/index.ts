@@ -1,0 +1,30 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createClockAdapter } from '@/services/clock/adapter';
+import { createKeyValueAdapter } from '@/services/key-value/adapter';
+
+import { openDevState } from '../dev-state';
+import { createEmulatorSettings, DEFAULT_EMULATOR_PORTS } from '../emulator-settings';
+import { FakeAppleAuth } from '../fakeAppleAuth';
+import { registerDevApp } from '../register-dev-app';
+import { createSimulatedServices } from '../simulation/simulated-services';
+import { installBrowserWorkarounds } from './workarounds';
+
+installBrowserWorkarounds();
+
+const keyValue = createKeyValueAdapter();
+const state = openDevState(keyValue);
+state.settings.setState({ isLocationSimulated: true });
+
+const fakes = createSimulatedServices(state, createClockAdapter());
+const ports = globalThis.unwearyEmulatorPorts ?? DEFAULT_EMULATOR_PORTS;
+
+registerDevApp({
+    state,
+    fakes,
+    services: { ...fakes, appleAuth: new FakeAppleAuth(), keyValue },
+    firebase: {
+        ...createEmulatorSettings({ host: window.location.hostname, ...ports }),
+        authPersistence: browserLocalPersistence,
+    },
+});

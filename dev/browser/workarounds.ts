@@ -1,0 +1,26 @@
+import { TextInput } from 'react-native';
+import { UnistylesRuntime } from 'react-native-unistyles';
+
+/** Reads a custom property that dev/public/index.html sets from `env(safe-area-inset-*)`. */
+function readSafeAreaInset(edge: 'top' | 'bottom'): number {
+    const rootStyle = getComputedStyle(document.documentElement);
+    return Number.parseFloat(rootStyle.getPropertyValue(`--safe-area-${edge}`)) || 0;
+}
+
+export function installBrowserWorkarounds(): void {
+    // Unistyles reports zero insets in a browser.
+    Object.defineProperty(UnistylesRuntime, 'insets', {
+        value: {
+            top: readSafeAreaInset('top'),
+            bottom: readSafeAreaInset('bottom'),
+            left: 0,
+            right: 0,
+            ime: 0,
+        },
+    });
+
+    // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+    Object.assign(TextInput.State, {
+        currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+    });
+}

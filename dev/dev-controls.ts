@@ -1,0 +1,96 @@
+import { encodeTrack } from '@/domain/track';
+import type { AppRuntime } from '@/session';
+import { updateDevicePreferences } from '@/storage/device-preferences';
+
+import { type DevSettings, devSettingsSchema, type DevState } from './dev-state';
+import type { EmulatorPorts } from './emulator-settings';
+import type { FakeServices } from './fake-services';
+import type { Simulator } from './simulation/simulator';
+import { parseTrackFile } from './simulation/track-file';
+import { TEST_LOGINS, TEST_PASSWORD, type TestLoginKey } from './test-logins';
+
+declare global {
+    var unwearyDev: DevControls;
+    /** Set by a browser test, before the app loads, if its emulators are not on the default ports. */
+    var unwearyEmulatorPorts: EmulatorPorts | undefined;
+}
+
+/** The actions of the dev panel. Browser tests call them through `globalThis.unwearyDev`. */
+export class DevControls {
+    /** False on a phone, where the app uses the real health store and Bluetooth. */
+    readonly hasFakeSensors: boolean;
+
+    constructor(
+        readonly state: DevState,
+        readonly runtime: AppRuntime,
+        private readonly fakes: FakeServices,
+        private readonly simulator: Simulator,
+    ) {
+        this.hasFakeSensors = runtime.services.heartRate === fakes.heartRate;
+    }
+
+    /** Throws for an unknown key or an invalid value. */
+    updateSettings(patch: Partial<DevSettings>): void {
+        this.state.settings.setState((settings) =>
+            devSettingsSchema.parse({ ...settings, ...patch }),
+        );
+    }
+
+    /** Also skips the permission prompts of onboarding, so that the app opens on Home. */
+    async signIn(loginKey: TestLoginKey): Promise<void> {
+        await this.runtime.auth.signInWithEmail(TEST_LOGINS[loginKey].email, TEST_PASSWORD);
+
+        const { locationPermission, healthPermission } = this.state.settings.getState();
+        if (locationPermission === 'undetermined')
+            this.updateSettings({ locationPermission: 'granted' });
+        if (healthPermission === 'undetermined')
+            this.updateSettings({ healthPermission: 'granted' });
+        updateDevicePreferences(this.runtime.deviceStorage, { hasSeenPermissionPrompts: true });
+    }
+
+    signOut(): Promise<void> {
+        return this.runtime.signOut();
+    }
+
+    /** Makes the fake heart-rate sensor reachable, and pairs it. */
+    pairSensor(): Promise<void> {
+        this.updateSettings({ bluetoothStatus: 'ready', isSensorInRange: true });
+        return this.runtime.heartRateMonitor.pairSensor(this.fakes.heartRate.sensors[0]);
+    }
+
+    /** Each later recording replays the track in `text`, the JSON of a track file. */
+    async loadTrackFile(name: string, text: string): Promise<void> {
+        this.assertNotRecording();
+        const track = parseTrackFile(text);
+        this.state.trackFile.setState({ file: { name, encodedTrack: encodeTrack(track) } });
+
+        const hasHeartRate = track.points.some(({ hr }) => hr !== null);
+        if (hasHeartRate && this.hasFakeSensors) await this.pairSensor();
+    }
+
+    unloadTrackFile(): void {
+        this.assertNotRecording();
+        this.state.trackFile.setState({ file: null });
+    }
+
+    setLocationSimulated(isLocationSimulated: boolean): void {
+        this.assertNotRecording();
+        this.updateSettings({ isLocationSimulated });
+    }
+
+    skipTime(durationSec: number): void {
+        this.simulator.skipTime(durationSec);
+    }
+
+    /** Sets the fake clock back to the real time. */
+    resetClock(): void {
+        this.assertNotRecording();
+        this.simulator.resetClock();
+    }
+
+    private assertNotRecording(): void {
+        if (this.runtime.store.getState().session?.recorder.store.getState().recording) {
+            throw new Error('Finish or discard the recording first.');
+        }
+    }
+}

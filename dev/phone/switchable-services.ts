@@ -1,0 +1,77 @@
+import type { Services } from '@/services';
+import type { LocationService } from '@/services/location';
+import type { NetworkService } from '@/services/network';
+import type { Unsubscribe } from '@/services/subscription';
+import type { SystemService } from '@/services/system';
+
+import type { DevState } from '../dev-state';
+
+function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+function createSwitchableLocation(
+    adapter: LocationService,
+    fake: LocationService,
+    isSimulated: () => boolean,
+): LocationService {
+    const getSource = (): LocationService => (isSimulated() ? fake : adapter);
+    return {
+        getPermission: () => getSource().getPermission(),
+        requestPermission: () => getSource().requestPermission(),
+        startUpdates: (notification) => getSource().startUpdates(notification),
+        async stopUpdates() {
+            await Promise.all([adapter.stopUpdates(), fake.stopUpdates()]);
+        },
+        // Only the source whose updates were started delivers samples.
+        watchSamples: (listener) =>
+            combineSubscriptions(adapter.watchSamples(listener), fake.watchSamples(listener)),
+        watchForegroundPosition: (listener) =>
+            isSimulated()
+                ? fake.watchForegroundPosition(listener)
+                : combineSubscriptions(
+                      adapter.watchForegroundPosition(listener),
+                      fake.watchForegroundPosition(listener),
+                  ),
+    };
+}
+
+/** Online only while both `adapter` and `fake` are. */
+function combineNetworks(adapter: NetworkService, fake: NetworkService): NetworkService {
+    return {
+        watchConnectivity(listener) {
+            const offlineSources = new Set<NetworkService>();
+            const watchSource = (source: NetworkService): Unsubscribe =>
+                source.watchConnectivity((isOnline) => {
+                    if (isOnline) offlineSources.delete(source);
+                    else offlineSources.add(source);
+                    listener(offlineSources.size === 0);
+                });
+            return combineSubscriptions(watchSource(fake), watchSource(adapter));
+        },
+    };
+}
+
+function combineSystems(adapter: SystemService, fake: SystemService): SystemService {
+    return {
+        openAppSettings: () => adapter.openAppSettings(),
+        watchForeground: (listener) =>
+            combineSubscriptions(adapter.watchForeground(listener), fake.watchForeground(listener)),
+    };
+}
+
+/** Returns `adapters`, with the clock, location and connectivity under the dev panel's control. */
+export function createSwitchableServices(
+    adapters: Services,
+    fakes: Services,
+    settings: DevState['settings'],
+): Services {
+    const isSimulated = (): boolean => settings.getState().isLocationSimulated;
+    return {
+        ...adapters,
+        clock: fakes.clock,
+        location: createSwitchableLocation(adapters.location, fakes.location, isSimulated),
+        network: combineNetworks(adapters.network, fakes.network),
+        system: combineSystems(adapters.system, fakes.system),
+    };
+}

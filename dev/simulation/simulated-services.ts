@@ -1,0 +1,60 @@
+import type { ClockService } from '@/services/clock';
+import type { HealthPermission } from '@/services/health';
+import type { LocationPermission } from '@/services/location';
+
+import { type DevState, watchStore } from '../dev-state';
+import { createFakeServices, type FakeServices } from '../fake-services';
+import { FakeClock } from '../fakeClock';
+import { FakeHealth } from '../fakeHealth';
+import { FakeLocation } from '../fakeLocation';
+
+/** Stores the answer to the permission prompt in the dev settings. */
+class SimulatedLocation extends FakeLocation {
+    constructor(private readonly settings: DevState['settings']) {
+        super();
+    }
+
+    override async requestPermission(): Promise<LocationPermission> {
+        const locationPermission = await super.requestPermission();
+        this.settings.setState({ locationPermission });
+        return locationPermission;
+    }
+}
+
+/** Stores the answer to the permission prompt in the dev settings. */
+class SimulatedHealth extends FakeHealth {
+    constructor(private readonly settings: DevState['settings']) {
+        super();
+    }
+
+    override async requestPermissions(): Promise<HealthPermission> {
+        const healthPermission = await super.requestPermissions();
+        this.settings.setState({ healthPermission });
+        return healthPermission;
+    }
+}
+
+/** Creates fakes that follow the dev settings, with a clock that runs on top of `baseClock`. */
+export function createSimulatedServices(state: DevState, baseClock: ClockService): FakeServices {
+    const services: FakeServices = {
+        ...createFakeServices(),
+        clock: new FakeClock(baseClock),
+        health: new SimulatedHealth(state.settings),
+        location: new SimulatedLocation(state.settings),
+    };
+    services.clock.advanceTime(state.progress.getState().clockOffsetMs);
+
+    watchStore(state.settings, (settings) => {
+        services.location.permission = settings.locationPermission;
+        services.health.permission = settings.healthPermission;
+        services.health.stepCount = settings.stepCount;
+        services.heartRate.bluetoothStatus = settings.bluetoothStatus;
+        services.heartRate.setInRange(
+            settings.isSensorInRange && settings.bluetoothStatus === 'ready',
+        );
+        services.network.setOnline(!settings.isOffline);
+        // The app reads permissions and steps again when the user returns from the system settings.
+        services.system.emitForeground();
+    });
+    return services;
+}

@@ -1,0 +1,24 @@
+export const TEST_PASSWORD = 'unweary-dev';
+
+/** The accounts that dev/seed creates in the Auth emulator. */
+export const TEST_LOGINS = {
+    runner: {
+        email: 'runner@example.com',
+        displayName: 'Sample Runner',
+        description: 'four months of mostly running, in miles',
+    },
+    cyclist: {
+        email: 'cyclist@example.com',
+        displayName: 'Sample Cyclist',
+        description: 'three months of mostly riding, in kilometres',
+    },
+    beginner: {
+        email: 'beginner@example.com',
+        displayName: 'Sample Beginner',
+        description: 'a new account without workouts',
+    },
+} as const;
+
+export type TestLoginKey = keyof typeof TEST_LOGINS;
+
+export const TEST_LOGIN_KEYS = Object.keys(TEST_LOGINS) as TestLoginKey[];
