@@ -1,6 +1,7 @@
 import type { BestEffortKey, Workout } from '@/domain/schema';
+import { METERS_PER_UNIT } from '@/domain/units';
 
-import { findIndexAtDistance, METERS_PER_UNIT } from './distance';
+import { findIndexAtDistance } from './sample-search';
 import type { TrackAnalysis, TrackSample } from './types';
 
 const EFFORTS: { key: BestEffortKey; effortM: number }[] = [
@@ -27,12 +28,12 @@ export function computeBestEfforts(analysis: TrackAnalysis): Workout['bestEffort
 function findFastestWindowSec(samples: TrackSample[], effortM: number): number {
     let fastestSec = Infinity;
     let afterStartIndex = 1;
-    for (let index = findIndexAtDistance(samples, effortM); index < samples.length; index++) {
+    let after = samples[afterStartIndex];
+    const sampleCount = samples.length;
+    for (let index = findIndexAtDistance(samples, effortM); index < sampleCount; index++) {
         const end = samples[index];
         const startM = end.distanceM - effortM;
-        while (samples[afterStartIndex].distanceM <= startM) afterStartIndex += 1;
-
-        const after = samples[afterStartIndex];
+        while (after.distanceM <= startM) after = samples[++afterStartIndex];
         if (end.t - after.t >= fastestSec) continue;
 
         const before = samples[afterStartIndex - 1];

@@ -4,9 +4,11 @@ const WINDOW_SIZE = 5;
 const MIN_RISE_M = 1;
 
 /** Terrain and a barometer's resolution explain second differences up to this size. */
-const NOISE_FLOOR_M = 0.4;
+const NOISE_FLOOR_M = 0.25;
 const SMOOTHING_SEC_PER_NOISE_M = 20;
-const DEAD_BAND_PER_NOISE = 3;
+const DEAD_BAND_PER_NOISE = 2;
+/** Stronger filtering would remove real hills. */
+const MAX_NOISE_M = 2;
 
 /** Filters altitudes in proportion to their noise, and sums the elevation gain. */
 export class ElevationFilter {
@@ -53,12 +55,14 @@ export class ElevationFilter {
     private removeNoise(altM: number, intervalSec: number): number {
         const climbRateMps = (altM - this.lastAltM) / intervalSec;
         if (this.climbRateMps !== null) {
-            // Scaled to 1 Hz in the same way as the position noise in Odometer.
+            // The error resembles a random walk, whose rate has a variance inversely proportional
+            // to intervalSec, so this is the equivalent second difference at 1 Hz.
             const deltaMps = climbRateMps - this.climbRateMps;
             this.noise.addSample(Math.sqrt(deltaMps * deltaMps * intervalSec));
         }
         this.climbRateMps = climbRateMps;
-        const noiseM = this.noise.meanM > NOISE_FLOOR_M ? this.noise.meanM - NOISE_FLOOR_M : 0;
+        const totalNoiseM = Math.min(this.noise.meanM, MAX_NOISE_M);
+        const noiseM = totalNoiseM > NOISE_FLOOR_M ? totalNoiseM - NOISE_FLOOR_M : 0;
 
         const gain = intervalSec / (intervalSec + SMOOTHING_SEC_PER_NOISE_M * noiseM);
         this.smoothedAltM += gain * (altM - this.smoothedAltM);

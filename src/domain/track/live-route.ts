@@ -4,6 +4,7 @@ import { computeDistanceM, computeViewport, normalizeLines } from './geometry';
 import type { PlanePoint } from './types';
 
 const MAX_VERTEX_COUNT = 400;
+const MAX_LINE_COUNT = 100;
 const INITIAL_SPACING_M = 4;
 const SPACING_GROWTH_FACTOR = 1.5;
 const DECIMAL_COUNT = 4;
@@ -17,9 +18,10 @@ export class LiveRoute {
     private vertices: RouteVertex[] = [];
     private spacingM = INITIAL_SPACING_M;
 
-    addVertex(vertex: RouteVertex): void {
-        this.appendVertex(vertex);
-        if (this.vertices.length > MAX_VERTEX_COUNT) this.reduceVertices();
+    addVertex({ x, y, lineIndex }: RouteVertex): void {
+        // Every line keeps both ends, so lines beyond MAX_LINE_COUNT are joined to bound the size.
+        this.appendVertex({ x, y, lineIndex: Math.min(lineIndex, MAX_LINE_COUNT - 1) });
+        while (this.vertices.length > MAX_VERTEX_COUNT) this.reduceVertices();
     }
 
     getShape(): NormalizedRoute {
@@ -50,10 +52,5 @@ export class LiveRoute {
         this.vertices = [];
         this.spacingM *= SPACING_GROWTH_FACTOR;
         previousVertices.forEach((vertex) => this.appendVertex(vertex));
-
-        // Spacing never removes the ends of a line, so it cannot bound a route of many lines.
-        if (this.vertices.length > MAX_VERTEX_COUNT) {
-            this.vertices = this.vertices.filter((_, index) => index % 2 === 0);
-        }
     }
 }

@@ -5,7 +5,9 @@ import type { PlanePoint, TrackAnalysis, TrackSample } from './types';
 
 const MIN_HIDDEN_RADIUS_M = 200;
 const MAX_CENTER_OFFSET_M = 100;
-const CIRCLE_RADIUS_M = MIN_HIDDEN_RADIUS_M + MAX_CENTER_OFFSET_M;
+/** Allows for the distance from the end of a filtered line to the last fix. */
+const ENDPOINT_ERROR_M = 20;
+const CIRCLE_RADIUS_M = MIN_HIDDEN_RADIUS_M + MAX_CENTER_OFFSET_M + ENDPOINT_ERROR_M;
 const ROUTE_LIMITS = { maxLineCount: 20, maxPointCount: 150 };
 const DECIMAL_COUNT = 3;
 
@@ -28,7 +30,7 @@ export function selectVisibleLines(
 ): TrackSample[][] {
     const offset = computeCenterOffset(routePrivacySeed);
     let { lines } = analysis;
-    for (const { x, y } of findEndpoints(analysis)) {
+    for (const { x, y } of findEndpoints(analysis.lines)) {
         const center = { x: x + offset.x, y: y + offset.y };
         lines = lines.flatMap((line) => splitLineAtCircle(line, center));
     }
@@ -39,12 +41,12 @@ export function selectVisibleLines(
  * Returns the line ends within MIN_HIDDEN_RADIUS_M of travel from the start or the finish. After
  * wrong first fixes, the true start is that of a later line.
  */
-function findEndpoints({ lines, stats }: TrackAnalysis): PlanePoint[] {
+function findEndpoints(lines: TrackSample[][]): PlanePoint[] {
     const starts = lines.map((line) => line[0]);
-    const ends = lines.map((line) => line[line.length - 1]);
+    const ends = lines.map((line) => line[line.length - 1]).reverse();
     return [
-        ...starts.filter(({ distanceM }, index) => index === 0 || distanceM < MIN_HIDDEN_RADIUS_M),
-        ...ends.filter(({ distanceM }) => stats.distanceM - distanceM < MIN_HIDDEN_RADIUS_M),
+        ...starts.filter(({ distanceM }) => distanceM - starts[0].distanceM < MIN_HIDDEN_RADIUS_M),
+        ...ends.filter(({ distanceM }) => ends[0].distanceM - distanceM < MIN_HIDDEN_RADIUS_M),
     ];
 }
 

@@ -3,16 +3,20 @@ import { NoiseEstimator } from './noise-estimator';
 export const MIN_MOVING_SPEED_MPS = 0.5;
 const MIN_STOP_SEC = 5;
 
-/** Real movement explains second differences up to this size; only the excess is filtered. */
-const NOISE_FLOOR_M = 0.6;
-const NOISE_PER_ACCURACY = 0.1;
-const SMOOTHING_SEC_PER_NOISE_M = 2;
-const STOP_RADIUS_PER_NOISE = 10;
+/** Real movement explains second differences up to this size; only the excess is smoothed. */
+const NOISE_FLOOR_M = 0.5;
+/** Receivers report about this accuracy with their best signal. */
+const OPEN_SKY_ACCURACY_M = 5;
+const NOISE_PER_ACCURACY = 0.07;
+const SMOOTHING_LENGTH_PER_NOISE = 7;
+const MIN_SMOOTHING_SPEED_MPS = 1;
+const STOP_RADIUS_PER_NOISE = 11;
 const WARM_UP_STOP_RADIUS_M = 10;
 /** Movement below MIN_MOVING_SPEED_MPS adds distance in steps of this length. */
 const SLOW_STEP_M = 5;
 
-const SPEED_SMOOTHING_SEC = 6;
+const MIN_SPEED_SMOOTHING_SEC = 6;
+const SPEED_SMOOTHING_SEC_PER_NOISE_M = 5;
 const MAX_FIX_AGE_SEC = 10;
 
 /**
@@ -73,7 +77,11 @@ export class Odometer {
         const intervalSec = t - this.fixSec;
         const noiseM = this.updateNoise(eastM, northM, intervalSec, accuracyM);
 
-        const smoothingSec = 1 + SMOOTHING_SEC_PER_NOISE_M * noiseM;
+        // Smoothing spans a length, not a time: noise inflates short steps more than long ones.
+        const smoothingM =
+            noiseM > NOISE_FLOOR_M ? SMOOTHING_LENGTH_PER_NOISE * (noiseM - NOISE_FLOOR_M) : 0;
+        const recentSpeedMps = Math.max(this.smoothedSpeedMps ?? 0, MIN_SMOOTHING_SPEED_MPS);
+        const smoothingSec = 1 + smoothingM / recentSpeedMps;
         const gain = intervalSec < smoothingSec ? intervalSec / smoothingSec : 1;
         const residualX = this.lagX + eastM;
         const residualY = this.lagY + northM;
@@ -90,7 +98,7 @@ export class Odometer {
         if (this.isAnchorHeld || speedMps < MIN_MOVING_SPEED_MPS) {
             this.updateHeldAnchor(intervalSec, speedMps, residualM - stepM, noiseM);
         } else {
-            this.advanceAnchor(stepM, residualM - stepM, intervalSec, speedMps);
+            this.advanceAnchor(stepM, residualM - stepM, intervalSec);
         }
     }
 
@@ -99,7 +107,7 @@ export class Odometer {
         return isStopped || nowSec - this.fixSec > MAX_FIX_AGE_SEC ? null : this.smoothedSpeedMps;
     }
 
-    /** Returns the noise above NOISE_FLOOR_M. */
+    /** Returns the larger of the measured noise and the noise that `accuracyM` implies. */
     private updateNoise(
         eastM: number,
         northM: number,
@@ -109,18 +117,20 @@ export class Odometer {
         const eastMps = eastM / intervalSec;
         const northMps = northM / intervalSec;
         if (this.hasVelocity) {
-            // GPS error resembles a random walk, whose velocity variance is inversely proportional
-            // to intervalSec. The product is the equivalent second difference at 1 Hz.
-            const deltaX = eastMps - this.eastMps;
-            const deltaY = northMps - this.northMps;
-            this.noise.addSample(Math.sqrt((deltaX * deltaX + deltaY * deltaY) * intervalSec));
+            // Only the change in velocity across the mean direction counts: a change along it does
+            // not lengthen the path. At 1 Hz, this is the lateral second difference.
+            const meanX = (eastMps + this.eastMps) / 2;
+            const meanY = (northMps + this.northMps) / 2;
+            const crossProduct = eastMps * this.northMps - northMps * this.eastMps;
+            const squaredSpeed = meanX * meanX + meanY * meanY || 1;
+            this.noise.addSample(Math.sqrt((crossProduct * crossProduct) / squaredSpeed));
         }
         this.hasVelocity = true;
         this.eastMps = eastMps;
         this.northMps = northMps;
 
-        const reportedNoiseM = NOISE_PER_ACCURACY * accuracyM;
-        return Math.max(this.noise.meanM, reportedNoiseM, NOISE_FLOOR_M) - NOISE_FLOOR_M;
+        const reportedNoiseM = NOISE_PER_ACCURACY * (accuracyM - OPEN_SKY_ACCURACY_M);
+        return reportedNoiseM > this.noise.meanM ? reportedNoiseM : this.noise.meanM;
     }
 
     private updateHeldAnchor(
@@ -138,36 +148,44 @@ export class Odometer {
             return;
         }
 
-        const heldSec = this.fixSec - intervalSec - this.anchorSec;
-        let movingSec = heldSec + intervalSec;
-        if (!isMoving && isStop(offsetM, movingSec)) {
-            movingSec = 0;
-            this.smoothedSpeedMps = null;
-        } else if (isMoving && isStop(this.heldDistanceM, heldSec)) {
-            const radiusCrossingSec = Math.round(Math.min(this.heldDistanceM, radiusM) / speedMps);
-            movingSec = Math.min(heldSec, radiusCrossingSec) + intervalSec;
-            this.smoothedSpeedMps = null;
-        }
+        const elapsedSec = this.fixSec - this.anchorSec;
+        const departureM = Math.min(this.heldDistanceM, radiusM) + lagM;
+        const stoppedSec = this.estimateStoppedSec(elapsedSec - intervalSec, departureM, speedMps);
+        const movingSec = !isMoving && isStop(offsetM, elapsedSec) ? 0 : elapsedSec - stoppedSec;
+        if (movingSec < elapsedSec) this.smoothedSpeedMps = null;
 
-        this.advanceAnchor(offsetM, lagM, movingSec, speedMps);
+        this.advanceAnchor(offsetM, lagM, movingSec);
         this.isAnchorHeld = !isMoving;
         this.heldDistanceM = 0;
     }
 
-    private advanceAnchor(stepM: number, lagM: number, movingSec: number, speedMps: number): void {
+    /** Returns `heldSec` without the time to cover `departureM`, or 0 if it is not a stop. */
+    private estimateStoppedSec(heldSec: number, departureM: number, speedMps: number): number {
+        if (!isStop(this.heldDistanceM, heldSec)) return 0;
+
+        const departureSec = Math.round(departureM / Math.max(speedMps, MIN_MOVING_SPEED_MPS));
+        const stoppedSec = heldSec - departureSec;
+        return stoppedSec >= MIN_STOP_SEC ? stoppedSec : 0;
+    }
+
+    private advanceAnchor(stepM: number, lagM: number, movingSec: number): void {
         this.anchorX = this.smoothedX;
         this.anchorY = this.smoothedY;
         this.anchorSec = this.fixSec;
         this.anchorPathM += stepM;
 
         // Without lagM, smoothing would shorten every line by its last few seconds.
-        const distanceM = this.anchorPathM + lagM;
-        if (distanceM > this.distanceM) this.distanceM = distanceM;
+        const changeM = this.anchorPathM + lagM - this.distanceM;
+        const addedM = changeM > 0 ? changeM : 0;
+        this.distanceM += addedM;
+        this.movingSec += movingSec;
         if (movingSec === 0) return;
 
-        this.movingSec += movingSec;
+        const speedMps = addedM / movingSec;
         const previousMps = this.smoothedSpeedMps ?? speedMps;
-        const gain = movingSec / (movingSec + SPEED_SMOOTHING_SEC);
+        const smoothingSec =
+            MIN_SPEED_SMOOTHING_SEC + SPEED_SMOOTHING_SEC_PER_NOISE_M * this.noise.meanM;
+        const gain = movingSec / (movingSec + smoothingSec);
         this.smoothedSpeedMps = previousMps + gain * (speedMps - previousMps);
     }
 }

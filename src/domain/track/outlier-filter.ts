@@ -9,9 +9,11 @@ const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS: Record<WorkoutType, number> = { run: 12, ride: 35, hike: 12, walk: 12 };
 const MAX_ACCELERATION_MPS2 = 5;
 const JUMP_TOLERANCE_M = 15;
-const JUMP_TOLERANCE_PER_NOISE = 2;
+const JUMP_TOLERANCE_PER_NOISE = 3;
 /** This many rejected fixes that agree with each other replace the accepted position. */
 const RELOCATION_FIX_COUNT = 5;
+/** The first fix of a line has no other fix to confirm it, so fewer fixes replace it. */
+const FIRST_FIX_RELOCATION_FIX_COUNT = 2;
 const MAX_SCALE_LATITUDE_CHANGE_DEG = 0.01;
 
 /** Rejects inaccurate and unreachable fixes, and passes the rest to `odometer` in metres. */
@@ -88,7 +90,10 @@ export class OutlierFilter {
         }
 
         this.rejectedFixCount += 1;
-        if (this.rejectedFixCount < RELOCATION_FIX_COUNT) return false;
+        const requiredCount = this.odometer.hasVelocity
+            ? RELOCATION_FIX_COUNT
+            : FIRST_FIX_RELOCATION_FIX_COUNT;
+        if (this.rejectedFixCount < requiredCount) return false;
 
         this.endLine();
         this.addFix(firstFix);

@@ -1,6 +1,6 @@
 import type { NormalizedRoute, Units } from '@/domain/schema';
+import { METERS_PER_UNIT } from '@/domain/units';
 
-import { findIndexAtDistance, METERS_PER_UNIT } from './distance';
 import {
     computeViewport,
     interpolateValue,
@@ -8,6 +8,7 @@ import {
     normalizePoint,
     simplifyLines,
 } from './geometry';
+import { findIndexAtDistance } from './sample-search';
 import type { PlanePoint, TrackAnalysis, TrackSample } from './types';
 
 const ROUTE_LIMITS = { maxLineCount: 150, maxPointCount: 600 };

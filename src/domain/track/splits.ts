@@ -1,7 +1,8 @@
 import type { Split, Units } from '@/domain/schema';
+import { METERS_PER_UNIT } from '@/domain/units';
 
-import { findIndexAtDistance, METERS_PER_UNIT } from './distance';
 import { interpolateValue } from './geometry';
+import { findIndexAtDistance } from './sample-search';
 import type { TrackAnalysis, TrackSample } from './types';
 
 /** A shorter remainder has no meaningful pace, so it joins the last full split. */

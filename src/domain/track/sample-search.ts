@@ -1,10 +1,6 @@
-import type { Units } from '@/domain/schema';
-
 import type { TrackSample } from './types';
 
-export const METERS_PER_UNIT: Record<Units, number> = { mi: 1609.344, km: 1000 };
-
-/** Binary search for the first sample that reaches `distanceM`. */
+/** Binary search for the first sample that reaches `distanceM`; the last one if none does. */
 export function findIndexAtDistance(samples: TrackSample[], distanceM: number): number {
     let lowIndex = 0;
     let highIndex = samples.length - 1;
