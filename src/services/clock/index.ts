@@ -1,7 +1,7 @@
 export interface ClockService {
     /** Epoch milliseconds. Jumps when the user or the network sets the time. */
     getWallTimeMs(): number;
-    /** Milliseconds from an arbitrary origin, device sleep included. Never decreases in a process. */
+    /** Milliseconds from an arbitrary origin, device sleep included. Monotonic per process. */
     getMonotonicTimeMs(): number;
     /** The offset of the device's time zone at `timeMs`; positive east of Greenwich. */
     getUtcOffsetMin(timeMs: number): number;

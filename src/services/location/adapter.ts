@@ -16,6 +16,8 @@ const FIX_OPTIONS: Location.LocationOptions = {
 };
 
 const sampleBuffer = new SampleBuffer();
+/** Android can prompt again after a first refusal; the app does so only in a later process. */
+let wasRequestRefused = false;
 
 // Defined at module load, because the system can launch the process only to run this task.
 defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
@@ -26,13 +28,15 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 
 async function getPermission(): Promise<LocationPermission> {
     if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
-    return convertPermission(await Location.getForegroundPermissionsAsync());
+
+    const permission = convertPermission(await Location.getForegroundPermissionsAsync());
+    return permission === 'undetermined' && wasRequestRefused ? 'denied' : permission;
 }
 
 async function requestPermission(): Promise<LocationPermission> {
-    await Location.requestForegroundPermissionsAsync();
-    const permission = await getPermission();
-    return permission === 'undetermined' ? 'denied' : permission;
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    wasRequestRefused = !granted;
+    return getPermission();
 }
 
 async function startUpdates({ title, body }: TrackingNotification): Promise<void> {
