@@ -1,0 +1,189 @@
+import { nanoid } from 'nanoid';
+
+import type { FinishedRecording } from '@/crud/workout';
+import type { NormalizedRoute } from '@/domain/schema';
+import { roundTrackPoint } from '@/domain/track';
+import type { ClockService } from '@/services/clock';
+import type { LocationSample } from '@/services/location';
+import type { TypedStorage } from '@/storage/typed-storage';
+
+import { Journal, type RecordingSnapshot } from './journal';
+import type { RecordingMetadata } from './journal-format';
+import { MAX_DURATION_SEC, MAX_PAUSE_SEC } from './limits';
+import { LiveTrack } from './live-track';
+import { RecordingClock } from './recording-clock';
+import type { Recording, RecordingStatus, StartOptions } from './types';
+
+/** A running recording continues if the process returns within this time of its last write. */
+const MAX_RELAUNCH_GAP_MS = 60_000;
+/** Replaces the gap if the wall clock moved back. An empty pause would not end the route line. */
+const UNKNOWN_GAP_MS = 1000;
+const CHECKPOINT_INTERVAL_MS = 1000;
+const GPS_SIGNAL_TIMEOUT_MS = 10_000;
+const GPS_SIGNAL_ACCURACY_M = 50;
+
+function floorToSeconds(timeMs: number): number {
+    return Math.floor(timeMs / 1000);
+}
+
+/** One unfinished recording. Every change is journaled before its method returns. */
+export class ActiveRecording {
+    private readonly metadata: RecordingMetadata;
+    private readonly recordingClock: RecordingClock;
+    private readonly track: LiveTrack;
+    /** The elapsed time that an earlier process recorded; 0 for a new recording. */
+    private readonly recoveredElapsedMs: number;
+    private checkpointElapsedMs: number;
+    private lastFixElapsedMs = -Infinity;
+    private isInterrupted = false;
+
+    private constructor(
+        private readonly clock: ClockService,
+        private readonly journal: Journal,
+        snapshot: RecordingSnapshot,
+        snapshotAgeMs: number,
+    ) {
+        this.metadata = snapshot.metadata;
+        this.track = new LiveTrack(snapshot.metadata.type, snapshot);
+        this.recoveredElapsedMs = snapshot.checkpoint.elapsedMs;
+        this.checkpointElapsedMs = snapshot.checkpoint.elapsedMs;
+        this.recordingClock = new RecordingClock(clock, this.recoveredElapsedMs + snapshotAgeMs);
+    }
+
+    static createRecording(
+        clock: ClockService,
+        storage: TypedStorage,
+        { type, planWorkoutId = null }: StartOptions,
+    ): ActiveRecording {
+        const startedAt = clock.getWallTimeMs();
+        const utcOffsetMin = clock.getUtcOffsetMin(startedAt);
+        const snapshot: RecordingSnapshot = {
+            metadata: { id: nanoid(), type, planWorkoutId, startedAt, utcOffsetMin },
+            points: [],
+            pauses: [],
+            pauseStartSec: null,
+            checkpoint: { elapsedMs: 0, wallTimeMs: startedAt },
+        };
+        const recording = new ActiveRecording(clock, new Journal(storage), snapshot, 0);
+        recording.writeJournal();
+        return recording;
+    }
+
+    static recoverRecording(clock: ClockService, storage: TypedStorage): ActiveRecording | null {
+        const journal = new Journal(storage);
+        const snapshot = journal.recoverSnapshot();
+        if (snapshot === null) return null;
+
+        const gapMs = clock.getWallTimeMs() - snapshot.checkpoint.wallTimeMs;
+        const snapshotAgeMs = gapMs < 0 ? UNKNOWN_GAP_MS : gapMs;
+        const recording = new ActiveRecording(clock, journal, snapshot, snapshotAgeMs);
+        const canContinue =
+            snapshot.pauseStartSec === null && gapMs >= 0 && gapMs <= MAX_RELAUNCH_GAP_MS;
+        if (!canContinue) recording.markInterrupted();
+        return recording;
+    }
+
+    getStatus(): RecordingStatus {
+        if (this.isInterrupted) return 'interrupted';
+        return this.track.isPaused() ? 'paused' : 'recording';
+    }
+
+    getState(): Recording {
+        const { id, type, planWorkoutId, startedAt } = this.metadata;
+        const nowMs = this.recordingClock.getElapsedMs();
+        const nowSec = floorToSeconds(nowMs);
+        return {
+            id,
+            type,
+            planWorkoutId,
+            startedAt,
+            status: this.getStatus(),
+            stats: this.track.getStats(nowSec),
+            currentSpeedMps: this.track.getCurrentSpeedMps(nowSec),
+            hasGpsSignal: nowMs - this.lastFixElapsedMs <= GPS_SIGNAL_TIMEOUT_MS,
+            hasStorageError: this.journal.hasWriteError,
+        };
+    }
+
+    getRouteShape(): NormalizedRoute {
+        return this.track.getRouteShape();
+    }
+
+    getFinishedRecording(): FinishedRecording {
+        const { points, pauses } = this.track.getData();
+        const endSec = this.track.getEndSec(this.getElapsedSec());
+        return { ...this.metadata, source: 'phone', track: { points, pauses, endSec } };
+    }
+
+    hasReachedLimit(): boolean {
+        if (this.isInterrupted) return false;
+
+        const nowSec = this.getElapsedSec();
+        return (
+            this.track.getDurationSec(nowSec) >= MAX_DURATION_SEC ||
+            this.track.getCurrentPauseSec(nowSec) >= MAX_PAUSE_SEC
+        );
+    }
+
+    /** `getBpm` returns the heart rate `ageMs` before now. */
+    addSamples(samples: LocationSample[], getBpm: (ageMs: number) => number | null): void {
+        const timedSamples = this.recordingClock.resolveSampleTimes(samples);
+        const nowMs = this.recordingClock.getElapsedMs();
+        for (const { sample, elapsedMs } of timedSamples) {
+            const { lat, lng, altM, accuracyM } = sample;
+            // The codec rejects a track with a non-finite coordinate.
+            if (!Number.isFinite(lat) || !Number.isFinite(lng)) continue;
+
+            const t = floorToSeconds(elapsedMs);
+            const hr = getBpm(nowMs - elapsedMs);
+            this.track.addPoint(
+                roundTrackPoint({ t, lat, lng, altM, hr, accuracyM: accuracyM ?? undefined }),
+            );
+            if ((accuracyM ?? 0) <= GPS_SIGNAL_ACCURACY_M) this.lastFixElapsedMs = elapsedMs;
+        }
+        this.writeJournal();
+    }
+
+    /** Journals the elapsed time, so that a recording without fixes keeps its duration. */
+    updateCheckpoint(): void {
+        const ageMs = this.recordingClock.getElapsedMs() - this.checkpointElapsedMs;
+        if (ageMs >= CHECKPOINT_INTERVAL_MS) this.writeJournal();
+    }
+
+    startPause(): void {
+        this.track.startPause(this.getElapsedSec());
+        this.writeJournal();
+    }
+
+    endPause(): void {
+        this.isInterrupted = false;
+        this.track.endPause(this.getElapsedSec());
+        this.writeJournal();
+    }
+
+    /** Keeps the current pause. Otherwise the pause starts where the earlier process ended. */
+    markInterrupted(): void {
+        this.isInterrupted = true;
+        this.track.startPause(floorToSeconds(this.recoveredElapsedMs));
+        this.writeJournal();
+    }
+
+    removeJournal(): void {
+        this.journal.removeSnapshot();
+    }
+
+    private getElapsedSec(): number {
+        return floorToSeconds(this.recordingClock.getElapsedMs());
+    }
+
+    private writeJournal(): void {
+        const elapsedMs = this.recordingClock.getElapsedMs();
+        const checkpoint = { elapsedMs, wallTimeMs: this.clock.getWallTimeMs() };
+        this.journal.writeSnapshot({
+            ...this.track.getData(),
+            metadata: this.metadata,
+            checkpoint,
+        });
+        this.checkpointElapsedMs = elapsedMs;
+    }
+}

@@ -1,0 +1,11 @@
+export { HeartRateMonitor, type HeartRateState } from './heart-rate-monitor';
+export { isWorkoutTooShort, MAX_DURATION_SEC } from './limits';
+export { LocationPermissionError } from './location-updates';
+export { Recorder } from './recorder';
+export type {
+    FinishResult,
+    RecorderState,
+    Recording,
+    RecordingStatus,
+    StartOptions,
+} from './types';

@@ -1,0 +1,103 @@
+import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
+import { TrackAccumulator, type Pause, type TrackPoint, type WorkoutStats } from '@/domain/track';
+
+import { MAX_DURATION_SEC } from './limits';
+
+export interface LiveTrackData {
+    points: TrackPoint[];
+    /** The pauses that have ended. */
+    pauses: Pause[];
+    /** The start of the current pause, if there is one. */
+    pauseStartSec: number | null;
+}
+
+/** The points, pauses and statistics of a recording. It ends at MAX_DURATION_SEC. */
+export class LiveTrack {
+    private readonly accumulator: TrackAccumulator;
+    private readonly points: TrackPoint[] = [];
+    private readonly pauses: Pause[] = [];
+    /** Held back from the accumulator until a point follows, since earlier points can be late. */
+    private readonly pendingPauses: Pause[] = [];
+    private pauseStartSec: number | null;
+    private pausedSec = 0;
+
+    constructor(type: WorkoutType, { points, pauses, pauseStartSec }: LiveTrackData) {
+        this.accumulator = new TrackAccumulator(type);
+        this.pauseStartSec = pauseStartSec;
+        pauses.forEach((pause) => this.addPause(pause));
+        points.forEach((point) => this.addPoint(point));
+    }
+
+    /** The arrays are not copies, so the cost is constant. */
+    getData(): LiveTrackData {
+        return { points: this.points, pauses: this.pauses, pauseStartSec: this.pauseStartSec };
+    }
+
+    isPaused(): boolean {
+        return this.pauseStartSec !== null;
+    }
+
+    /** Ignores a point that is not after the last one, is inside a pause or exceeds the limit. */
+    addPoint(point: TrackPoint): void {
+        const { t } = point;
+        if (t <= this.getLastPointSec() || t > this.getEndSec(t)) return;
+
+        while (this.pendingPauses.length > 0 && this.pendingPauses[0].startSec < t) {
+            if (t < this.pendingPauses[0].endSec) return;
+            this.accumulator.addPause(this.pendingPauses[0]);
+            this.pendingPauses.shift();
+        }
+        this.points.push(point);
+        this.accumulator.addPoint(point);
+    }
+
+    /** Has no effect during a pause. The pause never starts before the last point or pause. */
+    startPause(startSec: number): void {
+        const lastResumeSec = this.pauses.at(-1)?.endSec ?? 0;
+        this.pauseStartSec = this.getEndSec(
+            Math.max(startSec, this.getLastPointSec(), lastResumeSec),
+        );
+    }
+
+    endPause(endSec: number): void {
+        const startSec = this.pauseStartSec;
+        if (startSec !== null && endSec > startSec) this.addPause({ startSec, endSec });
+        this.pauseStartSec = null;
+    }
+
+    /** The end of the track if it were finished at `nowSec`; the current pause is excluded. */
+    getEndSec(nowSec: number): number {
+        return this.pauseStartSec ?? Math.min(nowSec, MAX_DURATION_SEC + this.pausedSec);
+    }
+
+    getDurationSec(nowSec: number): number {
+        return this.getEndSec(nowSec) - this.pausedSec;
+    }
+
+    getCurrentPauseSec(nowSec: number): number {
+        return this.pauseStartSec === null ? 0 : nowSec - this.pauseStartSec;
+    }
+
+    getStats(nowSec: number): WorkoutStats {
+        return { ...this.accumulator.getStats(), durationSec: this.getDurationSec(nowSec) };
+    }
+
+    getCurrentSpeedMps(nowSec: number): number | null {
+        if (this.isPaused() || this.pendingPauses.length > 0) return null;
+        return this.accumulator.getCurrentSpeedMps(nowSec);
+    }
+
+    getRouteShape(): NormalizedRoute {
+        return this.accumulator.getRouteShape();
+    }
+
+    private addPause(pause: Pause): void {
+        this.pauses.push(pause);
+        this.pendingPauses.push(pause);
+        this.pausedSec += pause.endSec - pause.startSec;
+    }
+
+    private getLastPointSec(): number {
+        return this.points.at(-1)?.t ?? -1;
+    }
+}

@@ -1,0 +1,199 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FinishedRecording } from '@/crud/workout';
+import type { NormalizedRoute } from '@/domain/schema';
+import type { Services } from '@/services';
+import type { LocationSample } from '@/services/location';
+import type { Unsubscribe } from '@/services/subscription';
+import type { TypedStorage } from '@/storage/typed-storage';
+
+import { ActiveRecording } from './active-recording';
+import type { HeartRateMonitor } from './heart-rate-monitor';
+import { isWorkoutTooShort } from './limits';
+import { LocationUpdates } from './location-updates';
+import type { FinishResult, RecorderState, StartOptions } from './types';
+
+interface RecorderDependencies {
+    services: Pick<Services, 'clock' | 'location' | 'system'>;
+    /** The signed-in account's storage. */
+    storage: TypedStorage;
+    heartRateMonitor: HeartRateMonitor;
+    /** Must store the workout before it returns, and be idempotent for one `id`. */
+    saveWorkout: (recording: FinishedRecording) => void;
+}
+
+/** The recording state machine of one account; see docs/recording.md. It has no timers. */
+export class Recorder {
+    readonly store: StoreApi<RecorderState> = createStore<RecorderState>(() => ({
+        recording: null,
+        autoSavedWorkoutId: null,
+    }));
+
+    private readonly locationUpdates: LocationUpdates;
+    private readonly subscriptions: Unsubscribe[];
+    private recording: ActiveRecording | null;
+    private releaseHeartRate: Unsubscribe | null = null;
+    private isDisposed = false;
+
+    constructor(private readonly dependencies: RecorderDependencies) {
+        const { clock, location, system } = dependencies.services;
+        this.locationUpdates = new LocationUpdates(location);
+        this.recording = ActiveRecording.recoverRecording(clock, dependencies.storage);
+
+        if (this.recording?.getStatus() === 'recording') {
+            void this.continueAfterRelaunch(this.recording);
+        } else {
+            this.stopSensors();
+        }
+        this.subscriptions = [
+            location.watchSamples((samples) => this.addSamples(samples)),
+            system.watchForeground(() => this.refreshState()),
+        ];
+        this.refreshState();
+    }
+
+    /** Rejects if location updates cannot start. Has no effect while a recording exists. */
+    async startRecording(options: StartOptions): Promise<void> {
+        if (this.recording !== null || this.isDisposed) return;
+
+        const hasStarted = await this.startSensors();
+        if (!hasStarted || this.recording !== null) return;
+
+        const { services, storage } = this.dependencies;
+        this.recording = ActiveRecording.createRecording(services.clock, storage, options);
+        this.refreshState();
+    }
+
+    /** Location updates continue, so that the process stays alive and GPS is ready at Resume. */
+    pauseRecording(): void {
+        this.recording?.startPause();
+        this.refreshState();
+    }
+
+    /** Rejects, and the recording stays interrupted, if location updates cannot start. */
+    async resumeRecording(): Promise<void> {
+        if (this.recording?.getStatus() === 'interrupted') {
+            const hasStarted = await this.startSensors();
+            if (!hasStarted) return;
+        }
+        this.recording?.endPause();
+        this.refreshState();
+    }
+
+    /** The recording stays, with its time stopped, if it is too short or `saveWorkout` throws. */
+    finishRecording(): FinishResult {
+        if (this.recording === null) return { outcome: 'notRecording' };
+
+        try {
+            const workoutId = this.saveRecording(this.recording);
+            return workoutId === null ? { outcome: 'tooShort' } : { outcome: 'saved', workoutId };
+        } finally {
+            this.publishState();
+        }
+    }
+
+    discardRecording(): void {
+        this.removeRecording();
+        this.publishState();
+    }
+
+    /** Advances the time, applies the 12 h limit and updates `store`. Each sample also calls it. */
+    refreshState(): void {
+        this.dependencies.heartRateMonitor.refreshState();
+        if (this.recording === null) return;
+
+        if (this.recording.hasReachedLimit()) {
+            this.saveAtLimit(this.recording);
+        } else {
+            this.recording.updateCheckpoint();
+            this.publishState();
+        }
+    }
+
+    acknowledgeAutoSave(): void {
+        this.store.setState({ autoSavedWorkoutId: null });
+    }
+
+    getRouteShape(): NormalizedRoute {
+        return this.recording?.getRouteShape() ?? [];
+    }
+
+    /** Stops the sensors and keeps the journal, which the account's next Recorder recovers. */
+    dispose(): void {
+        this.isDisposed = true;
+        this.subscriptions.forEach((unsubscribe) => unsubscribe());
+        this.stopSensors();
+        this.recording = null;
+    }
+
+    private addSamples(samples: LocationSample[]): void {
+        const { heartRateMonitor } = this.dependencies;
+        this.recording?.addSamples(samples, (ageMs) => heartRateMonitor.getBpm(ageMs));
+        this.refreshState();
+    }
+
+    private async continueAfterRelaunch(recording: ActiveRecording): Promise<void> {
+        try {
+            await this.startSensors();
+        } catch {
+            if (this.recording === recording) this.interruptRecording(recording);
+        }
+    }
+
+    /** Returns the workout's id, or `null` if `recording` is too short. */
+    private saveRecording(recording: ActiveRecording): string | null {
+        recording.startPause();
+        const { id, stats } = recording.getState();
+        if (isWorkoutTooShort(stats)) return null;
+
+        this.dependencies.saveWorkout(recording.getFinishedRecording());
+        this.removeRecording();
+        return id;
+    }
+
+    /** A recording that cannot be saved is interrupted, so that the user can decide. */
+    private saveAtLimit(recording: ActiveRecording): void {
+        let workoutId: string | null = null;
+        try {
+            workoutId = this.saveRecording(recording);
+        } catch (error) {
+            console.warn('saveWorkout failed at the duration limit', error);
+        }
+
+        if (workoutId === null) {
+            this.interruptRecording(recording);
+        } else {
+            this.store.setState({ recording: null, autoSavedWorkoutId: workoutId });
+        }
+    }
+
+    private interruptRecording(recording: ActiveRecording): void {
+        recording.markInterrupted();
+        this.stopSensors();
+        this.publishState();
+    }
+
+    private removeRecording(): void {
+        this.recording?.removeJournal();
+        this.recording = null;
+        this.stopSensors();
+    }
+
+    /** Resolves to false if `stopSensors` was called in the meantime. */
+    private async startSensors(): Promise<boolean> {
+        const hasStarted = await this.locationUpdates.startUpdates();
+        if (hasStarted)
+            this.releaseHeartRate ??= this.dependencies.heartRateMonitor.acquireConnection();
+        return hasStarted;
+    }
+
+    private stopSensors(): void {
+        this.locationUpdates.stopUpdates();
+        this.releaseHeartRate?.();
+        this.releaseHeartRate = null;
+    }
+
+    private publishState(): void {
+        this.store.setState({ recording: this.recording?.getState() ?? null });
+    }
+}
