@@ -3,12 +3,26 @@ import 'react-native-unistyles/mocks';
 
 import { configure } from '@testing-library/react-native';
 
+import '@/theme/unistyles';
+
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 
 // `findBy` and `waitFor` wait for real requests to the emulators.
 configure({ asyncUtilTimeout: 15_000 });
 
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+// Responses update state at times that no act() scope can cover, and React would warn about each.
+beforeAll(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The mock has this function only on its default export. expo-router installs the mock again.
+jest.mock('react-native-reanimated/mock', () => {
+    const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
+    const { createAnimatedComponent } = reanimatedMock.default;
+    return { ...reanimatedMock, createAnimatedComponent };
+});
+
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
