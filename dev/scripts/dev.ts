@@ -33,7 +33,7 @@ runScript(async () => {
     }).values;
     const host = isLan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
 
-    await assertPortsFree(host, [METRO_PORT]);
+    await assertPortsFree(host, [METRO_PORT, ...Object.values(DEFAULT_EMULATOR_PORTS)]);
     const emulators = await startEmulators(
         { host, ...DEFAULT_EMULATOR_PORTS },
         { shouldWatchFunctions: true, onOutput: console.log },

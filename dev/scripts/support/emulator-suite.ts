@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import firebaseConfig from '../../../firebase.dev.json';
 import { type EmulatorAddress, LOOPBACK_HOST, PROJECT_ID } from '../../emulator-settings';
 import { bundleDevFunctions } from './functions-bundle';
-import { assertPortsFree, findFreePort } from './ports';
+import { findFreePort } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
 import { type RunningProcess, startProcess } from './processes';
 import { registerCleanup, ROOT_DIRECTORY, ScriptError } from './script';
@@ -69,9 +69,7 @@ export async function startEmulators(
     address: EmulatorAddress,
     options: EmulatorOptions = {},
 ): Promise<RunningProcess> {
-    const { host, ...ports } = address;
     assertEmulatorPrerequisites();
-    await assertPortsFree(host, Object.values(ports));
 
     console.log('Starting the Firebase emulators...');
     await bundleDevFunctions(options.shouldWatchFunctions ?? false);
