@@ -4,10 +4,12 @@ import { httpsCallable } from 'firebase/functions';
 
 import { type CallableName, type CallableRequest, SCHEMA_VERSION } from '@/domain/schema';
 
-import { ApiError } from './api-error';
+import { ApiError, isRefusal } from './api-error';
 import type { FirebaseClient } from './firebase-client';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+
+type TransactionCallback = (transaction: Transaction) => Promise<void>;
 
 /** Sends the requests of one account, and only while Firebase Auth has that account's user. */
 export class AccountApi {
@@ -39,20 +41,17 @@ export class AccountApi {
 
     /**
      * Every write is a transaction, because the SDK queues a plain write while offline and replays
-     * it at an arbitrary later time. The outbox owns retries, hence a single attempt.
+     * it at an arbitrary later time.
      */
-    runTransaction(updateDocuments: (transaction: Transaction) => Promise<void>): Promise<void> {
-        return this.sendRequest(() =>
-            runTransaction(
-                this.firestore,
-                async (transaction) => {
-                    await updateDocuments(transaction);
-                    // The user can change between the reads and the commit.
-                    this.requireUser();
-                },
-                { maxAttempts: 1 },
-            ),
-        );
+    async runTransaction(updateDocuments: TransactionCallback): Promise<void> {
+        try {
+            await this.attemptTransaction(updateDocuments);
+        } catch (error) {
+            if (!isRefusal(error)) throw error;
+            // Rules run before preconditions, so a document that is created or deleted between
+            // the reads and the commit causes a denial. A second attempt reads the new state.
+            await this.attemptTransaction(updateDocuments);
+        }
     }
 
     async callFunction<Name extends CallableName>(
@@ -64,6 +63,18 @@ export class AccountApi {
             callable({ ...request, schemaVersion: SCHEMA_VERSION }),
         );
         return data;
+    }
+
+    /** The outbox owns retries, so the SDK makes none. */
+    private attemptTransaction(updateDocuments: TransactionCallback): Promise<void> {
+        const updateAsUser: TransactionCallback = async (transaction) => {
+            await updateDocuments(transaction);
+            // The user can change between the reads and the commit.
+            this.requireUser();
+        };
+        return this.sendRequest(() =>
+            runTransaction(this.firestore, updateAsUser, { maxAttempts: 1 }),
+        );
     }
 
     private requireUser(): User {

@@ -64,3 +64,7 @@ export function toApiError(error: unknown): ApiError {
     const code = firebaseError && CODE_BY_FIREBASE_CODE[firebaseError.code];
     return new ApiError(code ?? 'unknown', String(error), { cause: error });
 }
+
+export function isRefusal(error: unknown): boolean {
+    return error instanceof ApiError && error.code === 'refused';
+}

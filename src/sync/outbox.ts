@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/api-error';
+import { isRefusal } from '@/api/api-error';
 
 import { getRetryDelayMs } from './backoff';
 import type { Operation, OperationContext, OutboxQueue } from './operation';
@@ -151,7 +151,7 @@ export class Outbox {
             await entry.operation.sendPayload(this.options.context, entry.payload);
             if (this.isActive(entry)) this.entries.removeEntry(entry.id);
         } catch (error) {
-            if (!(error instanceof ApiError && error.code === 'refused')) throw error;
+            if (!isRefusal(error)) throw error;
             if (this.isActive(entry)) this.entries.setRefused(entry, true);
         }
     }

@@ -28,7 +28,7 @@ export const createWorkoutOperation = defineOperation({
         if (encodedTrack === null) {
             throw new ApiError('refused', `workoutId ${workout.id} has no readable track`);
         }
-        // With the local edits, a workout that was made private offline is never shared.
+        // With the local edits, a workout that was made private offline is created as private.
         const editedWorkout = storage.tryReadValue(workoutFormat, workout.id) ?? workout;
         await uploadWorkout(api, { workout: editedWorkout, encodedTrack, splitsByUnit });
         addTrackToCache(storage, workout.id);
