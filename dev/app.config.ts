@@ -14,7 +14,6 @@ const config: ExpoConfig = {
     userInterfaceStyle: appConfig.userInterfaceStyle,
     ios: { bundleIdentifier: appConfig.ios?.bundleIdentifier },
     android: { package: appConfig.android?.package },
-    web: { favicon: `../${appConfig.icon}` },
 };
 
 export default config;

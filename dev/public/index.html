@@ -4,6 +4,7 @@
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
         <title>%WEB_TITLE%</title>
+        <link rel="icon" href="data:," />
         <style>
             :root {
                 --safe-area-top: env(safe-area-inset-top);
@@ -36,6 +37,7 @@
             }
 
             #root {
+                position: relative;
                 display: flex;
                 width: 100%;
                 height: 100%;

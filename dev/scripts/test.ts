@@ -29,7 +29,7 @@ runScript(async () => {
     const ports = await findFreeEmulatorPorts();
     await startEmulators({ host: LOOPBACK_HOST, ...ports });
 
-    const reportPath = path.join(await createTemporaryDirectory(), 'report.json');
+    const reportPath = path.join(createTemporaryDirectory(), 'report.json');
     const jestArgs = ['--json', `--outputFile=${reportPath}`, ...process.argv.slice(2)];
     const jestProcess = startProcess('jest', jestArgs, { env: createEmulatorEnvironment(ports) });
     const exitCode = await jestProcess.exitCode;

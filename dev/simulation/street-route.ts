@@ -24,7 +24,8 @@ export interface StreetRoute {
 
 const START: Point = [-89.6, 39.8];
 const BASE_ALTITUDE_M = 180;
-const DIAGONAL_STREET_PROBABILITY = 0.25;
+const DIAGONAL_STREET_PROBABILITY = 0.35;
+const DIAGONAL_SIDE_FRACTION = 0.45;
 const INTERSECTION_JITTER_BLOCKS = 0.14;
 
 const ruler = new CheapRuler(START[1], 'meters');
@@ -37,7 +38,7 @@ function createBlockOutline(random: () => number): Point[] {
 
     const northSide: Point[] = [];
     const southSide: Point[] = [];
-    const columnCount = getInteger(5, 7);
+    const columnCount = getInteger(6, 8);
     let [west, south, north] = [0, 0, getInteger(3, 5)];
     for (let index = 0; index < columnCount; index++) {
         const east = west + getInteger(1, 3);
@@ -53,19 +54,32 @@ function createBlockOutline(random: () => number): Point[] {
     return [...northSide, ...southSide.reverse()];
 }
 
-/** Cuts some corners, shifts the rest, and rotates the grid. */
+/** Replaces some corners with a diagonal between their two sides. */
+function addDiagonalStreets(corners: Point[], random: () => number): Point[] {
+    return corners.flatMap(([x, y], index): Point[] => {
+        if (random() > DIAGONAL_STREET_PROBABILITY) return [[x, y]];
+
+        return [index + corners.length - 1, index + 1].map((neighborIndex) => {
+            const [neighborX, neighborY] = corners[neighborIndex % corners.length];
+            return [
+                x + DIAGONAL_SIDE_FRACTION * (neighborX - x),
+                y + DIAGONAL_SIDE_FRACTION * (neighborY - y),
+            ];
+        });
+    });
+}
+
+/** Rotates the grid and shifts each corner slightly. */
 function distortOutline(corners: Point[], random: () => number): Point[] {
     const getJitter = randomUniform.source(random)(
         -INTERSECTION_JITTER_BLOCKS,
         INTERSECTION_JITTER_BLOCKS,
     );
     const angle = randomUniform.source(random)(-0.6, 0.6)() + (random() < 0.5 ? 0 : Math.PI);
-    return corners
-        .filter((_, index) => index % 2 === 0 || random() > DIAGONAL_STREET_PROBABILITY)
-        .map(([x, y]) => [
-            x * Math.cos(angle) - y * Math.sin(angle) + getJitter(),
-            x * Math.sin(angle) + y * Math.cos(angle) + getJitter(),
-        ]);
+    return corners.map(([x, y]) => [
+        x * Math.cos(angle) - y * Math.sin(angle) + getJitter(),
+        x * Math.sin(angle) + y * Math.cos(angle) + getJitter(),
+    ]);
 }
 
 /** Returns the closed line of [lng, lat] pairs that begins at START. */
@@ -79,7 +93,8 @@ function projectOutline(corners: Point[], blockSizeM: number): Point[] {
 /** A loop along a street grid, with one long hill and several short ones. */
 export function createStreetRoute({ seed, lengthM, reliefM }: StreetRouteOptions): StreetRoute {
     const random = randomLcg(seed);
-    const corners = distortOutline(createBlockOutline(random), random);
+    const outline = distortOutline(createBlockOutline(random), random);
+    const corners = addDiagonalStreets(outline, random);
     const line = projectOutline(corners, lengthM / ruler.lineDistance(projectOutline(corners, 1)));
     const hills = [
         { countPerLap: 1, heightM: 0.65 * reliefM, phase: 0 },

@@ -11,8 +11,9 @@ const pointSchema = z.tuple([
 ]);
 
 const pauseSchema = z
-    .object({ startSec: z.number().nonnegative(), endSec: z.number() })
-    .refine(({ startSec, endSec }) => endSec >= startSec, 'endSec must not be before startSec');
+    .tuple([z.int().nonnegative(), z.int()])
+    .refine(([startSec, endSec]) => endSec >= startSec, 'endSec must not be before startSec')
+    .transform(([startSec, endSec]) => ({ startSec, endSec }));
 
 const trackFileSchema = z.object({
     points: z.array(pointSchema).min(2),
@@ -28,8 +29,8 @@ function parseJson(text: string): unknown {
 }
 
 /**
- * Parses JSON with `points` as [t, lat, lng, altM, hr] arrays and optional `pauses`. Throws an
- * error whose message names the first invalid value.
+ * Parses JSON with `points` as [t, lat, lng, altM, hr] arrays and optional `pauses` as
+ * [startSec, endSec] arrays. Throws an error whose message names the first invalid value.
  */
 export function parseTrackFile(text: string): Track {
     const result = trackFileSchema.safeParse(parseJson(text));
@@ -49,6 +50,6 @@ export function parseTrackFile(text: string): Track {
 export function serializeTrackFile({ points, pauses }: Track): string {
     return JSON.stringify({
         points: points.map(({ t, lat, lng, altM, hr }) => [t, lat, lng, altM, hr]),
-        pauses,
+        pauses: pauses.map(({ startSec, endSec }) => [startSec, endSec]),
     });
 }

@@ -75,7 +75,7 @@ export async function startEmulators(
     await bundleDevFunctions(options.shouldWatchFunctions ?? false);
     const configPath = await writeInstanceConfig(address);
     // The CLI writes logs to its working directory and a locator file for PROJECT_ID to TMPDIR.
-    const instanceDirectory = await createTemporaryDirectory();
+    const instanceDirectory = createTemporaryDirectory();
 
     const cli = startProcess(
         'firebase',

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { TEST_PASSWORD } from '../../dev/test-logins';
+import { expect } from '../support/browser';
+
+export function clickButton(page: Page, name: string) {
+    return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Selects `option` in the dev panel's `group`. The panel must be open. */
+export function selectDevOption(page: Page, group: string, option: string) {
+    return page
+        .getByRole('radiogroup', { name: group })
+        .getByRole('radio', { name: option })
+        .click();
+}
+
+async function fillCredentials(page: Page, email: string) {
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+}
+
+/** Creates an account, completes onboarding, and returns the email address. */
+export async function signUp(page: Page) {
+    const email = `${randomUUID()}@example.com`;
+    await page.goto('/');
+    await clickButton(page, 'Continue with email');
+    await fillCredentials(page, email);
+    await clickButton(page, 'Create account');
+    await page.getByRole('textbox', { name: 'Display name' }).fill('Test Athlete');
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Allow location');
+    await clickButton(page, 'Connect Apple Health');
+    await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+    return email;
+}
+
+export async function signInOnNewDevice(page: Page, email: string) {
+    await page.goto('/sign-in');
+    await fillCredentials(page, email);
+    await clickButton(page, 'Sign in');
+    await clickButton(page, 'Allow location');
+    await clickButton(page, 'Connect Apple Health');
+}
+
+/** The dev panel must be open. */
+export async function loadTrackFile(page: Page, name: string, text: string) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await clickButton(page, 'Load track file');
+    await (
+        await fileChooser
+    ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+}
+
+export async function startRecording(page: Page) {
+    await page.getByRole('tab', { name: 'Record' }).click();
+    await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+    await clickButton(page, 'Start');
+    await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+}
+
+export async function finishRecording(page: Page) {
+    await clickButton(page, 'Pause');
+    await clickButton(page, 'Finish');
+    await expect(page.getByRole('heading', { name: 'Splits' })).toBeVisible();
+}
+
+/** Runs in one task of the page, so that the real time that a test takes adds no distance. */
+export function runAndStop(page: Page, movement: { speedMps: number; durationSec: number }) {
+    return page.evaluate(({ speedMps, durationSec }) => {
+        unwearyDev.updateSettings({ speedMps });
+        unwearyDev.skipTime(durationSec);
+        unwearyDev.updateSettings({ speedMps: 0 });
+    }, movement);
+}
