@@ -146,9 +146,8 @@ service cloud.firestore {
                     && (workout.maxHr == null || isInteger(workout.maxHr))
                     && (workout.avgPaceSecPerKm == null || workout.avgPaceSecPerKm is number)
                     && isValidBestEfforts(workout.bestEffortsSec)
-                    // A line has at least 2 points, and 12 h have 43,200.
                     && workout.normalizedRoute is list
-                    && workout.normalizedRoute.size() <= 21600
+                    && workout.normalizedRoute.size() <= 100
                     && (workout.planWorkoutId == null || isText(workout.planWorkoutId, 1, 128))
                     // Only the server sets another status.
                     && workout.stravaStatus == 'none'

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 2000;
+const MAX_ROUTE_LINE_COUNT = 100;
 
 /** Usable as one segment of a Firestore path and of a storage key. */
 export const recordIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,128}$/);
@@ -15,9 +16,9 @@ export const bestEffortKeySchema = z.enum(['mile', '5k', '10k', 'halfMarathon', 
  * southward, on one scale, and the longer axis spans 0 to 1. Firestore forbids nested arrays, so
  * a line is a map of two arrays of equal length.
  */
-export const normalizedRouteSchema = z.array(
-    z.object({ x: z.array(z.number()), y: z.array(z.number()) }),
-);
+export const normalizedRouteSchema = z
+    .array(z.object({ x: z.array(z.number()), y: z.array(z.number()) }))
+    .max(MAX_ROUTE_LINE_COUNT);
 
 export const splitSchema = z.object({
     /** Starts at 1. */
