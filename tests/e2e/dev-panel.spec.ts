@@ -10,14 +10,18 @@ import {
     startRecording,
 } from './steps';
 
-test('opens a test login with its seeded workouts', async ({ page }) => {
+test('opens a seeded workout of a test login', async ({ page }) => {
     await page.goto('/');
 
     await clickButton(page, 'Open dev panel');
     await selectDevOption(page, 'Test login', 'Sample Cyclist');
     await clickButton(page, 'Close dev panel');
+    await page
+        .getByRole('button', { name: /Ride.*km\/h/ })
+        .first()
+        .click();
 
-    await expect(page.getByRole('button', { name: /Ride.*km\/h/ }).first()).toBeVisible();
+    await expect(page.getByLabel(/^Km 1: /)).toBeVisible();
 });
 
 test('names the invalid value of a track file', async ({ page }) => {
