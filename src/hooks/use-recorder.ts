@@ -6,7 +6,7 @@ import type { RecorderState } from '@/recording';
 import { useSession } from './use-session';
 
 /** Shorter than a second, so that timer drift never makes the display skip one. */
-const REFRESH_INTERVAL_MS = 500;
+const REFRESH_INTERVAL_MS = 340;
 
 export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => Slice): Slice {
     return useStore(useSession().recorder.store, selectSlice);
@@ -15,11 +15,13 @@ export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => S
 /** Keeps the displayed time advancing while no fixes arrive. */
 export function useRecorderRefresh(): void {
     const { recorder } = useSession();
-    const isRecording = useRecorderState((state) => state.recording?.status === 'recording');
+    const isRunning = useRecorderState(
+        ({ countdown, recording }) => countdown !== null || recording?.status === 'recording',
+    );
 
     useEffect(() => {
-        if (!isRecording) return;
+        if (!isRunning) return;
         const timer = setInterval(() => recorder.refreshState(), REFRESH_INTERVAL_MS);
         return () => clearInterval(timer);
-    }, [recorder, isRecording]);
+    }, [recorder, isRunning]);
 }

@@ -3,6 +3,7 @@ export { isWorkoutTooShort, MAX_DURATION_SEC } from './limits';
 export { LocationPermissionError } from './location-updates';
 export { Recorder } from './recorder';
 export type {
+    Countdown,
     FinishResult,
     RecorderState,
     Recording,

@@ -71,6 +71,7 @@ describe('the 12 h limit', () => {
 
         expect(getSavedDurationsSec()).toEqual([43_200]);
         expect(device.recorder.store.getState()).toEqual({
+            countdown: null,
             recording: null,
             autoSavedWorkoutId: id,
         });
@@ -145,6 +146,7 @@ describe('the 12 h limit', () => {
         device.recorder.acknowledgeAutoSave();
 
         expect(device.recorder.store.getState()).toEqual({
+            countdown: null,
             recording: null,
             autoSavedWorkoutId: null,
         });

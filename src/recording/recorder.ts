@@ -13,6 +13,8 @@ import { isWorkoutTooShort } from './limits';
 import { LocationUpdates } from './location-updates';
 import type { FinishResult, RecorderState, StartOptions } from './types';
 
+const COUNTDOWN_MS = 3000;
+
 interface RecorderDependencies {
     services: Pick<Services, 'clock' | 'location' | 'system'>;
     /** The signed-in account's storage. */
@@ -25,6 +27,7 @@ interface RecorderDependencies {
 /** The recording state machine of one account; see docs/recording.md. It has no timers. */
 export class Recorder {
     readonly store: StoreApi<RecorderState> = createStore<RecorderState>(() => ({
+        countdown: null,
         recording: null,
         autoSavedWorkoutId: null,
     }));
@@ -32,6 +35,7 @@ export class Recorder {
     private readonly locationUpdates: LocationUpdates;
     private readonly subscriptions: Unsubscribe[];
     private recording: ActiveRecording | null;
+    private pendingStart: { options: StartOptions; monotonicTimeMs: number } | null = null;
     private releaseHeartRate: Unsubscribe | null = null;
     private isDisposed = false;
 
@@ -53,15 +57,22 @@ export class Recorder {
     }
 
     /** Rejects if location updates cannot start. Has no effect while a recording exists. */
-    async startRecording(options: StartOptions): Promise<void> {
-        if (this.recording !== null || this.isDisposed) return;
+    startRecording(options: StartOptions): Promise<void> {
+        return this.scheduleStart(options, 0);
+    }
 
-        const hasStarted = await this.startSensors();
-        if (!hasStarted || this.recording !== null) return;
+    /**
+     * Like `startRecording`, after a countdown. Location updates start at once, because neither
+     * platform can start them after the user has locked the phone.
+     */
+    startCountdown(options: StartOptions): Promise<void> {
+        return this.scheduleStart(options, COUNTDOWN_MS);
+    }
 
-        const { services, storage } = this.dependencies;
-        this.recording = ActiveRecording.createRecording(services.clock, storage, options);
-        this.refreshState();
+    cancelCountdown(): void {
+        if (this.pendingStart === null) return;
+        this.stopSensors();
+        this.publishState();
     }
 
     /** Location updates continue, so that the process stays alive and GPS is ready at Resume. */
@@ -100,6 +111,7 @@ export class Recorder {
     /** Advances the time, applies the 12 h limit and updates `store`. Each sample also calls it. */
     refreshState(): void {
         this.dependencies.heartRateMonitor.refreshState();
+        this.advanceCountdown();
         if (this.recording === null) return;
 
         if (this.recording.hasReachedLimit()) {
@@ -124,6 +136,33 @@ export class Recorder {
         this.subscriptions.forEach((unsubscribe) => unsubscribe());
         this.stopSensors();
         this.recording = null;
+    }
+
+    private async scheduleStart(options: StartOptions, delayMs: number): Promise<void> {
+        if (this.recording !== null || this.isDisposed) return;
+
+        const hasStarted = await this.startSensors();
+        if (!hasStarted || this.recording !== null) return;
+
+        const monotonicTimeMs = this.dependencies.services.clock.getMonotonicTimeMs() + delayMs;
+        this.pendingStart = { options, monotonicTimeMs };
+        this.refreshState();
+    }
+
+    private advanceCountdown(): void {
+        if (this.pendingStart === null) return;
+
+        const { services, storage } = this.dependencies;
+        const { options, monotonicTimeMs } = this.pendingStart;
+        const remainingMs = monotonicTimeMs - services.clock.getMonotonicTimeMs();
+        if (remainingMs > 0) {
+            this.store.setState({
+                countdown: { options, remainingSec: Math.ceil(remainingMs / 1000) },
+            });
+            return;
+        }
+        this.pendingStart = null;
+        this.recording = ActiveRecording.createRecording(services.clock, storage, options);
     }
 
     private addSamples(samples: LocationSample[]): void {
@@ -188,12 +227,13 @@ export class Recorder {
     }
 
     private stopSensors(): void {
+        this.pendingStart = null;
         this.locationUpdates.stopUpdates();
         this.releaseHeartRate?.();
         this.releaseHeartRate = null;
     }
 
     private publishState(): void {
-        this.store.setState({ recording: this.recording?.getState() ?? null });
+        this.store.setState({ countdown: null, recording: this.recording?.getState() ?? null });
     }
 }

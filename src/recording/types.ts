@@ -20,7 +20,13 @@ export interface Recording {
     hasStorageError: boolean;
 }
 
+export interface Countdown {
+    options: StartOptions;
+    remainingSec: number;
+}
+
 export interface RecorderState {
+    countdown: Countdown | null;
     recording: Recording | null;
     /** The workout that the 12 h limit saved, until `acknowledgeAutoSave` is called. */
     autoSavedWorkoutId: string | null;

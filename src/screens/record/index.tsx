@@ -8,10 +8,12 @@ import { useRecorderState } from '@/hooks/use-recorder';
 import { ActiveRecording } from './components/active-recording';
 import { LocationExplanation } from './components/location-explanation';
 import { RecordingSetup } from './components/recording-setup';
+import { StartCountdown } from './components/start-countdown';
 import { useLocationGuard } from './hooks/use-location-guard';
 
 export function RecordScreen(): ReactElement {
     const recording = useRecorderState((state) => state.recording);
+    const countdown = useRecorderState((state) => state.countdown);
     const locationGuard = useLocationGuard();
     const [isSaved, setIsSaved] = useState(false);
     useHeartRateConnection();
@@ -31,6 +33,7 @@ export function RecordScreen(): ReactElement {
             />
         );
     }
+    if (countdown) return <StartCountdown countdown={countdown} />;
     if (!recording) return <RecordingSetup locationGuard={locationGuard} />;
 
     return (

@@ -6,9 +6,10 @@ import { Grid } from '@/components/layout/grid';
 import { MetricCard } from '@/components/layout/metric';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { getHeartRateZone } from '@/domain/track';
 import { computeSpeedMps } from '@/domain/units';
 import { useHeartRateState } from '@/hooks/use-heart-rate';
-import { useSettings } from '@/hooks/use-settings';
+import { useMaxHr, useSettings } from '@/hooks/use-settings';
 import {
     describeDistance,
     describeDuration,
@@ -53,6 +54,7 @@ function MainMetric({
 export function LiveMetrics({ recording }: { recording: Recording }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
+    const maxHr = useMaxHr();
     const { bpm } = useHeartRateState();
     const { distanceM, durationSec, elevGainM } = recording.stats;
 
@@ -72,7 +74,11 @@ export function LiveMetrics({ recording }: { recording: Recording }): ReactEleme
                 />
                 <MetricCard
                     variant="numberLarge"
-                    label={t('workout.metric.heartRate')}
+                    label={
+                        bpm === null
+                            ? t('workout.metric.heartRate')
+                            : t('record.heartRateZone', { zone: getHeartRateZone(bpm, maxHr) })
+                    }
                     measurement={describeHeartRate(bpm)}
                 />
                 <MetricCard

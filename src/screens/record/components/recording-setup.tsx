@@ -13,20 +13,21 @@ import {
     useDevicePreferences,
     usePatchDevicePreferencesMutation,
 } from '@/hooks/use-device-preferences';
+import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
+import { showToast } from '@/stores/toast';
 
 import type { LocationGuard } from '../hooks/use-location-guard';
-import { Countdown } from './countdown';
 import { ReadinessList } from './readiness-list';
 import { StartButton } from './start-button';
 import { TypePicker } from './type-picker';
 
 export function RecordingSetup({ locationGuard }: { locationGuard: LocationGuard }): ReactElement {
     const { t } = useTranslation();
+    const { recorder } = useSession();
     const { defaultVisibility } = useSettings();
     const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
     const [type, setType] = useState(useDevicePreferences().workoutType);
-    const [isCountingDown, setIsCountingDown] = useState(false);
 
     function selectType(workoutType: WorkoutType): void {
         setType(workoutType);
@@ -34,16 +35,16 @@ export function RecordingSetup({ locationGuard }: { locationGuard: LocationGuard
         locationGuard.requireLocation();
     }
 
-    if (isCountingDown) return <Countdown type={type} onCancel={() => setIsCountingDown(false)} />;
+    function startCountdown(): void {
+        recorder.startCountdown({ type }).catch(() => showToast(t('record.startFailed')));
+    }
 
     return (
         <Screen header={<StackHeader title={t('record.title')} backButton="close" />}>
             <TypePicker value={type} onChange={selectType} />
             <ReadinessList locationGuard={locationGuard} />
             <Column gap={4} align="center" justify="center" style={styles.start}>
-                <StartButton
-                    onPress={() => locationGuard.requireLocation(() => setIsCountingDown(true))}
-                />
+                <StartButton onPress={() => locationGuard.requireLocation(startCountdown)} />
                 <Row gap={1.5}>
                     <Icon icon={VISIBILITY_ICONS[defaultVisibility]} color="textMuted" size={14} />
                     <Text variant="caption" color="textMuted" style={styles.visibility}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,12 +6,11 @@ import { BrandScreen } from '@/components/brand/brand-screen';
 import { Button } from '@/components/buttons/button';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
-import type { WorkoutType } from '@/domain/schema';
 import { useEntryProgress } from '@/hooks/use-entry-progress';
 import { useSession } from '@/hooks/use-session';
+import type { Countdown } from '@/recording';
 import { showToast } from '@/stores/toast';
 
-const COUNTDOWN_SEC = 3;
 const DIGIT_ANIMATION_MS = 250;
 
 function CountdownDigit({ remainingSec }: { remainingSec: number }): ReactElement {
@@ -30,46 +29,36 @@ function CountdownDigit({ remainingSec }: { remainingSec: number }): ReactElemen
     );
 }
 
-interface CountdownProps {
-    type: WorkoutType;
-    onCancel(): void;
-}
-
-export function Countdown({ type, onCancel }: CountdownProps): ReactElement {
+export function StartCountdown({
+    countdown: { options, remainingSec },
+}: {
+    countdown: Countdown;
+}): ReactElement {
     const { t } = useTranslation();
     const { recorder, services } = useSession();
-    const [remainingSec, setRemainingSec] = useState(COUNTDOWN_SEC);
+
+    useEffect(() => services.haptics.playPattern('impact'), [remainingSec, services]);
 
     function startRecording(): void {
-        services.haptics.playPattern('success');
-        recorder.startRecording({ type }).catch(() => {
-            showToast(t('record.startFailed'));
-            onCancel();
-        });
+        recorder.startRecording(options).catch(() => showToast(t('record.startFailed')));
     }
-
-    const advanceCountdown = useEffectEvent(() =>
-        remainingSec > 1 ? setRemainingSec(remainingSec - 1) : startRecording(),
-    );
-
-    useEffect(() => {
-        services.haptics.playPattern('selection');
-        const timer = setTimeout(() => advanceCountdown(), 1000);
-        return () => clearTimeout(timer);
-    }, [remainingSec, services]);
 
     return (
         <BrandScreen
             footer={
                 <>
                     <Button label={t('record.startNow')} onPress={startRecording} />
-                    <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+                    <Button
+                        label={t('common.cancel')}
+                        variant="secondary"
+                        onPress={() => recorder.cancelCountdown()}
+                    />
                 </>
             }
         >
             <Column isFlexible gap={2} align="center" justify="center">
                 <Text variant="overline" color="accent">
-                    {t(`workout.type.${type}`)}
+                    {t(`workout.type.${options.type}`)}
                 </Text>
                 <CountdownDigit key={remainingSec} remainingSec={remainingSec} />
             </Column>
