@@ -83,6 +83,18 @@ const config: ExpoConfig = {
             },
         ],
         'react-native-health-connect',
+        [
+            'expo-audio',
+            {
+                microphonePermission: false,
+                recordAudioAndroid: false,
+                enableBackgroundPlayback: false,
+            },
+        ],
+        '@react-native-community/datetimepicker',
+        // Mods run in reverse order, so this one runs after that of expo-notifications.
+        './plugins/without-push-entitlement',
+        ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#FFC53D' }],
         './plugins/without-background-fetch',
     ],
 };

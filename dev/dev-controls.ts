@@ -3,6 +3,7 @@ import type { AppRuntime } from '@/session';
 import { updateDevicePreferences } from '@/storage/device-preferences';
 
 import { type DevSettings, devSettingsSchema, type DevState } from './dev-state';
+import { disposeRuntime } from './dispose-runtime';
 import type { EmulatorPorts } from './emulator-settings';
 import type { FakeServices } from './fake-services';
 import type { Simulator } from './simulation/simulator';
@@ -50,6 +51,11 @@ export class DevControls {
 
     signOut(): Promise<void> {
         return this.runtime.signOut();
+    }
+
+    /** Browser tests call it before they close a page. */
+    disposeRuntime(): Promise<void> {
+        return disposeRuntime(this.runtime);
     }
 
     /** Makes the fake heart-rate sensor reachable, and pairs it. */

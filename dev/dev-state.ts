@@ -15,6 +15,7 @@ export const devSettingsSchema = z.strictObject({
     healthPermission: z
         .enum(['undetermined', 'granted', 'denied', 'unavailable'])
         .default('undetermined'),
+    notificationPermission: z.enum(['granted', 'denied']).default('granted'),
     bluetoothStatus: z.enum(['ready', 'off', 'denied', 'unsupported']).default('ready'),
     gpsSignal: z.enum(['good', 'weak', 'none']).default('good'),
     speedMps: z.number().nonnegative().default(3),

@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 
+import { FakeAudio } from './fakeAudio';
 import { FakeClock } from './fakeClock';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeHealth } from './fakeHealth';
@@ -7,16 +8,23 @@ import { FakeHeartRate } from './fakeHeartRate';
 import { FakeKeyValue } from './fakeKeyValue';
 import { FakeLocation } from './fakeLocation';
 import { FakeNetwork } from './fakeNetwork';
+import { FakeNotifications } from './fakeNotifications';
+import { FakePickerDialog } from './fakePickerDialog';
+import { FakeSharing } from './fakeSharing';
 import { FakeSystem } from './fakeSystem';
 
 export interface FakeServices extends Services {
+    audio: FakeAudio;
     clock: FakeClock;
+    dateTimePicker: FakePickerDialog;
     haptics: FakeHaptics;
     health: FakeHealth;
     heartRate: FakeHeartRate;
     keyValue: FakeKeyValue;
     location: FakeLocation;
     network: FakeNetwork;
+    notifications: FakeNotifications;
+    sharing: FakeSharing;
     system: FakeSystem;
 }
 
@@ -24,13 +32,17 @@ export interface FakeServices extends Services {
 export function createFakeServices(): FakeServices {
     return {
         appleAuth: null,
+        audio: new FakeAudio(),
         clock: new FakeClock(),
+        dateTimePicker: new FakePickerDialog(),
         haptics: new FakeHaptics(),
         health: new FakeHealth(),
         heartRate: new FakeHeartRate(),
         keyValue: new FakeKeyValue(),
         location: new FakeLocation(),
         network: new FakeNetwork(),
+        notifications: new FakeNotifications(),
+        sharing: new FakeSharing(),
         system: new FakeSystem(),
     };
 }

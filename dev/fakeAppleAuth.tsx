@@ -35,7 +35,7 @@ export class FakeAppleAuth implements AppleAuthService {
     readonly SignInButton = FakeSignInButton;
     userId = 'apple-user';
     email = 'apple-user@privaterelay.example.com';
-    fullName: string | null = 'Lydia Carter';
+    fullName: string | null = 'Sample Athlete';
     /** While true, the user cancels each request. */
     shouldCancel = false;
 

@@ -8,7 +8,7 @@ import { ListenerSet, type Unsubscribe } from '@/services/subscription';
 
 export class FakeHeartRate implements HeartRateService {
     bluetoothStatus: BluetoothStatus = 'ready';
-    sensors: HeartRateSensor[] = [{ id: 'chest-strap', name: 'Polar H10' }];
+    sensors: HeartRateSensor[] = [{ id: 'chest-strap', name: 'Chest strap' }];
     connectionAttemptCount = 0;
 
     private isInRange = true;

@@ -3,11 +3,16 @@ import type { SystemService } from '@/services/system';
 
 export class FakeSystem implements SystemService {
     settingsOpenCount = 0;
+    colorSchemeOverride: 'light' | 'dark' | null = null;
 
     private readonly foregroundListeners = new ListenerSet();
 
     async openAppSettings(): Promise<void> {
         this.settingsOpenCount++;
+    }
+
+    overrideColorScheme(colorScheme: 'light' | 'dark' | null): void {
+        this.colorSchemeOverride = colorScheme;
     }
 
     watchForeground(listener: () => void): Unsubscribe {

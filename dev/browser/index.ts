@@ -1,13 +1,16 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { createAudioAdapter } from '@/services/audio/adapter';
 import { createClockAdapter } from '@/services/clock/adapter';
 import { createKeyValueAdapter } from '@/services/key-value/adapter';
 
 import { openDevState } from '../dev-state';
 import { createEmulatorSettings, DEFAULT_EMULATOR_PORTS } from '../emulator-settings';
 import { FakeAppleAuth } from '../fakeAppleAuth';
+import { fakeDateTimePicker } from '../fakeDateTimePicker';
 import { registerDevApp } from '../register-dev-app';
 import { createSimulatedServices } from '../simulation/simulated-services';
+import { browserSharing } from './sharing';
 import { installBrowserWorkarounds } from './workarounds';
 
 installBrowserWorkarounds();
@@ -22,7 +25,14 @@ const ports = globalThis.unwearyEmulatorPorts ?? DEFAULT_EMULATOR_PORTS;
 registerDevApp({
     state,
     fakes,
-    services: { ...fakes, appleAuth: new FakeAppleAuth(), keyValue },
+    services: {
+        ...fakes,
+        appleAuth: new FakeAppleAuth(),
+        audio: createAudioAdapter(),
+        dateTimePicker: fakeDateTimePicker,
+        keyValue,
+        sharing: browserSharing,
+    },
     firebase: {
         ...createEmulatorSettings({ host: window.location.hostname, ...ports }),
         authPersistence: browserLocalPersistence,

@@ -58,6 +58,14 @@ export function PermissionsSection(): ReactElement | null {
                         ]}
                     />
                     <SettingChoice
+                        name="notificationPermission"
+                        label="Notifications"
+                        options={[
+                            ['granted', 'Granted'],
+                            ['denied', 'Denied'],
+                        ]}
+                    />
+                    <SettingChoice
                         name="bluetoothStatus"
                         label="Bluetooth"
                         options={[

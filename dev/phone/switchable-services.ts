@@ -1,14 +1,10 @@
 import type { Services } from '@/services';
 import type { LocationService } from '@/services/location';
 import type { NetworkService } from '@/services/network';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 import type { SystemService } from '@/services/system';
 
 import type { DevState } from '../dev-state';
-
-function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
 
 function createSwitchableLocation(
     adapter: LocationService,
@@ -54,7 +50,7 @@ function combineNetworks(adapter: NetworkService, fake: NetworkService): Network
 
 function combineSystems(adapter: SystemService, fake: SystemService): SystemService {
     return {
-        openAppSettings: () => adapter.openAppSettings(),
+        ...adapter,
         watchForeground: (listener) =>
             combineSubscriptions(adapter.watchForeground(listener), fake.watchForeground(listener)),
     };

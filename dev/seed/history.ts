@@ -1,7 +1,13 @@
 import { randomLcg, randomUniform } from 'd3-random';
 
 import type { FinishedRecording } from '@/crud/workout';
-import { addDays, DAYS_PER_WEEK, getLocalDate, getMidnightMs, getWeekday } from '@/domain/dates';
+import {
+    addDays,
+    DAYS_PER_WEEK,
+    getLocalDate,
+    getWeekday,
+    resolveLocalTimeMs,
+} from '@/domain/dates';
 import type { WorkoutPatch } from '@/domain/schema';
 import type { ClockService } from '@/services/clock';
 
@@ -76,7 +82,7 @@ function createSeedWorkout(
     const template = templates[ageWeeks % templates.length];
 
     // Today's workout starts early if its usual hour has not passed yet.
-    const midnightMs = getMidnightMs(date, utcOffsetMin);
+    const midnightMs = resolveLocalTimeMs(date, 0, { getUtcOffsetMin: () => utcOffsetMin });
     const usualStartMs = midnightMs + Math.round((template.startHour + random()) * MS_PER_HOUR);
     const startedAt = Math.max(midnightMs, Math.min(usualStartMs, nowMs - 3 * MS_PER_HOUR));
 

@@ -47,6 +47,7 @@ export function createSimulatedServices(state: DevState, baseClock: ClockService
     watchStore(state.settings, (settings) => {
         services.location.permission = settings.locationPermission;
         services.health.permission = settings.healthPermission;
+        services.notifications.permission = settings.notificationPermission;
         services.health.stepCount = settings.stepCount;
         services.heartRate.bluetoothStatus = settings.bluetoothStatus;
         services.heartRate.setInRange(

@@ -31,3 +31,7 @@ export function usePatchDevicePreferencesMutation(): UseMutationResult<
         updateDevicePreferences(deviceStorage, patch),
     );
 }
+
+export function useHasReminder(): boolean {
+    return useDevicePreferences().verseReminder.isEnabled;
+}

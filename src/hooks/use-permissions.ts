@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { HealthPermission } from '@/services/health';
 import type { LocationPermission } from '@/services/location';
+import type { NotificationPermission } from '@/services/notifications';
 import { showToast } from '@/stores/toast';
 
 import { useServices } from './use-runtime';
@@ -55,5 +56,15 @@ export function useHealthPermission(): PermissionState<HealthPermission> {
         'health',
         () => health.getStepPermission(),
         () => health.requestPermissions(),
+    );
+}
+
+export function useNotificationPermission(): PermissionState<NotificationPermission> {
+    const { notifications } = useServices();
+
+    return usePermission(
+        'notifications',
+        () => notifications.getPermission(),
+        () => notifications.requestPermission(),
     );
 }

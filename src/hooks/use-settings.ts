@@ -1,8 +1,10 @@
-import { getSettings } from '@/crud/settings';
-import type { Settings } from '@/domain/schema';
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { getSettings, updateSettings } from '@/crud/settings';
+import { DEFAULT_MAX_HR, type Settings, type SettingsPatch } from '@/domain/schema';
 import { settingsFormat } from '@/storage/formats';
 
-import { useLocalQuery } from './use-local-query';
+import { useLocalMutation, useLocalQuery } from './use-local-query';
 import { useSession } from './use-session';
 
 /** For screens after onboarding, which creates the settings. */
@@ -15,4 +17,14 @@ export function useSettings(): Settings {
     });
     if (!settings) throw new Error(`No settings are stored for userId ${session.userId}`);
     return settings;
+}
+
+export function useMaxHr(): number {
+    return useSettings().maxHr ?? DEFAULT_MAX_HR;
+}
+
+export function usePatchSettingsMutation(): UseMutationResult<void, Error, SettingsPatch> {
+    const session = useSession();
+
+    return useLocalMutation((patch: SettingsPatch) => updateSettings(session, patch));
 }

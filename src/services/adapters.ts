@@ -1,25 +1,33 @@
 import type { Services } from '.';
 import { createAppleAuthAdapter } from './apple-auth/adapter';
+import { createAudioAdapter } from './audio/adapter';
 import { createClockAdapter } from './clock/adapter';
+import { createDateTimePickerAdapter } from './date-time-picker/adapter';
 import { createHapticsAdapter } from './haptics/adapter';
 import { createHealthAdapter } from './health/adapter';
 import { createHeartRateAdapter } from './heart-rate/adapter';
 import { createKeyValueAdapter } from './key-value/adapter';
 import { createLocationAdapter } from './location/adapter';
 import { createNetworkAdapter } from './network/adapter';
+import { createNotificationAdapter } from './notifications/adapter';
+import { createSharingAdapter } from './sharing/adapter';
 import { createSystemAdapter } from './system/adapter';
 
 /** Creating an adapter shows no permission prompt. */
 export function createAdapters(): Services {
     return {
         appleAuth: createAppleAuthAdapter(),
+        audio: createAudioAdapter(),
         clock: createClockAdapter(),
+        dateTimePicker: createDateTimePickerAdapter(),
         haptics: createHapticsAdapter(),
         health: createHealthAdapter(),
         heartRate: createHeartRateAdapter(),
         keyValue: createKeyValueAdapter(),
         location: createLocationAdapter(),
         network: createNetworkAdapter(),
+        notifications: createNotificationAdapter(),
+        sharing: createSharingAdapter(),
         system: createSystemAdapter(),
     };
 }

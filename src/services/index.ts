@@ -1,23 +1,31 @@
 import type { AppleAuthService } from './apple-auth';
+import type { AudioService } from './audio';
 import type { ClockService } from './clock';
+import type { DateTimePickerService } from './date-time-picker';
 import type { HapticsService } from './haptics';
 import type { HealthService } from './health';
 import type { HeartRateService } from './heart-rate';
 import type { KeyValueService } from './key-value';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
+import type { SharingService } from './sharing';
 import type { SystemService } from './system';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Services {
     /** `null` on platforms without Sign in with Apple. */
     appleAuth: AppleAuthService | null;
+    audio: AudioService;
     clock: ClockService;
+    dateTimePicker: DateTimePickerService;
     haptics: HapticsService;
     health: HealthService;
     heartRate: HeartRateService;
     keyValue: KeyValueService;
     location: LocationService;
     network: NetworkService;
+    notifications: NotificationService;
+    sharing: SharingService;
     system: SystemService;
 }

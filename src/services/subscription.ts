@@ -19,3 +19,7 @@ export class ListenerSet<Args extends unknown[] = []> {
         this.listeners.forEach((listener) => listener(...args));
     }
 }
+
+export function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

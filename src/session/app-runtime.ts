@@ -13,6 +13,7 @@ import { activeAccountFormat } from '@/storage/formats';
 import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
 
 import { type AccountSession, openAccountSession } from './account-session';
+import { startReminders } from './reminders';
 
 export interface AppDependencies {
     services: Services;
@@ -84,6 +85,7 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
     const unwatchConnectivity = services.network.watchConnectivity((isOnline) =>
         store.setState({ isOnline }),
     );
+    const stopReminders = startReminders({ services, deviceStorage, store });
 
     return {
         services,
@@ -96,6 +98,7 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
             await auth.signOut();
         },
         async dispose() {
+            stopReminders();
             unwatchUser();
             unwatchConnectivity();
             store.getState().session?.dispose();

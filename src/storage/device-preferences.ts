@@ -4,12 +4,19 @@ import { workoutTypeSchema } from '@/domain/schema';
 
 import type { StoredFormat, TypedStorage } from './typed-storage';
 
+export const appearanceSchema = z.enum(['system', 'light', 'dark']);
+
+const reminderSchema = z.object({ isEnabled: z.boolean(), minuteOfDay: z.int().min(0).max(1439) });
+
 /** Every field has a default, so adding one needs no migration. */
 const devicePreferencesSchema = z.object({
+    appearance: appearanceSchema.default('system'),
+    verseReminder: reminderSchema.default({ isEnabled: false, minuteOfDay: 7 * 60 }),
     hasSeenPermissionPrompts: z.boolean().default(false),
     workoutType: workoutTypeSchema.default('run'),
 });
 
+export type Reminder = z.infer<typeof reminderSchema>;
 export type DevicePreferences = z.infer<typeof devicePreferencesSchema>;
 
 export const devicePreferencesFormat: StoredFormat<DevicePreferences> = {
@@ -19,7 +26,7 @@ export const devicePreferencesFormat: StoredFormat<DevicePreferences> = {
 };
 
 export function readDevicePreferences(deviceStorage: TypedStorage): DevicePreferences {
-    return deviceStorage.readValue(devicePreferencesFormat) ?? devicePreferencesSchema.parse({});
+    return deviceStorage.tryReadValue(devicePreferencesFormat) ?? devicePreferencesSchema.parse({});
 }
 
 export function updateDevicePreferences(

@@ -62,6 +62,10 @@ export async function captureScreen(page: Page, name: string) {
     await updateDevSettings(page, { isHandleVisible: true });
 }
 
+function closeApp(page: Page) {
+    return page.evaluate(() => globalThis.unwearyDev?.disposeRuntime());
+}
+
 export const test = baseTest.extend<BrowserFixtures>({
     allowedConsoleError: [null, { option: true }],
 
@@ -88,6 +92,7 @@ export const test = baseTest.extend<BrowserFixtures>({
     async page({ page, preparePage }, provide) {
         await preparePage(page);
         await provide(page);
+        await closeApp(page);
     },
 
     async openSecondDevice({ browser, preparePage }, provide) {
@@ -99,6 +104,7 @@ export const test = baseTest.extend<BrowserFixtures>({
             await preparePage(page);
             return page;
         });
+        await Promise.all(contexts.flatMap((context) => context.pages()).map(closeApp));
         await Promise.all(contexts.map((context) => context.close()));
     },
 });

@@ -11,6 +11,7 @@ import { RuntimeContext } from '@/hooks/use-runtime';
 import { type AppRuntime, createAppRuntime } from '@/session';
 import { updateDevicePreferences } from '@/storage/device-preferences';
 
+import { disposeRuntime } from '../../dev/dispose-runtime';
 import { createFakeServices, type FakeServices } from '../../dev/fake-services';
 import { FakeAppleAuth } from '../../dev/fakeAppleAuth';
 import { TEST_PASSWORD } from '../../dev/test-logins';
@@ -55,7 +56,7 @@ export function createTestDevice(): TestDevice {
 /** Ends the app's process. It runs after each test. */
 export async function closeApp() {
     await cleanupAsync();
-    await launchedRuntime?.dispose();
+    if (launchedRuntime) await disposeRuntime(launchedRuntime);
     launchedRuntime = null;
 }
 
@@ -100,7 +101,7 @@ export async function signUpAthlete(
         );
         return { ...athlete, userId: session.userId };
     } finally {
-        await runtime.dispose();
+        await disposeRuntime(runtime);
     }
 }
 

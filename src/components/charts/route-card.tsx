@@ -33,7 +33,8 @@ function DotPattern(): ReactElement {
                             cx={DOT_SPACING / 2}
                             cy={DOT_SPACING / 2}
                             r={1}
-                            fill={colors.surfaceRaised}
+                            fill={colors.border}
+                            fillOpacity={0.7}
                         />
                     </Pattern>
                 </Defs>

@@ -26,6 +26,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 export interface ListRowProps {
     label: string;
     icon?: LucideIcon;
+    iconColor?: ColorName;
     description?: string;
     value?: string;
     valueColor?: ColorName;
@@ -38,6 +39,7 @@ export interface ListRowProps {
 export function ListRow({
     label,
     icon,
+    iconColor = 'textMuted',
     description,
     value,
     valueColor,
@@ -47,7 +49,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
     const content = (
         <Row gap={3} style={styles.row}>
-            {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+            {icon && <Icon icon={icon} color={isDestructive ? 'danger' : iconColor} />}
             <Row isFlexible justify="space-between" style={styles.text}>
                 <Column style={styles.label}>
                     <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

@@ -20,12 +20,19 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 interface SheetProps {
     title: string;
+    /** False for content with its own vertical gestures, such as a picker wheel. */
+    isContentDraggable?: boolean;
     onClose(): void;
     children: ReactNode;
 }
 
 /** A bottom sheet that opens when it mounts and closes when it unmounts. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+    title,
+    isContentDraggable = true,
+    onClose,
+    children,
+}: SheetProps): ReactElement {
     const { theme, rt: runtime } = useUnistyles();
     const modalRef = useRef<BottomSheetModal>(null);
 
@@ -43,6 +50,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <BottomSheetModal
             ref={modalRef}
             accessible={false}
+            enableContentPanningGesture={isContentDraggable}
             stackBehavior="push"
             topInset={runtime.insets.top}
             backdropComponent={renderBackdrop}

@@ -5,3 +5,4 @@ export { type DateRange, listWorkoutSummaries } from './list-workout-summaries';
 export { loadTrack } from './load-track';
 export { type FinishedRecording, saveWorkout } from './save-workout';
 export { updateWorkout } from './update-workout';
+export { exportAllWorkouts, type ExportProgress, exportWorkout } from './export-workouts';

@@ -1,4 +1,4 @@
-import { addDays, formatLocalTime, getLocalDate, getMidnightMs, getWeekStartDate } from '.';
+import { addDays, formatLocalTime, getLocalDate, getWeekStartDate, resolveLocalTimeMs } from '.';
 
 const NEW_YORK_OFFSET_MIN = -300;
 const START_MS = Date.parse('2027-01-11T02:30:00Z');
@@ -11,8 +11,15 @@ test('formats the clock time at the UTC offset', () => {
     expect(formatLocalTime(START_MS, NEW_YORK_OFFSET_MIN)).toBe('9:30 PM');
 });
 
-test('returns local midnight in epoch milliseconds', () => {
-    expect(getMidnightMs('2027-01-10', NEW_YORK_OFFSET_MIN)).toBe(Date.parse('2027-01-10T05:00Z'));
+test.each([
+    [0, '2027-03-14T05:00Z'],
+    [360, '2027-03-14T10:00Z'],
+])('resolves minute %d of the day on which DST starts in New York', (minuteOfDay, expected) => {
+    const timeZone = {
+        getUtcOffsetMin: (timeMs) => (timeMs < Date.parse('2027-03-14T07:00Z') ? -300 : -240),
+    };
+
+    expect(resolveLocalTimeMs('2027-03-14', minuteOfDay, timeZone)).toBe(Date.parse(expected));
 });
 
 test('adds days across a leap day', () => {

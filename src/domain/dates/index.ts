@@ -23,8 +23,16 @@ export function getLocalHour(timeMs: number, utcOffsetMin: number): number {
     return getLocalClockTime(timeMs, utcOffsetMin).hour();
 }
 
-export function getMidnightMs(date: LocalDate, utcOffsetMin: number): number {
-    return dayjs.utc(date).valueOf() - utcOffsetMin * MS_PER_MINUTE;
+/** The epoch milliseconds at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
+export function resolveLocalTimeMs(
+    date: LocalDate,
+    minuteOfDay: number,
+    timeZone: { getUtcOffsetMin(timeMs: number): number },
+): number {
+    const clockTimeMs = dayjs.utc(date).valueOf() + minuteOfDay * MS_PER_MINUTE;
+    // Near a DST change, the first estimate uses the offset from the wrong side of the change.
+    const estimateMs = clockTimeMs - timeZone.getUtcOffsetMin(clockTimeMs) * MS_PER_MINUTE;
+    return clockTimeMs - timeZone.getUtcOffsetMin(estimateMs) * MS_PER_MINUTE;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -56,4 +64,8 @@ export function formatLocalDate(date: LocalDate, template: string): string {
 
 export function formatLocalTime(timeMs: number, utcOffsetMin: number): string {
     return getLocalClockTime(timeMs, utcOffsetMin).format('h:mm A');
+}
+
+export function formatWeekday(weekday: number, template: 'dd' | 'ddd' | 'dddd'): string {
+    return dayjs.utc(0).day(weekday).format(template);
 }

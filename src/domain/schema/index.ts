@@ -1,3 +1,4 @@
 export * from './remote';
 export * from './user';
 export * from './workout';
+export * from './plan';

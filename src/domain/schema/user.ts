@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { unitsSchema, visibilitySchema } from './workout';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const DEFAULT_MAX_HR = 190;
 export const MAX_HR_RANGE = { min: 120, max: 230 } as const;
 
 export const profileSchema = z.object({

@@ -2,3 +2,9 @@
 export function collapseWhitespace(text: string): string {
     return text.trim().replace(/\s+/g, ' ');
 }
+
+/** Accepts a decimal point or comma and surrounding spaces. Returns NaN for any other `text`. */
+export function parseDecimal(text: string): number {
+    const normalizedText = text.trim().replace(',', '.');
+    return /^(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
+}

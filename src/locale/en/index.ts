@@ -4,6 +4,7 @@ import { home } from './home';
 import { onboarding } from './onboarding';
 import { record, sensor } from './record';
 import { settings } from './settings';
+import { verse } from './verse';
 import { summary, workout } from './workout';
 import { you } from './you';
 
@@ -20,6 +21,7 @@ export const en = {
     sync,
     tabs,
     units,
+    verse,
     workout,
     you,
 };

@@ -31,6 +31,7 @@ export const workout = {
 export const summary = {
     moreActions: 'More actions',
     edit: 'Edit title and notes',
+    exportGpx: 'Export as GPX',
     changeVisibility: 'Visible to: {{visibility}}',
     visibilityTitle: 'Who can see this workout?',
     addNotes: 'How did it feel?',
@@ -54,6 +55,19 @@ export const summary = {
         elevation: '{{gain}} gained',
         average: '{{average}} avg',
         selection: '{{value}} at {{position}}',
+    },
+    zones: {
+        name: {
+            recovery: 'Recovery',
+            easy: 'Easy',
+            steady: 'Steady',
+            hard: 'Hard',
+            maximum: 'All out',
+        },
+        title: 'Z{{number}} {{name}}',
+        label: 'Zone {{number}}, {{name}}: {{duration}}',
+        basis: 'Zones use a maximum of {{maxHr}} bpm.',
+        change: 'Change',
     },
     delete: {
         action: 'Delete workout',

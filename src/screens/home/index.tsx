@@ -13,6 +13,7 @@ import { describeTotalDistance } from '@/locale/measurements';
 import { LatestWorkouts } from './components/latest-workouts';
 import { StartCard } from './components/start-card';
 import { StepsCard } from './components/steps-card';
+import { VerseCard } from './components/verse-card';
 import { WeekStrip } from './components/week-strip';
 import { useCurrentWeek } from './hooks/use-current-week';
 
@@ -28,6 +29,7 @@ export function TodayScreen(): ReactElement {
             <RefusedWritesBanner />
             <WeekStrip days={week.days} />
             <StartCard />
+            <VerseCard key={today} today={today} />
             <Grid columnCount={2}>
                 <MetricCard
                     label={t('home.thisWeek')}

@@ -14,7 +14,11 @@ import { QueryProvider } from './query-provider';
 /** The routes that need an onboarded account. A route missing from this list is unprotected. */
 const MAIN_ROUTE_NAMES = [
     'heart-rate-sensor',
+    'settings/about',
     'settings/index',
+    'settings/max-heart-rate',
+    'settings/name',
+    'settings/reminders',
     'workout/[workoutId]/edit',
     'workout/[workoutId]/index',
 ];
@@ -29,6 +33,7 @@ function AccountStack(): ReactElement {
             <Stack.Protected guard={hasProfile && hasSeenPermissionPrompts}>
                 <Stack.Screen name="(tabs)" />
                 <Stack.Screen name="record" options={{ animation: 'slide_from_bottom' }} />
+                <Stack.Screen name="verse" options={{ animation: 'slide_from_bottom' }} />
                 {MAIN_ROUTE_NAMES.map((name) => (
                     <Stack.Screen key={name} name={name} />
                 ))}

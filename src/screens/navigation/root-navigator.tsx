@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useIsSignedIn } from '@/hooks/use-runtime';
 
+import { useAppearance } from './use-appearance';
+
 export function RootNavigator(): ReactElement {
     const isSignedIn = useIsSignedIn();
+    useAppearance();
 
     return (
         <Stack screenOptions={{ headerShown: false }}>

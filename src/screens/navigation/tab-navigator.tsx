@@ -3,15 +3,22 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useEffect } from 'react';
 
 import { useRecorderState } from '@/hooks/use-recorder';
+import { useServices } from '@/hooks/use-runtime';
 
 import { TabBar } from './tab-bar';
 
 export function TabNavigator(): ReactElement {
+    const { notifications } = useServices();
     const isInterrupted = useRecorderState((state) => state.recording?.status === 'interrupted');
 
     useEffect(() => {
         if (isInterrupted) router.navigate('/record');
     }, [isInterrupted]);
+
+    useEffect(
+        () => notifications.watchOpenedPaths((path) => router.navigate(path)),
+        [notifications],
+    );
 
     return (
         <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

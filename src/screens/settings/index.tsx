@@ -1,20 +1,52 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/layout/headers';
-import { ListGroup } from '@/components/layout/list';
+import { ListGroup, ListRow } from '@/components/layout/list';
 import { Screen } from '@/components/layout/screen';
 import { HeartRateSensorRow } from '@/components/workout/heart-rate-sensor-row';
+import { useHasReminder } from '@/hooks/use-device-preferences';
+import { useMaxHr } from '@/hooks/use-settings';
+import { describeHeartRate, formatMeasurement } from '@/locale/measurements';
 
+import { ExportRow } from './components/export-row';
+import { PreferenceList } from './components/preference-list';
 import { SignOutRow } from './components/sign-out-row';
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
+    const maxHr = useMaxHr();
+    const hasReminder = useHasReminder();
 
     return (
         <Screen header={<StackHeader title={t('settings.title')} />}>
+            <PreferenceList />
             <ListGroup>
+                <ListRow
+                    icon={Gauge}
+                    label={t('settings.maxHr.title')}
+                    value={formatMeasurement(describeHeartRate(maxHr))}
+                    onPress={() => router.navigate('/settings/max-heart-rate')}
+                />
                 <HeartRateSensorRow />
+                <ListRow
+                    icon={Bell}
+                    label={t('settings.reminders.title')}
+                    value={t(hasReminder ? 'common.on' : 'common.off')}
+                    onPress={() => router.navigate('/settings/reminders')}
+                />
+            </ListGroup>
+            <ListGroup>
+                <ExportRow />
+                <ListRow
+                    icon={Info}
+                    label={t('settings.about.title')}
+                    onPress={() => router.navigate('/settings/about')}
+                />
             </ListGroup>
             <ListGroup>
                 <SignOutRow />

@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../subscription';
 export interface SystemService {
     /** Opens this app's page in the system settings. */
     openAppSettings(): Promise<void>;
+    /** Sets the colour scheme of this app's system views; `null` follows the device. */
+    overrideColorScheme(colorScheme: 'light' | 'dark' | null): void;
     /** Calls `listener` each time the app returns to the foreground. */
     watchForeground(listener: () => void): Unsubscribe;
 }

@@ -1,5 +1,10 @@
+const { Agent } = require('node:http');
+
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
+
+// The emulator closes a listener's socket after each response, so reusing one causes ECONNRESET.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 /**
  * React Native's test environment with working network APIs, so that the React Native build of

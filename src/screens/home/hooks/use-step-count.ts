@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getMidnightMs, type LocalDate } from '@/domain/dates';
+import { type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
 import { useServices } from '@/hooks/use-runtime';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -11,15 +11,8 @@ export function useStepCount(today: LocalDate, isPermitted: boolean): number | u
 
     return useQuery({
         queryKey: ['stepCount', today],
-        queryFn: () => {
-            const nowMs = clock.getWallTimeMs();
-            // On a day with a DST change, the offset at midnight differs from the offset now.
-            const estimatedMidnightMs = getMidnightMs(today, clock.getUtcOffsetMin(nowMs));
-            return health.getStepCount(
-                getMidnightMs(today, clock.getUtcOffsetMin(estimatedMidnightMs)),
-                nowMs,
-            );
-        },
+        queryFn: () =>
+            health.getStepCount(resolveLocalTimeMs(today, 0, clock), clock.getWallTimeMs()),
         enabled: isPermitted,
         refetchInterval: REFRESH_INTERVAL_MS,
     }).data;

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -9,6 +10,7 @@ import { IconButton } from '@/components/buttons/icon-button';
 import { ActionSheet } from '@/components/overlays/action-sheet';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import type { Workout } from '@/domain/schema';
+import { useExportWorkoutMutation } from '@/hooks/use-export';
 
 export function SummaryMenu({
     workout,
@@ -18,6 +20,7 @@ export function SummaryMenu({
     onDelete(): void;
 }): ReactElement {
     const { t } = useTranslation();
+    const { mutate: exportWorkout } = useExportWorkoutMutation(workout);
     const [openSheet, setOpenSheet] = useState<'actions' | 'delete' | null>(null);
 
     return (
@@ -36,6 +39,7 @@ export function SummaryMenu({
                             icon: Pencil,
                             onPress: () => router.navigate(`/workout/${workout.id}/edit`),
                         },
+                        { label: t('summary.exportGpx'), icon: Download, onPress: exportWorkout },
                         {
                             label: t('summary.delete.action'),
                             icon: Trash,

@@ -14,6 +14,7 @@ import {
 } from '@/locale/measurements';
 
 import { ChartCard } from './chart-card';
+import { HeartRateZones } from './heart-rate-zones';
 
 const MAX_SAMPLE_COUNT = 120;
 
@@ -42,7 +43,9 @@ export function TrackCharts({
                 color="danger"
                 minYSpan={30}
                 describeValue={describeHeartRate}
-            />
+            >
+                <HeartRateZones analysis={analysis} />
+            </ChartCard>
             {avgSpeedMps !== null && (
                 <>
                     <ChartCard

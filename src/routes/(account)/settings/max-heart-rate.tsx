@@ -1,0 +1,1 @@
+export { MaxHeartRateScreen as default } from '@/screens/settings/max-heart-rate';

@@ -1,0 +1,1 @@
+export { VerseScreen as default } from '@/screens/verse';

@@ -1,0 +1,50 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/banner';
+import { StackHeader } from '@/components/layout/headers';
+import { Screen } from '@/components/layout/screen';
+import {
+    useDevicePreferences,
+    useHasReminder,
+    usePatchDevicePreferencesMutation,
+} from '@/hooks/use-device-preferences';
+import { useNotificationPermission } from '@/hooks/use-permissions';
+import { useServices } from '@/hooks/use-runtime';
+
+import { ReminderList } from './components/reminder-list';
+
+export function RemindersScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { system } = useServices();
+    const { permission } = useNotificationPermission();
+    const preferences = useDevicePreferences();
+    const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
+    const isBlocked = useHasReminder() && permission !== undefined && permission !== 'granted';
+
+    return (
+        <Screen header={<StackHeader title={t('settings.reminders.title')} />}>
+            {isBlocked && (
+                <Banner
+                    icon={BellOff}
+                    message={t('settings.reminders.denied')}
+                    actions={[
+                        {
+                            label: t('common.openSettings'),
+                            onPress: () => system.openAppSettings(),
+                        },
+                    ]}
+                />
+            )}
+            <ReminderList
+                icon={BookOpen}
+                label={t('verse.title')}
+                description={t('settings.reminders.verse')}
+                reminder={preferences.verseReminder}
+                onChange={(verseReminder) => patchPreferences({ verseReminder })}
+            />
+        </Screen>
+    );
+}

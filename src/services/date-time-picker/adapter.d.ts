@@ -1,0 +1,4 @@
+import type { DateTimePickerService } from '.';
+
+/** Implemented by adapter.ios.tsx and adapter.android.ts. */
+export function createDateTimePickerAdapter(): DateTimePickerService;
