@@ -23,6 +23,8 @@ const config: ExpoConfig = {
     },
     android: {
         package: APPLICATION_ID,
+        // A backup would copy raw tracks and the session's refresh token to other devices.
+        allowBackup: false,
         adaptiveIcon: {
             foregroundImage: './assets/images/adaptive-icon.png',
             monochromeImage: './assets/images/monochrome-icon.png',

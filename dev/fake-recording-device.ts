@@ -90,6 +90,7 @@ export class FakeRecordingDevice {
             services: this.services,
             storage: new TypedStorage(this.accountStore),
             heartRateMonitor: this.heartRateMonitor,
+            hasSavedWorkout: (id) => this.savedRecordings.some((recording) => recording.id === id),
             saveWorkout: (recording) => {
                 if (this.saveError) throw this.saveError;
                 this.savedRecordings.push(recording);

@@ -19,6 +19,10 @@ export class FakeHeartRate implements HeartRateService {
         return [...this.connections.keys()];
     }
 
+    async getStatus(): Promise<BluetoothStatus> {
+        return this.bluetoothStatus;
+    }
+
     async requestAccess(): Promise<BluetoothStatus> {
         return this.bluetoothStatus;
     }

@@ -6,8 +6,13 @@ export class FakeSystem implements SystemService {
     colorSchemeOverride: 'light' | 'dark' | null = null;
 
     private readonly foregroundListeners = new ListenerSet();
+    private readonly backgroundListeners = new ListenerSet();
 
     async openAppSettings(): Promise<void> {
+        this.settingsOpenCount++;
+    }
+
+    async openLocationSettings(): Promise<void> {
         this.settingsOpenCount++;
     }
 
@@ -17,6 +22,14 @@ export class FakeSystem implements SystemService {
 
     watchForeground(listener: () => void): Unsubscribe {
         return this.foregroundListeners.addListener(listener);
+    }
+
+    watchBackground(listener: () => void): Unsubscribe {
+        return this.backgroundListeners.addListener(listener);
+    }
+
+    emitBackground(): void {
+        this.backgroundListeners.notifyListeners();
     }
 
     emitForeground(): void {

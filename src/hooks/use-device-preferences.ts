@@ -20,7 +20,7 @@ export function useDevicePreferences(): DevicePreferences {
     });
 }
 
-export function usePatchDevicePreferencesMutation(): UseMutationResult<
+export function useUpdateDevicePreferencesMutation(): UseMutationResult<
     void,
     Error,
     Partial<DevicePreferences>

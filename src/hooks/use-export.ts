@@ -9,52 +9,41 @@ import { showToast } from '@/stores/toast';
 
 import { useSession } from './use-session';
 
-function showExportError(error: unknown): void {
-    showToast(
-        i18n.t(error instanceof ApiError ? 'settings.export.downloadFailed' : 'errors.saveFailed'),
+function getErrorMessage(error: unknown): string {
+    return i18n.t(
+        error instanceof ApiError ? 'settings.export.downloadFailed' : 'errors.saveFailed',
     );
 }
 
 export function useExportWorkoutMutation(workout: Workout): UseMutationResult<void, Error, void> {
     const session = useSession();
 
-    return useMutation<void>({
+    return useMutation({
         mutationFn: () => exportWorkout(session, workout),
-        onError: showExportError,
+        onError: (error) => showToast(getErrorMessage(error)),
     });
 }
 
 interface ArchiveExport {
-    isExporting: boolean;
     progress: ExportProgress | null;
-    startExport(): void;
-    cancelExport(): void;
+    /** Set when the export has succeeded or failed. */
+    resultMessage: string | null;
 }
 
-/** Leaving the screen cancels the export. */
+/** Starts the export on mount and cancels it on unmount. */
 export function useArchiveExport(): ArchiveExport {
     const session = useSession();
-    const [isExporting, setIsExporting] = useState(false);
     const [progress, setProgress] = useState<ExportProgress | null>(null);
+    const [resultMessage, setResultMessage] = useState<string | null>(null);
 
     useEffect(() => {
-        if (!isExporting) return;
         const controller = new AbortController();
-        const { signal } = controller;
-        exportAllWorkouts(session, { signal, onProgress: setProgress })
-            .catch((error: unknown) => {
-                if (!signal.aborted) showExportError(error);
-            })
-            .finally(() => {
-                if (!signal.aborted) setIsExporting(false);
-            });
+        exportAllWorkouts(session, { signal: controller.signal, onProgress: setProgress }).then(
+            () => setResultMessage(i18n.t('settings.export.complete')),
+            (error: unknown) => setResultMessage(getErrorMessage(error)),
+        );
         return () => controller.abort();
-    }, [session, isExporting]);
+    }, [session]);
 
-    return {
-        isExporting,
-        progress,
-        startExport: () => setIsExporting(true),
-        cancelExport: () => setIsExporting(false),
-    };
+    return { progress, resultMessage };
 }

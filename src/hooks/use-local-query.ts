@@ -35,8 +35,6 @@ export function useLocalQuery<Data>({
         queryFn: readData,
         initialData: readData,
         staleTime: Infinity,
-        // A write between the first render and the subscription would otherwise be missed.
-        refetchOnMount: 'always',
         throwOnError: true,
         meta: { formatNames: formats.map(({ name }) => name) },
     });
@@ -69,6 +67,9 @@ export function invalidateQueriesOnChange(
             predicate: ({ meta }) => names.some((name) => meta?.formatNames.includes(name)),
         });
     }
+
+    // A write between the first render and this subscription would otherwise be missed.
+    void queryClient.invalidateQueries({ predicate: ({ meta }) => meta !== undefined });
 
     return storage.watchChanges((formatName) => {
         if (changedNames.size === 0) queueMicrotask(invalidateQueries);

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { HealthPermission } from '@/services/health';
+import type { BluetoothStatus } from '@/services/heart-rate';
 import type { LocationPermission } from '@/services/location';
 import type { NotificationPermission } from '@/services/notifications';
 import { showToast } from '@/stores/toast';
@@ -66,5 +67,15 @@ export function useNotificationPermission(): PermissionState<NotificationPermiss
         'notifications',
         () => notifications.getPermission(),
         () => notifications.requestPermission(),
+    );
+}
+
+export function useBluetoothStatus(): PermissionState<BluetoothStatus> {
+    const { heartRate } = useServices();
+
+    return usePermission(
+        'bluetooth',
+        () => heartRate.getStatus(),
+        () => heartRate.requestAccess(),
     );
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { RecorderState } from '@/recording';
 
+import { useIsForeground } from './use-is-foreground';
 import { useSession } from './use-session';
 
 /** Shorter than a second, so that timer drift never makes the display skip one. */
@@ -15,13 +16,14 @@ export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => S
 /** Keeps the displayed time advancing while no fixes arrive. */
 export function useRecorderRefresh(): void {
     const { recorder } = useSession();
+    const isForeground = useIsForeground();
     const isRunning = useRecorderState(
         ({ countdown, recording }) => countdown !== null || recording?.status === 'recording',
     );
 
     useEffect(() => {
-        if (!isRunning) return;
+        if (!isRunning || !isForeground) return;
         const timer = setInterval(() => recorder.refreshState(), REFRESH_INTERVAL_MS);
         return () => clearInterval(timer);
-    }, [recorder, isRunning]);
+    }, [recorder, isRunning, isForeground]);
 }

@@ -23,7 +23,7 @@ export function useMaxHr(): number {
     return useSettings().maxHr ?? DEFAULT_MAX_HR;
 }
 
-export function usePatchSettingsMutation(): UseMutationResult<void, Error, SettingsPatch> {
+export function useUpdateSettingsMutation(): UseMutationResult<void, Error, SettingsPatch> {
     const session = useSession();
 
     return useLocalMutation((patch: SettingsPatch) => updateSettings(session, patch));

@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getLocalDate, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
+import { getToday } from '@/services/clock';
 
 import { useServices } from './use-runtime';
 
@@ -32,8 +33,5 @@ export function useToday(): LocalDate {
         [clock, system],
     );
 
-    return useSyncExternalStore(watchClock, () => {
-        const nowMs = clock.getWallTimeMs();
-        return getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs));
-    });
+    return useSyncExternalStore(watchClock, () => getToday(clock));
 }

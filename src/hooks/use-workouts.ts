@@ -1,14 +1,14 @@
 import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
+    type DateRange,
     deleteWorkout,
-    getWorkout,
+    getReadableWorkout,
     listLatestWorkouts,
     listWorkoutSummaries,
     loadTrack,
     updateWorkout,
 } from '@/crud/workout';
-import type { LocalDate } from '@/domain/dates';
 import type { Workout, WorkoutPatch, WorkoutSummary } from '@/domain/schema';
 import { analyzeTrack, type TrackAnalysis } from '@/domain/track';
 import { workoutFormat, workoutIndexFormat } from '@/storage/formats';
@@ -22,7 +22,7 @@ export function useStoredWorkout(workoutId: string): Workout | null {
     return useLocalQuery({
         queryKey: ['workout', workoutId],
         formats: [workoutFormat],
-        readData: () => getWorkout(session, workoutId),
+        readData: () => getReadableWorkout(session, workoutId),
     });
 }
 
@@ -37,10 +37,7 @@ export function useLatestWorkouts(count: number): Workout[] {
 }
 
 /** Newest first. Without `dateRange`, the whole history. */
-export function useWorkoutSummaries(dateRange?: {
-    startDate: LocalDate;
-    endDate: LocalDate;
-}): WorkoutSummary[] {
+export function useWorkoutSummaries(dateRange?: DateRange): WorkoutSummary[] {
     const session = useSession();
 
     return useLocalQuery({
@@ -63,10 +60,14 @@ export function useTrackAnalysisQuery({ id, type }: Workout): UseQueryResult<Tra
 }
 
 export function useIsWorkoutPending(workoutId: string): boolean {
-    return useSyncState((state) => state.pendingWorkoutIds.includes(workoutId));
+    return useSyncState(
+        ({ pendingWorkoutIds, refusedEntries }) =>
+            pendingWorkoutIds.includes(workoutId) ||
+            refusedEntries.some((entry) => entry.workoutId === workoutId),
+    );
 }
 
-export function usePatchWorkoutMutation(
+export function useUpdateWorkoutMutation(
     workoutId: string,
 ): UseMutationResult<void, Error, WorkoutPatch> {
     const session = useSession();
@@ -74,7 +75,7 @@ export function usePatchWorkoutMutation(
     return useLocalMutation((patch: WorkoutPatch) => updateWorkout(session, workoutId, patch));
 }
 
-export function useRemoveWorkoutMutation(workoutId: string): UseMutationResult<void, Error, void> {
+export function useDeleteWorkoutMutation(workoutId: string): UseMutationResult<void, Error, void> {
     const session = useSession();
 
     return useLocalMutation(() => deleteWorkout(session, workoutId));

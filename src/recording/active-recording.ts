@@ -50,12 +50,14 @@ export class ActiveRecording {
         this.recordingClock = new RecordingClock(clock, this.recoveredElapsedMs + snapshotAgeMs);
     }
 
+    /** The recording started `elapsedMs` ago. */
     static createRecording(
         clock: ClockService,
         storage: TypedStorage,
         { type, planWorkoutId = null }: StartOptions,
+        elapsedMs: number,
     ): ActiveRecording {
-        const startedAt = clock.getWallTimeMs();
+        const startedAt = clock.getWallTimeMs() - elapsedMs;
         const utcOffsetMin = clock.getUtcOffsetMin(startedAt);
         const snapshot: RecordingSnapshot = {
             metadata: { id: nanoid(), type, planWorkoutId, startedAt, utcOffsetMin },
@@ -64,7 +66,7 @@ export class ActiveRecording {
             pauseStartSec: null,
             checkpoint: { elapsedMs: 0, wallTimeMs: startedAt },
         };
-        const recording = new ActiveRecording(clock, new Journal(storage), snapshot, 0);
+        const recording = new ActiveRecording(clock, new Journal(storage), snapshot, elapsedMs);
         recording.writeJournal();
         return recording;
     }

@@ -51,3 +51,11 @@ test('cancelCountdown stops location updates', () => {
 
     expect(device.services.location.isUpdating).toBe(false);
 });
+
+test('counts the time from the end of the countdown if no sample arrives', () => {
+    device.services.clock.advanceTime(603_000);
+
+    device.recorder.refreshState();
+
+    expect(device.getRecording().stats.durationSec).toBe(600);
+});

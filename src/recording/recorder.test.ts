@@ -256,3 +256,14 @@ test('discardRecording saves no workout', async () => {
 
     expect(device.savedRecordings).toEqual([]);
 });
+
+test('resumeRecording completes the save of a recording whose workout is already stored', async () => {
+    await device.startRun();
+    device.simulateMovement({ durationSec: 100, speedMps: 3 });
+    device.recorder.pauseRecording();
+    device.savedRecordings.push({ id: device.getRecording().id });
+
+    await device.recorder.resumeRecording();
+
+    expect(device.getRecording()).toBeNull();
+});

@@ -22,6 +22,8 @@ interface RecorderDependencies {
     heartRateMonitor: HeartRateMonitor;
     /** Must store the workout before it returns, and be idempotent for one `id`. */
     saveWorkout: (recording: FinishedRecording) => void;
+    /** Whether a call of `saveWorkout` for `id` stored its workout, even if the call then failed. */
+    hasSavedWorkout: (id: string) => boolean;
 }
 
 /** The recording state machine of one account; see docs/recording.md. It has no timers. */
@@ -83,6 +85,11 @@ export class Recorder {
 
     /** Rejects, and the recording stays interrupted, if location updates cannot start. */
     async resumeRecording(): Promise<void> {
+        // saveWorkout ignores a stored id, so whatever was recorded from here on would be lost.
+        if (this.recording && this.dependencies.hasSavedWorkout(this.recording.getState().id)) {
+            this.finishRecording();
+            return;
+        }
         if (this.recording?.getStatus() === 'interrupted') {
             const hasStarted = await this.startSensors();
             if (!hasStarted) return;
@@ -162,7 +169,12 @@ export class Recorder {
             return;
         }
         this.pendingStart = null;
-        this.recording = ActiveRecording.createRecording(services.clock, storage, options);
+        this.recording = ActiveRecording.createRecording(
+            services.clock,
+            storage,
+            options,
+            Math.round(0 - remainingMs),
+        );
     }
 
     private addSamples(samples: LocationSample[]): void {

@@ -1,6 +1,6 @@
 import { AccountApi, type AuthUser, type FirebaseClient } from '@/api';
 import type { AccountContext } from '@/crud/account-context';
-import { saveWorkout } from '@/crud/workout';
+import { hasSavedWorkout, saveWorkout } from '@/crud/workout';
 import { type HeartRateMonitor, Recorder } from '@/recording';
 import type { Services } from '@/services';
 import { openAccountStorage } from '@/storage/typed-storage';
@@ -9,6 +9,7 @@ import { startAccountSync } from '@/sync';
 /** Everything that exists only while one account is signed in. */
 export interface AccountSession extends AccountContext {
     recorder: Recorder;
+    restartListeners(): void;
     /** Called by the runtime. It removes no stored value. */
     dispose(): void;
 }
@@ -30,12 +31,14 @@ export function openAccountSession(
         services,
         storage,
         heartRateMonitor,
+        hasSavedWorkout: (workoutId) => hasSavedWorkout(account, workoutId),
         saveWorkout: (recording) => saveWorkout(account, recording),
     });
 
     return {
         ...account,
         recorder,
+        restartListeners: sync.restartListeners,
         dispose() {
             recorder.dispose();
             sync.dispose();

@@ -7,8 +7,9 @@ import {
     FirebaseClient,
     type FirebaseSettings,
 } from '@/api';
-import { HeartRateMonitor } from '@/recording';
+import { HeartRateMonitor, type RecorderState } from '@/recording';
 import type { Services } from '@/services';
+import type { Unsubscribe } from '@/services/subscription';
 import { activeAccountFormat } from '@/storage/formats';
 import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
 
@@ -48,6 +49,7 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
     const heartRateMonitor = new HeartRateMonitor({ services, deviceStorage });
     const store = createStore<AppState>(() => ({ session: null, isOnline: true }));
     let hasAuthReported = false;
+    let cancelDeferredClose: Unsubscribe | undefined;
 
     function openSession(user: AuthUser): void {
         const session = openAccountSession(user, { services, client, heartRateMonitor });
@@ -57,12 +59,24 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
     function closeSession(): void {
         const { session } = store.getState();
         if (!session) return;
+        cancelDeferredClose?.();
         deviceStorage.removeValue(activeAccountFormat);
         session.dispose();
         store.setState({ session: null });
     }
 
+    /** Revoked credentials must not stop GPS during a workout. Requests fail in the meantime. */
+    function closeSessionAfterRecording({ recorder }: AccountSession): void {
+        function closeIfIdle({ recording }: RecorderState): void {
+            if (!recording || recording.status === 'interrupted') closeSession();
+        }
+
+        cancelDeferredClose = recorder.store.subscribe(closeIfIdle);
+        closeIfIdle(recorder.store.getState());
+    }
+
     function reconcileSession(user: AuthUser | null): void {
+        cancelDeferredClose?.();
         const { session } = store.getState();
         const isInterruptedSignOut = !hasAuthReported && user !== null && session === null;
         hasAuthReported = true;
@@ -71,6 +85,7 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
             return;
         }
         if (user?.userId === session?.userId) return;
+        if (!user && session) return closeSessionAfterRecording(session);
 
         closeSession();
         if (!user) return;

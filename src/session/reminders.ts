@@ -1,8 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { addDays, getLocalDate, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
+import { addDays, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
 import { getVerseForDate } from '@/domain/verse';
 import type { Services } from '@/services';
+import { getToday } from '@/services/clock';
 import type { ScheduledNotification } from '@/services/notifications';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 import {
@@ -32,7 +33,7 @@ function listNotifications(
     if (!reminder.isEnabled) return [];
 
     const nowMs = clock.getWallTimeMs();
-    const today = getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs));
+    const today = getToday(clock);
     const dates = Array.from({ length: SCHEDULED_DAY_COUNT }, (_, index) => addDays(today, index));
 
     return dates.flatMap((date) => {
@@ -55,6 +56,7 @@ export function startReminders({
     store,
 }: ReminderDependencies): Unsubscribe {
     let lastUpdate = Promise.resolve();
+    let lastScheduleJson: string | null = null;
 
     function createSchedule(): ScheduledNotification[] {
         if (!store.getState().session) return [];
@@ -62,9 +64,20 @@ export function startReminders({
         return listNotifications(services, verseReminder, createVerseContent);
     }
 
+    async function replaceChangedSchedule(): Promise<void> {
+        const schedule = createSchedule();
+        const scheduleJson = JSON.stringify(schedule);
+        if (scheduleJson === lastScheduleJson) return;
+        lastScheduleJson = null;
+        await services.notifications.replaceSchedule(schedule);
+        // iOS discards what is scheduled without permission, so the next update must repeat it.
+        if ((await services.notifications.getPermission()) === 'granted')
+            lastScheduleJson = scheduleJson;
+    }
+
     function updateSchedule(): void {
         lastUpdate = lastUpdate
-            .then(() => services.notifications.replaceSchedule(createSchedule()))
+            .then(replaceChangedSchedule)
             .catch((error: unknown) => console.warn('replaceSchedule failed', error));
     }
 

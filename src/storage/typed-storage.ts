@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueService, KeyValueStore } from '@/services/key-value';
-import type { Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/subscription';
 
 export interface StoredFormat<Value> {
     /** The key prefix. It must not contain `/`. */
@@ -38,7 +38,7 @@ function parseStoredValue<Value>(format: StoredFormat<Value>, json: string): Val
 
 /** Stores versioned JSON under `<format name>/<id>` and validates it on each read. */
 export class TypedStorage {
-    private readonly listeners = new Set<(formatName: string) => void>();
+    private readonly listeners = new ListenerSet<[formatName: string]>();
 
     constructor(private readonly store: KeyValueStore) {}
 
@@ -71,12 +71,12 @@ export class TypedStorage {
 
     writeValue<Value>(format: StoredFormat<Value>, value: Value, id: string = SINGLETON_ID): void {
         this.store.set(`${format.name}/${id}`, JSON.stringify({ version: format.version, value }));
-        this.notifyListeners(format.name);
+        this.listeners.notifyListeners(format.name);
     }
 
     removeValue(format: StoredFormat<unknown>, id: string = SINGLETON_ID): void {
         this.store.remove(`${format.name}/${id}`);
-        this.notifyListeners(format.name);
+        this.listeners.notifyListeners(format.name);
     }
 
     /** Scans every key of the store, so the cost grows with the account's history. */
@@ -90,12 +90,7 @@ export class TypedStorage {
 
     /** Calls `listener` synchronously after each write and removal. */
     watchChanges(listener: (formatName: string) => void): Unsubscribe {
-        this.listeners.add(listener);
-        return () => this.listeners.delete(listener);
-    }
-
-    private notifyListeners(formatName: string): void {
-        this.listeners.forEach((listener) => listener(formatName));
+        return this.listeners.addListener(listener);
     }
 }
 

@@ -10,6 +10,7 @@ import { createSyncStore } from './sync-store';
 
 export interface AccountSync {
     context: SyncContext;
+    restartListeners(): void;
     dispose(): void;
 }
 
@@ -24,10 +25,7 @@ export function startAccountSync(
         operations: OPERATIONS,
         onStateChange: (state) => syncStore.setState(state),
         // New snapshots replace the dismissed edits with the server's values.
-        onDismiss: () => {
-            stopListeners();
-            updateListeners();
-        },
+        onDismiss: restartListeners,
     });
     const context: SyncContext = { api, storage, outbox, syncStore };
     const listeners = LISTENERS.map(
@@ -36,12 +34,17 @@ export function startAccountSync(
     let isOnline = false;
 
     function stopListeners(): void {
-        listeners.forEach((listener) => listener.stop());
+        listeners.forEach((listener) => listener.stopListening());
     }
 
     function updateListeners(): void {
-        if (isOnline) listeners.forEach((listener) => listener.start());
+        if (isOnline) listeners.forEach((listener) => listener.startListening());
         else stopListeners();
+    }
+
+    function restartListeners(): void {
+        stopListeners();
+        updateListeners();
     }
 
     const unwatchConnectivity = network.watchConnectivity((isNowOnline) => {
@@ -56,6 +59,7 @@ export function startAccountSync(
 
     return {
         context,
+        restartListeners,
         dispose() {
             unwatchConnectivity();
             unwatchForeground();

@@ -25,6 +25,8 @@ export interface Operation<Payload = unknown> {
     payloadSchema: z.ZodType<Payload>;
     /** A new entry removes the earlier entries of its queue. */
     supersedesQueue?: boolean;
+    /** A refused entry cannot be dismissed, because its record would never reach the server. */
+    isRequired?: boolean;
     getQueue(payload: Payload): OutboxQueue;
     /** It must be idempotent: an entry is sent again whenever the outcome is unknown. */
     sendPayload(context: OperationContext, payload: Payload): Promise<unknown>;

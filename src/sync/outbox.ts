@@ -24,7 +24,11 @@ function getOutboxState(entries: OutboxEntry[]): OutboxState {
         pendingCount: pendingEntries.length,
         refusedEntries: entries
             .filter(({ isRefused }) => isRefused)
-            .map(({ id, queue }) => ({ id, workoutId: queue.workoutId })),
+            .map(({ id, queue, operation }) => ({
+                id,
+                workoutId: queue.workoutId,
+                isDismissible: !operation.isRequired,
+            })),
     };
 }
 
@@ -87,7 +91,9 @@ export class Outbox {
     }
 
     dismissRefusedEntries(): void {
-        const refusedEntries = this.listRefusedEntries();
+        const refusedEntries = this.listRefusedEntries().filter(
+            ({ operation }) => !operation.isRequired,
+        );
         for (const { operation, payload } of refusedEntries) {
             operation.onDismiss?.(this.options.context, payload);
         }

@@ -12,13 +12,13 @@ beforeEach(() => {
     unsubscribe = jest.fn();
     subscribe = jest.fn(() => unsubscribe);
     listener = new RestartingListener(subscribe);
-    listener.start();
+    listener.startListening();
 });
 
 afterEach(() => jest.useRealTimers());
 
 test('subscribes once when start is repeated', () => {
-    listener.start();
+    listener.startListening();
 
     expect(subscribe).toHaveBeenCalledTimes(1);
 });
@@ -55,7 +55,7 @@ test('resets the delay after a snapshot', () => {
 test('does not restart after stop', () => {
     failSubscription();
 
-    listener.stop();
+    listener.stopListening();
     jest.runAllTimers();
 
     expect(subscribe).toHaveBeenCalledTimes(1);

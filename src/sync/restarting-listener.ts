@@ -17,7 +17,7 @@ export class RestartingListener {
     constructor(private readonly subscribe: (events: ListenerEvents) => Unsubscribe) {}
 
     /** Idempotent. Ends a wait for a retry. */
-    start(): void {
+    startListening(): void {
         clearTimeout(this.retryTimer);
         this.unsubscribe ??= this.subscribe({
             onSynced: () => {
@@ -27,15 +27,18 @@ export class RestartingListener {
         });
     }
 
-    stop(): void {
+    stopListening(): void {
         clearTimeout(this.retryTimer);
         this.unsubscribe?.();
         this.unsubscribe = null;
     }
 
     private scheduleRestart(): void {
-        this.stop();
+        this.stopListening();
         this.failureCount++;
-        this.retryTimer = setTimeout(() => this.start(), getRetryDelayMs(this.failureCount));
+        this.retryTimer = setTimeout(
+            () => this.startListening(),
+            getRetryDelayMs(this.failureCount),
+        );
     }
 }

@@ -9,6 +9,7 @@ export type ProfileStatus = 'loading' | 'missing' | 'loaded';
 export interface RefusedEntry {
     id: string;
     workoutId: string | null;
+    isDismissible: boolean;
 }
 
 export interface OutboxState {

@@ -32,10 +32,6 @@ export async function enterText(label: string, text: string) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export function waitForTextRemoval(text: Name) {
-    return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
 export function waitForUpload(runtime: AppRuntime) {
     return waitFor(() =>
         expect(runtime.store.getState().session?.syncStore.getState().pendingCount).toBe(0),

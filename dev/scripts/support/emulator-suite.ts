@@ -1,4 +1,4 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -18,6 +18,7 @@ export interface EmulatorOptions {
 }
 
 const READY_MESSAGE = 'All emulators ready';
+const DEBUG_LOG_LINE_COUNT = 30;
 
 /**
  * The CLI takes addresses only from its configuration file, and refuses sources outside the
@@ -31,6 +32,7 @@ async function writeInstanceConfig(address: EmulatorAddress): Promise<string> {
         firestore: { host, port: firestorePort, websocketPort: await findFreePort() },
         functions: { host, port: functionsPort },
         hub: { host: LOOPBACK_HOST, port: await findFreePort() },
+        logging: { host: LOOPBACK_HOST, port: await findFreePort() },
         eventarc: { host: LOOPBACK_HOST, port: await findFreePort() },
         tasks: { host: LOOPBACK_HOST, port: await findFreePort() },
     };
@@ -59,9 +61,16 @@ function waitUntilReady(cli: RunningProcess, { onOutput }: EmulatorOptions): Pro
             if (isReady) resolve();
         });
         cli.child.once('close', () => {
-            reject(new ScriptError(`${startupLines.join('\n')}\nThe emulators failed to start.`));
+            reject(new Error(`${startupLines.join('\n')}\nThe emulators failed to start.`));
         });
     });
+}
+
+/** The CLI writes the cause of an unexpected error only to its debug log. */
+async function readDebugLogEnd(instanceDirectory: string): Promise<string> {
+    const logPath = path.join(instanceDirectory, 'firebase-debug.log');
+    const text = await readFile(logPath, 'utf8').catch(() => '');
+    return text.split('\n').slice(-DEBUG_LOG_LINE_COUNT).join('\n');
 }
 
 /** Resolves when the Auth, Firestore and Functions emulators accept requests at `address`. */
@@ -98,6 +107,8 @@ export async function startEmulators(
             },
         },
     );
-    await waitUntilReady(cli, options);
+    await waitUntilReady(cli, options).catch(async (error: Error) => {
+        throw new ScriptError(`${await readDebugLogEnd(instanceDirectory)}${error.message}`);
+    });
     return cli;
 }

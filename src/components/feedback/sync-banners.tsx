@@ -24,16 +24,20 @@ export function OfflineBanner(): ReactElement | null {
 export function RefusedWritesBanner(): ReactElement | null {
     const { t } = useTranslation();
     const { outbox } = useSession();
-    const count = useSyncState((state) => state.refusedEntries.length);
-    if (count === 0) return null;
+    const entries = useSyncState((state) => state.refusedEntries);
+    if (entries.length === 0) return null;
+
+    const retryAction = { label: t('common.retry'), onPress: () => outbox.retryRefusedEntries() };
+    const dismissAction = {
+        label: t('common.dismiss'),
+        onPress: () => outbox.dismissRefusedEntries(),
+    };
+    const canDismiss = entries.some(({ isDismissible }) => isDismissible);
 
     return (
         <Banner
-            message={t('sync.refused', { count })}
-            actions={[
-                { label: t('common.dismiss'), onPress: () => outbox.dismissRefusedEntries() },
-                { label: t('common.retry'), onPress: () => outbox.retryRefusedEntries() },
-            ]}
+            message={t('sync.refused', { count: entries.length })}
+            actions={canDismiss ? [dismissAction, retryAction] : [retryAction]}
         />
     );
 }

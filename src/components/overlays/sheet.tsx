@@ -26,7 +26,10 @@ interface SheetProps {
     children: ReactNode;
 }
 
-/** A bottom sheet that opens when it mounts and closes when it unmounts. */
+/**
+ * A bottom sheet that opens when it mounts and closes when it unmounts. Unmount it only on a user's
+ * action: BottomSheetModal ignores an unmount before its opening animation has started.
+ */
 export function Sheet({
     title,
     isContentDraggable = true,

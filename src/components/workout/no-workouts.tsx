@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/use-runtime';
 import { useSyncState } from '@/hooks/use-session';
 
 import { Button } from '../buttons/button';
+import { DownloadTimeoutBanner } from '../feedback/download-timeout-banner';
 import { Skeleton } from '../feedback/skeleton';
 import { Column } from '../primitives/stack';
 import { Text } from '../primitives/text';
@@ -16,7 +17,14 @@ export function NoWorkouts({ title, message }: { title: string; message: string 
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const hasLoadedWorkouts = useSyncState((state) => state.hasLoadedWorkouts);
-    if (isOnline && !hasLoadedWorkouts) return <Skeleton heights={[82, 82, 82]} />;
+    if (isOnline && !hasLoadedWorkouts) {
+        return (
+            <>
+                <DownloadTimeoutBanner />
+                <Skeleton heights={[82, 82, 82]} />
+            </>
+        );
+    }
 
     return (
         <Column gap={3} style={styles.container}>

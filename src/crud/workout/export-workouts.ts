@@ -4,7 +4,8 @@ import { createGpx } from '@/domain/gpx';
 import type { Workout } from '@/domain/schema';
 
 import type { AccountContext } from '../account-context';
-import { listLatestWorkouts } from './list-latest-workouts';
+import { getWorkout } from './get-workout';
+import { listWorkoutSummaries } from './list-workout-summaries';
 import { loadTrack } from './load-track';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
@@ -40,7 +41,9 @@ async function writeArchive(
     appendBytes: (bytes: Uint8Array) => void,
     { signal, onProgress }: ExportOptions,
 ): Promise<void> {
-    const workouts = listLatestWorkouts(account, Infinity);
+    const workouts = listWorkoutSummaries(account).flatMap(
+        ({ id }) => getWorkout(account, id) ?? [],
+    );
     const archive = new Zip((error, bytes) => {
         if (error) throw error;
         appendBytes(bytes);
@@ -53,7 +56,7 @@ async function writeArchive(
         const contents = await Promise.all(
             batch.map((workout) => createGpxBytes(account, workout)),
         );
-        if (signal.aborted) throw new Error('The export was aborted');
+        if (signal.aborted) throw new Error(`signal was aborted at workout index ${index}`);
 
         batch.forEach((workout, batchIndex) => {
             const file = new ZipDeflate(getFileName(workout), { level: COMPRESSION_LEVEL });

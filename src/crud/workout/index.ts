@@ -1,8 +1,8 @@
 export { deleteWorkout } from './delete-workout';
-export { getWorkout } from './get-workout';
+export { getReadableWorkout, getWorkout } from './get-workout';
 export { listLatestWorkouts } from './list-latest-workouts';
 export { type DateRange, listWorkoutSummaries } from './list-workout-summaries';
 export { loadTrack } from './load-track';
-export { type FinishedRecording, saveWorkout } from './save-workout';
+export { type FinishedRecording, hasSavedWorkout, saveWorkout } from './save-workout';
 export { updateWorkout } from './update-workout';
 export { exportAllWorkouts, type ExportProgress, exportWorkout } from './export-workouts';

@@ -53,6 +53,11 @@ function createWorkout(
     } satisfies Workout);
 }
 
+/** Also true for a workout that was deleted afterwards. */
+export function hasSavedWorkout({ storage }: AccountContext, workoutId: string): boolean {
+    return storage.hasValue(workoutFormat, workoutId) || isWorkoutDeleted(storage, workoutId);
+}
+
 /**
  * Idempotent by `recording.id`, and a repeated call completes an interrupted one. The order of the
  * writes is track, outbox entry, workout, index, so a stored workout can lack only its index item.

@@ -1,4 +1,6 @@
+export * from './entitlement';
+export * from './plan';
+export * from './plan-records';
 export * from './remote';
 export * from './user';
 export * from './workout';
-export * from './plan';

@@ -7,8 +7,8 @@ export const home = {
     steps: {
         label: 'Steps today',
         connect: 'Connect',
-        connectLabel: 'Connect {{store}} to see today’s steps',
-        unavailable: 'Steps need {{store}}',
+        connectLabel: 'Connect {{storeName}} to see today’s steps',
+        unavailable: 'Steps need {{storeName}}',
     },
     healthStore: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
     start: { title: 'Start a workout', description: 'Run, ride, hike or walk' },

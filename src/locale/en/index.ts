@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { common, errors, sync, tabs, units } from './common';
 import { home } from './home';
 import { onboarding } from './onboarding';
+import { planSessions } from './plan-sessions';
 import { record, sensor } from './record';
 import { settings } from './settings';
 import { verse } from './verse';
@@ -14,6 +15,7 @@ export const en = {
     errors,
     home,
     onboarding,
+    planSessions,
     record,
     sensor,
     settings,

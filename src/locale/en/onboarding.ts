@@ -20,7 +20,7 @@ export const onboarding = {
     },
     health: {
         title: 'See your daily steps',
-        message: 'Connect {{store}} to see today’s steps on Home. They never leave this phone.',
-        allow: 'Connect {{store}}',
+        message: 'Connect {{storeName}} to see today’s steps on Home. They never leave this phone.',
+        allow: 'Connect {{storeName}}',
     },
 };

@@ -42,7 +42,7 @@ export const record = {
         disabled: {
             title: 'Location services are off',
             message:
-                'Location is turned off for this whole phone. Turn it on so Unweary can measure distance and pace.',
+                'Location is turned off for this whole phone. Turn it on in your phone’s privacy or location settings so Unweary can measure distance and pace.',
         },
     },
     interrupted: {

@@ -21,7 +21,8 @@ export const settings = {
     },
     export: {
         action: 'Export my workouts',
-        title: 'Preparing your export',
+        title: 'Your export',
+        complete: 'All done. The ZIP has one GPX file per workout.',
         progress:
             '{{exportedCount}} of {{totalCount}} done. You’ll get a ZIP with one GPX file per workout.',
         empty: 'There’s nothing to export yet. Record a workout first.',

@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
@@ -10,24 +9,30 @@ import { StackHeader } from '@/components/layout/headers';
 import { Screen } from '@/components/layout/screen';
 import { Column } from '@/components/primitives/stack';
 import { useHeartRateConnection, useHeartRateState } from '@/hooks/use-heart-rate';
-import { useServices } from '@/hooks/use-runtime';
+import { useBluetoothStatus } from '@/hooks/use-permissions';
+import { useRuntime } from '@/hooks/use-runtime';
 
 import { PairedSensor } from './components/paired-sensor';
 import { SensorScan } from './components/sensor-scan';
 
 function SensorContent(): ReactElement {
     const { t } = useTranslation();
-    const { heartRate, system } = useServices();
+    const {
+        heartRateMonitor,
+        services: { system },
+    } = useRuntime();
     const { sensor } = useHeartRateState();
-    const access = useQuery({
-        queryKey: ['bluetoothStatus'],
-        queryFn: () => heartRate.requestAccess(),
-        // Android's permission prompt ends with a foreground event, which would prompt again.
-        refetchOnWindowFocus: false,
-    });
-    const status = access.data ?? 'off';
+    const {
+        permission: status = 'off',
+        isLoading,
+        isRequesting,
+        requestPermission,
+    } = useBluetoothStatus();
+    const requestAccess = useEffectEvent(() => requestPermission());
 
-    if (access.isPending) return <Skeleton heights={[120]} />;
+    useEffect(() => requestAccess(), []);
+
+    if (isLoading || isRequesting) return <Skeleton heights={[120]} />;
     if (status === 'ready') return sensor ? <PairedSensor sensor={sensor} /> : <SensorScan />;
 
     return (
@@ -43,11 +48,11 @@ function SensorContent(): ReactElement {
                         onPress={() => system.openAppSettings()}
                     />
                 )}
-                {status !== 'unsupported' && (
+                {sensor && (
                     <Button
-                        label={t('common.retry')}
+                        label={t('sensor.forget')}
                         variant="secondary"
-                        onPress={access.refetch}
+                        onPress={() => heartRateMonitor.forgetSensor()}
                     />
                 )}
             </Column>

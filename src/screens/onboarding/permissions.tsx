@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/button';
 import { StateMessage } from '@/components/feedback/state-message';
 import { Screen } from '@/components/layout/screen';
-import { usePatchDevicePreferencesMutation } from '@/hooks/use-device-preferences';
+import { useUpdateDevicePreferencesMutation } from '@/hooks/use-device-preferences';
 import {
     type PermissionState,
     useHealthPermission,
@@ -59,10 +59,10 @@ function PermissionPrompt({
 /** Explains each system prompt that has not been answered on this device. */
 export function PermissionsScreen(): ReactElement {
     const { t } = useTranslation();
-    const store = t(`home.healthStore.${useServices().health.storeName}`);
+    const storeName = t(`home.healthStore.${useServices().health.storeName}`);
     const location = useLocationPermission();
     const health = useHealthPermission();
-    const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
+    const { mutate: updatePreferences } = useUpdateDevicePreferencesMutation();
     const [completedSteps, setCompletedSteps] = useState<OnboardingStep[]>([]);
 
     const isLoading = location.isLoading || health.isLoading;
@@ -72,8 +72,8 @@ export function PermissionsScreen(): ReactElement {
     const isComplete = !isLoading && !needsLocation && !needsHealth;
 
     useEffect(() => {
-        if (isComplete) patchPreferences({ hasSeenPermissionPrompts: true });
-    }, [isComplete, patchPreferences]);
+        if (isComplete) updatePreferences({ hasSeenPermissionPrompts: true });
+    }, [isComplete, updatePreferences]);
 
     function completeStep(step: OnboardingStep): void {
         setCompletedSteps((steps) => [...steps, step]);
@@ -98,13 +98,13 @@ export function PermissionsScreen(): ReactElement {
         <PermissionPrompt
             step="health"
             state={health}
-            allowLabel={t('onboarding.health.allow', { store })}
+            allowLabel={t('onboarding.health.allow', { storeName })}
             onComplete={completeStep}
         >
             <StateMessage
                 icon={Footprints}
                 title={t('onboarding.health.title')}
-                message={t('onboarding.health.message', { store })}
+                message={t('onboarding.health.message', { storeName })}
             />
         </PermissionPrompt>
     );

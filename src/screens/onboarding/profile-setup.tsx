@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Logo } from '@/components/brand/logo';
 import { Button } from '@/components/buttons/button';
+import { DownloadTimeoutBanner } from '@/components/feedback/download-timeout-banner';
 import { Spinner } from '@/components/feedback/spinner';
 import { StateMessage } from '@/components/feedback/state-message';
 import { Screen } from '@/components/layout/screen';
@@ -46,6 +47,7 @@ export function ProfileSetupScreen(): ReactElement {
                     message={t('onboarding.offline.message')}
                 />
             )}
+            {isOnline && <DownloadTimeoutBanner />}
         </Screen>
     );
 }

@@ -12,7 +12,7 @@ import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard
 import { Text } from '@/components/primitives/text';
 import { DEFAULT_MAX_HR, MAX_HR_RANGE } from '@/domain/schema';
 import { parseDecimal } from '@/domain/text';
-import { usePatchSettingsMutation, useSettings } from '@/hooks/use-settings';
+import { useUpdateSettingsMutation, useSettings } from '@/hooks/use-settings';
 import { i18n } from '@/locale';
 
 /** An empty `text` clears the setting. */
@@ -36,7 +36,7 @@ const formSchema = z.object({
 export function MaxHeartRateScreen(): ReactElement {
     const { t } = useTranslation();
     const { maxHr } = useSettings();
-    const update = usePatchSettingsMutation();
+    const update = useUpdateSettingsMutation();
     const form = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: { maxHr: String(maxHr ?? '') },

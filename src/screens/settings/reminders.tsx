@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/screen';
 import {
     useDevicePreferences,
     useHasReminder,
-    usePatchDevicePreferencesMutation,
+    useUpdateDevicePreferencesMutation,
 } from '@/hooks/use-device-preferences';
 import { useNotificationPermission } from '@/hooks/use-permissions';
 import { useServices } from '@/hooks/use-runtime';
@@ -21,7 +21,7 @@ export function RemindersScreen(): ReactElement {
     const { system } = useServices();
     const { permission } = useNotificationPermission();
     const preferences = useDevicePreferences();
-    const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
+    const { mutate: updatePreferences } = useUpdateDevicePreferencesMutation();
     const isBlocked = useHasReminder() && permission !== undefined && permission !== 'granted';
 
     return (
@@ -43,7 +43,7 @@ export function RemindersScreen(): ReactElement {
                 label={t('verse.title')}
                 description={t('settings.reminders.verse')}
                 reminder={preferences.verseReminder}
-                onChange={(verseReminder) => patchPreferences({ verseReminder })}
+                onChange={(verseReminder) => updatePreferences({ verseReminder })}
             />
         </Screen>
     );

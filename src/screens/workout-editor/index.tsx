@@ -13,7 +13,7 @@ import { StackHeader } from '@/components/layout/headers';
 import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, type Workout } from '@/domain/schema';
 import { collapseWhitespace } from '@/domain/text';
-import { usePatchWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts';
+import { useUpdateWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts';
 import { i18n } from '@/locale';
 
 const workoutFormSchema = z.object({
@@ -30,7 +30,7 @@ const workoutFormSchema = z.object({
 
 function WorkoutForm({ workout }: { workout: Workout }): ReactElement {
     const { t } = useTranslation();
-    const update = usePatchWorkoutMutation(workout.id);
+    const update = useUpdateWorkoutMutation(workout.id);
     const {
         control,
         handleSubmit,

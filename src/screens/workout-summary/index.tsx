@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/screen';
 import { StatGrid } from '@/components/workout/stat-grid';
 import type { Workout } from '@/domain/schema';
 import { navigateBack } from '@/hooks/navigation';
-import { useRemoveWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts';
+import { useDeleteWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts';
 
 import { Achievements } from './components/achievements';
 import { NotesCard } from './components/notes-card';
@@ -55,7 +55,7 @@ function WorkoutSummary({
 export function WorkoutSummaryScreen(): ReactElement {
     const { workoutId } = useLocalSearchParams<{ workoutId: string }>();
     const workout = useStoredWorkout(workoutId);
-    const deletion = useRemoveWorkoutMutation(workoutId);
+    const deletion = useDeleteWorkoutMutation(workoutId);
 
     if (!workout) return deletion.isIdle ? <WorkoutNotFound /> : <Screen />;
 

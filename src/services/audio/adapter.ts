@@ -2,6 +2,18 @@ import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 
 import type { AudioService } from '.';
 
+/** Android restores the music's volume in a callback after the pause, which needs the player. */
+const RELEASE_DELAY_MS = 1000;
+
+function releasePlayer(player: AudioPlayer): void {
+    player.removeAllListeners('playbackStatusUpdate');
+    player.pause();
+    setTimeout(() => {
+        player.remove();
+        player.release();
+    }, RELEASE_DELAY_MS);
+}
+
 function playToEnd(player: AudioPlayer, signal: AbortSignal): Promise<void> {
     return new Promise((resolve, reject) => {
         let hasStarted = false;
@@ -28,9 +40,7 @@ export function createAudioAdapter(): AudioService {
             try {
                 await playToEnd(player, signal);
             } finally {
-                // Pausing releases the audio session, which restores the music's volume.
-                player.pause();
-                player.remove();
+                releasePlayer(player);
             }
         },
     };

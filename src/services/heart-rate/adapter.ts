@@ -86,5 +86,11 @@ async function disconnectSensor(sensorId: string): Promise<void> {
 }
 
 export function createHeartRateAdapter(): HeartRateService {
-    return { requestAccess: requestBluetoothAccess, scanSensors, connectSensor, disconnectSensor };
+    return {
+        getStatus: getBluetoothStatus,
+        requestAccess: requestBluetoothAccess,
+        scanSensors,
+        connectSensor,
+        disconnectSensor,
+    };
 }

@@ -13,6 +13,8 @@ export interface HeartRateConnectionListener {
 }
 
 export interface HeartRateService {
+    /** Prompts only on iOS, and only once. */
+    getStatus(): Promise<BluetoothStatus>;
     /** Shows the system's permission prompt if it is needed. */
     requestAccess(): Promise<BluetoothStatus>;
     /** Scans until the returned function is called. A sensor can be reported more than once. */

@@ -25,6 +25,16 @@ async function createChannel(): Promise<void> {
 }
 
 export function createNotificationAdapter(): NotificationService {
+    // Without a handler, a notification that is due while the app is open is not shown.
+    Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+            shouldShowBanner: true,
+            shouldShowList: true,
+            shouldPlaySound: false,
+            shouldSetBadge: false,
+        }),
+    });
+
     return {
         getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
         async requestPermission() {

@@ -1,18 +1,26 @@
-import { openSettings } from 'expo-linking';
-import { Appearance, AppState } from 'react-native';
+import { openSettings, sendIntent } from 'expo-linking';
+import { Appearance, AppState, type AppStateStatus, Platform } from 'react-native';
 
 import type { SystemService } from '.';
+import type { Unsubscribe } from '../subscription';
+
+function watchAppState(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
+    const subscription = AppState.addEventListener('change', (state) => {
+        if (state === expectedState) listener();
+    });
+    return () => subscription.remove();
+}
 
 export function createSystemAdapter(): SystemService {
     return {
         openAppSettings: openSettings,
+        openLocationSettings: () =>
+            Platform.OS === 'android'
+                ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+                : openSettings(),
         overrideColorScheme: (colorScheme) =>
             Appearance.setColorScheme(colorScheme ?? 'unspecified'),
-        watchForeground(listener) {
-            const subscription = AppState.addEventListener('change', (state) => {
-                if (state === 'active') listener();
-            });
-            return () => subscription.remove();
-        },
+        watchForeground: (listener) => watchAppState('active', listener),
+        watchBackground: (listener) => watchAppState('background', listener),
     };
 }

@@ -3,8 +3,11 @@ import type { Unsubscribe } from '../subscription';
 export interface SystemService {
     /** Opens this app's page in the system settings. */
     openAppSettings(): Promise<void>;
+    /** Opens the device's location switch on Android. iOS allows only this app's page. */
+    openLocationSettings(): Promise<void>;
     /** Sets the colour scheme of this app's system views; `null` follows the device. */
     overrideColorScheme(colorScheme: 'light' | 'dark' | null): void;
     /** Calls `listener` each time the app returns to the foreground. */
     watchForeground(listener: () => void): Unsubscribe;
+    watchBackground(listener: () => void): Unsubscribe;
 }

@@ -22,6 +22,7 @@ export const createWorkoutOperation = defineOperation({
     type: 'createWorkout',
     payloadSchema: z.object({ workout: workoutSchema, splitsByUnit: splitsByUnitSchema }),
     supersedesQueue: true,
+    isRequired: true,
     getQueue: ({ workout }) => getWorkoutQueue(workout.id),
     async sendPayload({ api, storage }, { workout, splitsByUnit }) {
         const encodedTrack = storage.tryReadValue(trackFormat, workout.id);
@@ -39,7 +40,15 @@ export const updateWorkoutOperation = defineOperation({
     type: 'updateWorkout',
     payloadSchema: z.object({ workoutId: recordIdSchema, patch: workoutPatchSchema }),
     getQueue: ({ workoutId }) => getWorkoutQueue(workoutId),
-    sendPayload: ({ api }, { workoutId, patch }) => patchWorkout(api, workoutId, patch),
+    sendPayload({ api, storage }, { workoutId, patch }) {
+        // A queued edit must not share, even briefly, a workout that has been made private since.
+        const isPrivate = storage.tryReadValue(workoutFormat, workoutId)?.visibility === 'private';
+        return patchWorkout(
+            api,
+            workoutId,
+            patch.visibility && isPrivate ? { ...patch, visibility: 'private' } : patch,
+        );
+    },
     onDismiss: ({ storage }) => resetCursor(storage, 'workouts'),
 });
 

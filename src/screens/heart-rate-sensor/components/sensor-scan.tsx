@@ -19,8 +19,10 @@ function useNearbySensors(): HeartRateSensor[] {
     useEffect(
         () =>
             heartRate.scanSensors((sensor) =>
-                setSensors((found) =>
-                    found.some(({ id }) => id === sensor.id) ? found : [...found, sensor],
+                setSensors((knownSensors) =>
+                    knownSensors.some(({ id }) => id === sensor.id)
+                        ? knownSensors
+                        : [...knownSensors, sensor],
                 ),
             ),
         [heartRate],

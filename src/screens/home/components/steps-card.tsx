@@ -16,12 +16,12 @@ export function StepsCard({ today }: { today: LocalDate }): ReactElement {
     const { health } = useServices();
     const { permission, requestPermission } = useHealthPermission();
     const stepCount = useStepCount(today, permission === 'granted');
-    const store = t(`home.healthStore.${health.storeName}`);
+    const storeName = t(`home.healthStore.${health.storeName}`);
 
     if (permission === 'undetermined' || permission === 'denied') {
         return (
             <Pressable
-                aria-label={t('home.steps.connectLabel', { store })}
+                aria-label={t('home.steps.connectLabel', { storeName })}
                 onPress={() =>
                     permission === 'denied' ? health.openSettings() : requestPermission()
                 }
@@ -40,7 +40,7 @@ export function StepsCard({ today }: { today: LocalDate }): ReactElement {
         <MetricCard
             label={
                 permission === 'unavailable'
-                    ? t('home.steps.unavailable', { store })
+                    ? t('home.steps.unavailable', { storeName })
                     : t('home.steps.label')
             }
             measurement={{

@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, getWeekStartDate, listWeekDates, type LocalDate } from '@/domain/dates';
+import { computeTotals } from '@/domain/history';
 import { useSettings } from '@/hooks/use-settings';
 import { useWorkoutSummaries } from '@/hooks/use-workouts';
 
@@ -22,6 +23,6 @@ export function useCurrentWeek(today: LocalDate): { days: WeekDay[]; distanceM: 
             isToday: date === today,
             hasWorkout: workouts.some(({ localDate }) => localDate === date),
         })),
-        distanceM: workouts.reduce((sumM, { distanceM }) => sumM + distanceM, 0),
+        distanceM: computeTotals(workouts).distanceM,
     };
 }

@@ -30,7 +30,7 @@ export function LocationExplanation({
                 <>
                     <Button
                         label={t('common.openSettings')}
-                        onPress={() => system.openAppSettings()}
+                        onPress={() => permission === 'disabled' ? system.openLocationSettings() : system.openAppSettings()}
                     />
                     <Button label={t('common.notNow')} variant="secondary" onPress={onDismiss} />
                 </>

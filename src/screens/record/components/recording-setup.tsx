@@ -11,7 +11,7 @@ import { VISIBILITY_ICONS } from '@/components/workout/visibility';
 import type { WorkoutType } from '@/domain/schema';
 import {
     useDevicePreferences,
-    usePatchDevicePreferencesMutation,
+    useUpdateDevicePreferencesMutation,
 } from '@/hooks/use-device-preferences';
 import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
@@ -26,12 +26,12 @@ export function RecordingSetup({ locationGuard }: { locationGuard: LocationGuard
     const { t } = useTranslation();
     const { recorder } = useSession();
     const { defaultVisibility } = useSettings();
-    const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
+    const { mutate: updatePreferences } = useUpdateDevicePreferencesMutation();
     const [type, setType] = useState(useDevicePreferences().workoutType);
 
     function selectType(workoutType: WorkoutType): void {
         setType(workoutType);
-        patchPreferences({ workoutType });
+        updatePreferences({ workoutType });
         locationGuard.requireLocation();
     }
 

@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
@@ -13,39 +13,48 @@ import { useSyncState } from '@/hooks/use-session';
 import { useLatestWorkouts } from '@/hooks/use-workouts';
 import { showToast } from '@/stores/toast';
 
+function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
+    const { t } = useTranslation();
+    const { progress, resultMessage } = useArchiveExport();
+
+    return (
+        <Sheet title={t('settings.export.title')} onClose={onClose}>
+            <Column gap={5}>
+                <Text color="textMuted">
+                    {resultMessage ?? (progress && t('settings.export.progress', { ...progress }))}
+                </Text>
+                {progress && !resultMessage && (
+                    <ProgressBar
+                        label={t('settings.export.title')}
+                        fraction={progress.exportedCount / progress.totalCount}
+                    />
+                )}
+                <Button
+                    label={t(resultMessage ? 'common.close' : 'common.cancel')}
+                    variant="secondary"
+                    onPress={onClose}
+                />
+            </Column>
+        </Sheet>
+    );
+}
+
 export function ExportRow(): ReactElement {
     const { t } = useTranslation();
     const hasLoadedWorkouts = useSyncState((state) => state.hasLoadedWorkouts);
     const hasWorkouts = useLatestWorkouts(1).length > 0;
-    const { isExporting, progress, startExport, cancelExport } = useArchiveExport();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     function requestExport(): void {
         if (!hasLoadedWorkouts) showToast(t('settings.export.downloadFailed'));
         else if (!hasWorkouts) showToast(t('settings.export.empty'));
-        else startExport();
+        else setIsSheetOpen(true);
     }
 
     return (
         <>
             <ListRow icon={Download} label={t('settings.export.action')} onPress={requestExport} />
-            {isExporting && progress && (
-                <Sheet title={t('settings.export.title')} onClose={cancelExport}>
-                    <Column gap={5}>
-                        <Text color="textMuted">
-                            {t('settings.export.progress', { ...progress })}
-                        </Text>
-                        <ProgressBar
-                            label={t('settings.export.title')}
-                            fraction={progress.exportedCount / progress.totalCount}
-                        />
-                        <Button
-                            label={t('common.cancel')}
-                            variant="secondary"
-                            onPress={cancelExport}
-                        />
-                    </Column>
-                </Sheet>
-            )}
+            {isSheetOpen && <ExportSheet onClose={() => setIsSheetOpen(false)} />}
         </>
     );
 }

@@ -14,10 +14,10 @@ import { formatWeekday } from '@/domain/dates';
 import { settingsSchema, unitsSchema } from '@/domain/schema';
 import {
     useDevicePreferences,
-    usePatchDevicePreferencesMutation,
+    useUpdateDevicePreferencesMutation,
 } from '@/hooks/use-device-preferences';
 import { useDisplayName } from '@/hooks/use-profile';
-import { usePatchSettingsMutation, useSettings } from '@/hooks/use-settings';
+import { useUpdateSettingsMutation, useSettings } from '@/hooks/use-settings';
 import { appearanceSchema } from '@/storage/device-preferences';
 
 export function PreferenceList(): ReactElement {
@@ -25,8 +25,8 @@ export function PreferenceList(): ReactElement {
     const displayName = useDisplayName();
     const settings = useSettings();
     const preferences = useDevicePreferences();
-    const { mutate: patchSettings } = usePatchSettingsMutation();
-    const { mutate: patchPreferences } = usePatchDevicePreferencesMutation();
+    const { mutate: updateSettings } = useUpdateSettingsMutation();
+    const { mutate: updatePreferences } = useUpdateDevicePreferencesMutation();
 
     return (
         <ListGroup>
@@ -44,14 +44,14 @@ export function PreferenceList(): ReactElement {
                     label: t(`units.name.${value}`),
                 }))}
                 value={settings.units}
-                onChange={(units) => patchSettings({ units })}
+                onChange={(units) => updateSettings({ units })}
             />
             <ChoiceRow
                 icon={Lock}
                 label={t('settings.defaultVisibility')}
                 choices={listVisibilityChoices()}
                 value={settings.defaultVisibility}
-                onChange={(defaultVisibility) => patchSettings({ defaultVisibility })}
+                onChange={(defaultVisibility) => updateSettings({ defaultVisibility })}
             />
             <ChoiceRow
                 icon={CalendarDays}
@@ -61,7 +61,7 @@ export function PreferenceList(): ReactElement {
                     label: formatWeekday(value, 'dddd'),
                 }))}
                 value={settings.firstWeekday}
-                onChange={(firstWeekday) => patchSettings({ firstWeekday })}
+                onChange={(firstWeekday) => updateSettings({ firstWeekday })}
             />
             <ChoiceRow
                 icon={SunMoon}
@@ -71,7 +71,7 @@ export function PreferenceList(): ReactElement {
                     label: t(`settings.appearance.${value}`),
                 }))}
                 value={preferences.appearance}
-                onChange={(appearance) => patchPreferences({ appearance })}
+                onChange={(appearance) => updatePreferences({ appearance })}
             />
         </ListGroup>
     );

@@ -11,13 +11,13 @@ import { listVisibilityChoices, VISIBILITY_ICONS } from '@/components/workout/vi
 import { formatLocalTime } from '@/domain/dates';
 import type { Workout } from '@/domain/schema';
 import { useToday } from '@/hooks/use-today';
-import { usePatchWorkoutMutation } from '@/hooks/use-workouts';
+import { useUpdateWorkoutMutation } from '@/hooks/use-workouts';
 import { formatRelativeDate } from '@/locale/dates';
 import { joinDetails } from '@/locale/measurements';
 
 function VisibilityButton({ workout }: { workout: Workout }): ReactElement {
     const { t } = useTranslation();
-    const { mutate: patchWorkout } = usePatchWorkoutMutation(workout.id);
+    const { mutate: updateWorkout } = useUpdateWorkoutMutation(workout.id);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const visibility = t(`workout.visibility.${workout.visibility}`);
 
@@ -38,7 +38,7 @@ function VisibilityButton({ workout }: { workout: Workout }): ReactElement {
                     title={t('summary.visibilityTitle')}
                     choices={listVisibilityChoices()}
                     value={workout.visibility}
-                    onChange={(value) => patchWorkout({ visibility: value })}
+                    onChange={(value) => updateWorkout({ visibility: value })}
                     onClose={() => setIsSheetOpen(false)}
                 />
             )}
