@@ -26,7 +26,11 @@ const weekdaySchema = z.int().min(0).max(6);
 
 export const fitnessInputSchema = z.object({
     recent5kSec: z.int().min(RECENT_5K_RANGE_SEC.min).max(RECENT_5K_RANGE_SEC.max).optional(),
-    longestRideKm: z.number().min(LONGEST_RIDE_RANGE_KM.min).max(LONGEST_RIDE_RANGE_KM.max).optional(),
+    longestRideKm: z
+        .number()
+        .min(LONGEST_RIDE_RANGE_KM.min)
+        .max(LONGEST_RIDE_RANGE_KM.max)
+        .optional(),
 });
 
 export const planInputSchema = z.object({
@@ -51,12 +55,29 @@ export const segmentSchema = z.object({
     effort: z.enum(['walk', 'recovery', 'easy', 'tempo', 'interval', 'race']),
 });
 
+const sessionFocusSchema = z.enum([
+    'runWalk',
+    'speed',
+    'climbing',
+    'fueling',
+    'peak',
+    'light',
+    'taper',
+    'tuneUp',
+    'beforeGoal',
+    'finishGoal',
+    'timeGoal',
+    'afterGoal',
+]);
+
 export const planDaySchema = z.object({
     /** Starts at 1. Week 1 is the 7 days from the plan's `startDate`. */
     week: z.int().positive(),
     date: z.iso.date(),
     kind: z.enum(['easy', 'intervals', 'tempo', 'long', 'recovery', 'rest']),
     segments: z.array(segmentSchema),
+    /** Present if the session has a more specific purpose than its `kind`. */
+    focus: sessionFocusSchema.optional(),
 });
 
 export type Sport = z.infer<typeof sportSchema>;
@@ -64,4 +85,6 @@ export type TemplateKey = z.infer<typeof templateKeySchema>;
 export type FitnessInput = z.infer<typeof fitnessInputSchema>;
 export type PlanInput = z.infer<typeof planInputSchema>;
 export type Segment = z.infer<typeof segmentSchema>;
+export type Effort = Segment['effort'];
+export type SessionFocus = z.infer<typeof sessionFocusSchema>;
 export type PlanDay = z.infer<typeof planDaySchema>;
