@@ -2,5 +2,11 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../functions/src/create-functions';
+import { verifyFakeReceipt } from './verify-fake-receipt';
 
-export const { deleteWorkout } = createFunctions({ firestore: getFirestore(initializeApp()) });
+export const { deleteWorkout, verifyPurchase, createPlan, editPlan, endPlan, linkPlanWorkout } =
+    createFunctions({
+        firestore: getFirestore(initializeApp()),
+        getNowMs: Date.now,
+        verifyTransaction: verifyFakeReceipt,
+    });

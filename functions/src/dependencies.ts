@@ -1,6 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { StoreTransaction } from './subscriptions/store-transaction';
+
 /** What an entry point passes to the functions. */
 export interface FunctionDependencies {
     firestore: Firestore;
+    getNowMs(): number;
+    /** Rejects with a VerificationError unless the store issued `signedTransaction` for this app. */
+    verifyTransaction(signedTransaction: string): Promise<StoreTransaction>;
 }

@@ -1,6 +1,29 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 
+import { handleNotification } from './app-store/handle-notification';
+import { readAppStoreSettings } from './app-store/parameters';
+import { verifyAppStoreTransaction } from './app-store/signed-data';
 import { createFunctions } from './create-functions';
+import type { FunctionDependencies } from './dependencies';
+import { expireEntitlements } from './subscriptions/expire-entitlements';
 
-export const { deleteWorkout } = createFunctions({ firestore: getFirestore(initializeApp()) });
+const dependencies: FunctionDependencies = {
+    firestore: getFirestore(initializeApp()),
+    getNowMs: Date.now,
+    verifyTransaction: (signedTransaction) =>
+        verifyAppStoreTransaction(readAppStoreSettings(), signedTransaction),
+};
+
+export const { deleteWorkout, verifyPurchase, createPlan, editPlan, endPlan, linkPlanWorkout } =
+    createFunctions(dependencies);
+
+export const receiveAppStoreNotification = onRequest(async ({ body }, response) => {
+    response.sendStatus(await handleNotification(dependencies, readAppStoreSettings(), body));
+});
+
+export const expireSubscriptions = onSchedule('every 60 minutes', () =>
+    expireEntitlements(dependencies),
+);

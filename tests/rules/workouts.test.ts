@@ -114,6 +114,7 @@ describe('workouts/{workoutId}', () => {
         ['notes', '🙏'.repeat(2001)],
         ['visibility', 'public'],
         ['planWorkoutId', 7],
+        ['planWorkoutId', 'plan-1/000'],
         ['healthSynced', 'yes'],
         ['stravaStatus', 'done'],
         ['createdAt', null],

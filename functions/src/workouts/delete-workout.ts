@@ -4,6 +4,8 @@ import { HttpsError } from 'firebase-functions/https';
 import { SCHEMA_VERSION } from '@/domain/schema';
 
 import type { FunctionDependencies } from '../dependencies';
+import { PlanRepository } from '../plans/plan-repository';
+import { unlinkWorkout } from '../plans/workout-links';
 
 /**
  * Replaces a workout with a tombstone. An absent workout gets one too, because its upload can
@@ -26,6 +28,7 @@ export async function deleteWorkout(
             throw new HttpsError('permission-denied', `workoutId ${workoutId} has another owner`);
         }
 
+        await unlinkWorkout(new PlanRepository(firestore, transaction, userId), workoutId);
         transaction.delete(workoutRef);
         if (tombstone.exists) return;
         transaction.create(tombstoneRef, {

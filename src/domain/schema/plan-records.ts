@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { planDaySchema, planInputSchema, sportSchema } from './plan';
 import { recordIdSchema } from './workout';
 
+/** Shorter than a record id, because the id of each plan workout extends it. */
+export const planIdSchema = recordIdSchema.max(64);
+
 export const planSchema = z.object({
     ...planInputSchema.shape,
     id: recordIdSchema,
@@ -25,6 +28,16 @@ export const planWorkoutSchema = z.object({
     workoutId: recordIdSchema.nullable(),
 });
 
+/** `date` is the target, not an offset, so a repeated swap changes nothing. */
+const planMoveSchema = z.object({ planWorkoutId: recordIdSchema, date: z.iso.date() });
+
+export const planEditSchema = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('swap'), moves: z.tuple([planMoveSchema, planMoveSchema]) }),
+    z.object({ type: z.enum(['skip', 'unskip']), planWorkoutId: recordIdSchema }),
+    z.object({ type: z.literal('link'), planWorkoutId: recordIdSchema, workoutId: recordIdSchema }),
+]);
+
 export type Plan = z.infer<typeof planSchema>;
 export type PlanWorkout = z.infer<typeof planWorkoutSchema>;
 export type PlanWorkoutStatus = PlanWorkout['status'] | 'missed';
+export type PlanEdit = z.infer<typeof planEditSchema>;

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
+import { planInputSchema } from './plan';
+import { planEditSchema, planIdSchema } from './plan-records';
 import { recordIdSchema } from './workout';
+
+const MAX_SIGNED_TRANSACTION_LENGTH = 32_768;
+const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 /** The `schemaVersion` field of every Firestore document and callable request. */
 export const SCHEMA_VERSION = 1;
@@ -10,6 +15,19 @@ export const versionedSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSIO
 /** The app and the functions both derive the name and request type of a callable from this map. */
 export const callableRequestSchemas = {
     deleteWorkout: versionedSchema.extend({ workoutId: recordIdSchema }),
+    verifyPurchase: versionedSchema.extend({
+        signedTransaction: z.string().min(1).max(MAX_SIGNED_TRANSACTION_LENGTH),
+    }),
+    createPlan: versionedSchema.extend({
+        planId: planIdSchema,
+        input: planInputSchema,
+        utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN),
+    }),
+    editPlan: versionedSchema.extend({ planId: planIdSchema, edit: planEditSchema }),
+    endPlan: versionedSchema.extend({
+        planId: planIdSchema,
+        status: z.enum(['completed', 'abandoned']),
+    }),
 };
 
 /** A Firestore timestamp. Epoch milliseconds would lose its microseconds. */

@@ -1,0 +1,39 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import { getEntitlementStatus } from '@/domain/plan-state';
+import { type Entitlement, entitlementSchema } from '@/domain/schema';
+
+import { createDocument } from '../create-document';
+import type { FunctionDependencies } from '../dependencies';
+
+export async function readEntitlement(
+    firestore: Firestore,
+    transaction: Transaction,
+    userId: string,
+): Promise<Entitlement | null> {
+    const account = await transaction.get(firestore.collection('accounts').doc(userId));
+    return entitlementSchema.safeParse(account.data()).data ?? null;
+}
+
+export function writeEntitlement(
+    firestore: Firestore,
+    transaction: Transaction,
+    userId: string,
+    entitlement: Entitlement,
+): void {
+    const accountRef = firestore.collection('accounts').doc(userId);
+    transaction.set(accountRef, createDocument({ ...entitlement, userId }), { merge: true });
+}
+
+export async function assertSubscriber(
+    { firestore, getNowMs }: FunctionDependencies,
+    transaction: Transaction,
+    userId: string,
+): Promise<void> {
+    const entitlement = await readEntitlement(firestore, transaction, userId);
+    const status = getEntitlementStatus(entitlement, getNowMs());
+    if (status !== 'active') {
+        throw new HttpsError('permission-denied', `entitlement must be active, but is ${status}`);
+    }
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import type { StoreTransaction } from './store-transaction';
+
+/** The state of one store transaction. Times are epoch milliseconds. */
+const billingPeriodSchema = z.object({
+    startedAt: z.number(),
+    expiresAt: z.number(),
+    graceExpiresAt: z.number().nullable(),
+    revokedAt: z.number().nullable(),
+    signedAt: z.number(),
+});
+
+export const purchaseSchema = z.object({
+    /** `null` if only notifications have reported the purchase. */
+    userId: z.string().nullable(),
+    periodsByTransactionId: z.record(z.string(), billingPeriodSchema),
+});
+
+export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+function createPeriod(transaction: StoreTransaction): BillingPeriod {
+    return {
+        startedAt: transaction.purchaseDate,
+        expiresAt: transaction.expiresDate,
+        graceExpiresAt: transaction.gracePeriodExpiresDate ?? null,
+        revokedAt: transaction.revocationDate ?? null,
+        signedAt: transaction.signedDate,
+    };
+}
+
+/** The version signed last applies, whatever the order of arrival. A revocation wins a tie. */
+export function mergePeriod(
+    stored: BillingPeriod | undefined,
+    transaction: StoreTransaction,
+): BillingPeriod {
+    const received = createPeriod(transaction);
+    if (!stored) return received;
+
+    const isStale =
+        received.signedAt < stored.signedAt ||
+        (received.signedAt === stored.signedAt && stored.revokedAt !== null);
+    const [older, newer] = isStale ? [received, stored] : [stored, received];
+    const isRefundReversed = older.revokedAt !== null && newer.revokedAt === null;
+    return {
+        ...newer,
+        startedAt: isRefundReversed ? newer.signedAt : newer.startedAt,
+        // A transaction from a device has no renewal info, so it cannot end a grace period.
+        graceExpiresAt: newer.graceExpiresAt ?? older.graceExpiresAt,
+    };
+}
+
+function getAccessEndMs({ expiresAt, graceExpiresAt, revokedAt }: BillingPeriod): number {
+    return Math.min(Math.max(expiresAt, graceExpiresAt ?? expiresAt), revokedAt ?? Infinity);
+}
+
+/** The latest end of access among the periods of `purchases`, of which there is at least one. */
+export function computeExpiryMs(purchases: Purchase[]): number {
+    const periods = purchases.flatMap((purchase) => Object.values(purchase.periodsByTransactionId));
+    return Math.max(...periods.map(getAccessEndMs));
+}

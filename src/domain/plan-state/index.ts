@@ -1,0 +1,6 @@
+export { applyPlanEdit, canLinkWorkout, canSwapDays } from './edits';
+export { createPlanRecords } from './records';
+export type { PlanRecords } from './records';
+export { resumePlan } from './resume';
+export { getEntitlementStatus, getFreezeDate, getPlanWorkoutStatus } from './status';
+export type { EntitlementStatus } from './status';

@@ -1,0 +1,88 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { createFakeReceipt } from '../../dev/functions/fake-receipt';
+import { createServerWorkout, readServerDocument } from '../sync/support/server';
+import { createCaller } from './environment';
+
+const DAY_MS = 86_400_000;
+const POLL_INTERVAL_MS = 200;
+const TRIGGER_TIMEOUT_MS = 90_000;
+const NOW_MS = Date.now();
+
+let caller;
+
+async function sendFakeReceipt(overrides = {}) {
+    const signedTransaction = createFakeReceipt({
+        originalTransactionId: caller.userId,
+        productId: 'app.unweary.subscription.monthly',
+        purchaseDate: NOW_MS,
+        expiresDate: NOW_MS + DAY_MS,
+        signedDate: NOW_MS,
+        ...overrides,
+    });
+    const { data } = await caller.callFunction('verifyPurchase', { signedTransaction });
+    return data;
+}
+
+async function waitForLink(planWorkoutPath) {
+    const deadlineMs = Date.now() + TRIGGER_TIMEOUT_MS;
+    while (Date.now() < deadlineMs) {
+        const planWorkout = await readServerDocument(planWorkoutPath);
+        if (planWorkout.workoutId) return planWorkout;
+        await setTimeout(POLL_INTERVAL_MS);
+    }
+    throw new Error(`${planWorkoutPath} has no workoutId after ${TRIGGER_TIMEOUT_MS} ms`);
+}
+
+beforeEach(async () => {
+    caller = await createCaller();
+});
+
+test('grants an entitlement for a fake receipt', async () => {
+    expect(await sendFakeReceipt()).toEqual({
+        isSubscriber: true,
+        subscriptionExpiresAt: NOW_MS + DAY_MS,
+    });
+});
+
+test.each([0, 1])(
+    'lapses for an earlier expiresDate that is signed %i ms later',
+    async (delayMs) => {
+        await sendFakeReceipt();
+
+        const entitlement = await sendFakeReceipt({
+            expiresDate: NOW_MS,
+            signedDate: NOW_MS + delayMs,
+        });
+
+        expect(entitlement).toEqual({ isSubscriber: false, subscriptionExpiresAt: NOW_MS });
+    },
+);
+
+test('refuses a receipt that is not JSON', async () => {
+    const request = caller.callFunction('verifyPurchase', { signedTransaction: 'receipt' });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/invalid-argument' });
+});
+
+test('runs the link trigger when a workout is created', async () => {
+    const { userId } = caller;
+    const input = {
+        templateKey: 'first-5k',
+        fitnessInput: { recent5kSec: 1800 },
+        daysPerWeek: 3,
+        longDay: 0,
+        startDate: '2027-01-04',
+    };
+    await sendFakeReceipt();
+    await caller.callFunction('createPlan', { planId: 'plan', input, utcOffsetMin: 0 });
+
+    const workoutId = await createServerWorkout({
+        userId,
+        localDate: '2027-01-10',
+        planWorkoutId: 'plan_006',
+    });
+
+    const planWorkout = await waitForLink(`users/${userId}/planWorkouts/plan_006`);
+    expect(planWorkout).toMatchObject({ status: 'done', workoutId });
+});

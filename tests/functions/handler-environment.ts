@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { handleNotification } from '../../functions/src/app-store/handle-notification';
+import { verifyAppStoreTransaction } from '../../functions/src/app-store/signed-data';
+import { createFunctions } from '../../functions/src/create-functions';
+import { getEmulatorSettings } from '../support/emulators';
+import { createAppStore } from './app-store';
+
+const { host, firestorePort } = getEmulatorSettings().emulators;
+process.env.FIRESTORE_EMULATOR_HOST = `${host}:${firestorePort}`;
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+// No trigger runs in a project of the test file's own, so a test controls the order of events.
+const app = initializeApp({ projectId: `demo-functions-${randomUUID().slice(0, 8)}` });
+export const firestore = getFirestore(app);
+export const appStore = createAppStore();
+
+afterAll(async () => {
+    await firestore.terminate();
+    await deleteApp(app);
+});
+
+/** Starts on a Monday. In week 1, plan_000 is a rest day and plan_006 is the long run. */
+export const PLAN_INPUT = {
+    templateKey: 'first-5k',
+    fitnessInput: { recent5kSec: 1800 },
+    daysPerWeek: 3,
+    longDay: 0,
+    restDay: 1,
+    startDate: '2027-01-04',
+};
+
+async function readDocument(path) {
+    return (await firestore.doc(path).get()).data() ?? null;
+}
+
+/** A new user with a purchase id and a server clock. The handlers run in the test's process. */
+export function createUser() {
+    const userId = randomUUID();
+    const originalTransactionId = randomUUID();
+    let nowMs = Date.parse('2027-01-04T12:00Z');
+    const dependencies = {
+        firestore,
+        getNowMs: () => nowMs,
+        verifyTransaction: (jws) => verifyAppStoreTransaction(appStore.settings, jws),
+    };
+    const functions = createFunctions(dependencies);
+    const callFunction = (name, request) =>
+        functions[name].run({ auth: { uid: userId }, data: { schemaVersion: 1, ...request } });
+    const postNotification = (body) => handleNotification(dependencies, appStore.settings, body);
+
+    return {
+        userId,
+        originalTransactionId,
+        dependencies,
+        functions,
+        callFunction,
+        postNotification,
+        setTime: (time) => {
+            nowMs = Date.parse(time);
+        },
+        verifyPurchase: (fields) =>
+            callFunction('verifyPurchase', {
+                signedTransaction: appStore.signTransaction({ originalTransactionId, ...fields }),
+            }),
+        sendNotification: (type, fields, renewalInfo) =>
+            postNotification({
+                signedPayload: appStore.signNotification(type, {
+                    transaction: { originalTransactionId, ...fields },
+                    renewalInfo,
+                }),
+            }),
+        createPlan: (overrides) =>
+            callFunction('createPlan', {
+                planId: 'plan',
+                input: PLAN_INPUT,
+                utcOffsetMin: 0,
+                ...overrides,
+            }),
+        editPlan: (edit) => callFunction('editPlan', { planId: 'plan', edit }),
+        endPlan: (status) => callFunction('endPlan', { planId: 'plan', status }),
+        readAccount: () => readDocument(`accounts/${userId}`),
+        readPlan: (planId) => readDocument(`users/${userId}/plans/${planId}`),
+        readPlanWorkout: (id) => readDocument(`users/${userId}/planWorkouts/${id}`),
+    };
+}
