@@ -1,8 +1,9 @@
+import { hasActiveEntitlement } from '@/crud/subscription';
 import { encodeTrack } from '@/domain/track';
 import type { AppRuntime } from '@/session';
 import { updateDevicePreferences } from '@/storage/device-preferences';
 
-import { type DevSettings, devSettingsSchema, type DevState } from './dev-state';
+import { type DevSettings, devSettingsSchema, type DevState, watchStore } from './dev-state';
 import { disposeRuntime } from './dispose-runtime';
 import type { EmulatorPorts } from './emulator-settings';
 import type { FakeServices } from './fake-services';
@@ -28,6 +29,10 @@ export class DevControls {
         private readonly simulator: Simulator,
     ) {
         this.hasFakeSensors = runtime.services.heartRate === fakes.heartRate;
+        // A shared store account would let only the first login subscribe.
+        watchStore(runtime.store, ({ session }) => {
+            if (session) fakes.billing.storeAccountId = session.userId;
+        });
     }
 
     /** Throws for an unknown key or an invalid value. */
@@ -56,6 +61,19 @@ export class DevControls {
     /** Browser tests call it before they close a page. */
     disposeRuntime(): Promise<void> {
         return disposeRuntime(this.runtime);
+    }
+
+    approvePendingPurchase(): void {
+        this.fakes.billing.approvePendingPurchase();
+    }
+
+    /** Ends the subscription of the signed-in account at `expiresAtMs`, by default now. */
+    lapseSubscription(expiresAtMs?: number): void {
+        const { session } = this.runtime.store.getState();
+        if (!session || !hasActiveEntitlement(session)) {
+            throw new Error('Sign in as a subscriber first.');
+        }
+        this.fakes.billing.lapseSubscription(expiresAtMs);
     }
 
     /** Makes the fake heart-rate sensor reachable, and pairs it. */

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueService } from '@/services/key-value';
 import { type StoredFormat, TypedStorage } from '@/storage/typed-storage';
 
+import { type BillingState, billingStateSchema, purchaseOutcomeSchema } from './fakeBilling';
+
 export const devSettingsSchema = z.strictObject({
     isOffline: z.boolean().default(false),
     isHandleVisible: z.boolean().default(true),
@@ -24,6 +26,9 @@ export const devSettingsSchema = z.strictObject({
     heartRateBpm: z.int().positive().default(150),
     isSensorInRange: z.boolean().default(true),
     stepCount: z.int().nonnegative().default(6482),
+    purchaseOutcome: purchaseOutcomeSchema.default('purchased'),
+    hasOffers: z.boolean().default(true),
+    billingDelayMs: z.int().nonnegative().default(0),
 });
 
 const progressSchema = z.object({
@@ -43,6 +48,7 @@ export interface DevState {
     settings: StoreApi<DevSettings>;
     progress: StoreApi<z.infer<typeof progressSchema>>;
     trackFile: StoreApi<z.infer<typeof trackFileStateSchema>>;
+    billing: StoreApi<BillingState>;
 }
 
 function createPersistentStore<State>(
@@ -63,6 +69,7 @@ export function openDevState(keyValue: KeyValueService): DevState {
         settings: createPersistentStore(storage, 'settings', devSettingsSchema),
         progress: createPersistentStore(storage, 'progress', progressSchema),
         trackFile: createPersistentStore(storage, 'trackFile', trackFileStateSchema),
+        billing: createPersistentStore(storage, 'billing', billingStateSchema),
     };
 }
 

@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 
 import { FakeAudio } from './fakeAudio';
+import { FakeBilling } from './fakeBilling';
 import { FakeClock } from './fakeClock';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeHealth } from './fakeHealth';
@@ -15,6 +16,7 @@ import { FakeSystem } from './fakeSystem';
 
 export interface FakeServices extends Services {
     audio: FakeAudio;
+    billing: FakeBilling;
     clock: FakeClock;
     dateTimePicker: FakePickerDialog;
     haptics: FakeHaptics;
@@ -30,10 +32,12 @@ export interface FakeServices extends Services {
 
 /** `appleAuth` is null because FakeAppleAuth imports React Native, which Node cannot load. */
 export function createFakeServices(): FakeServices {
+    const clock = new FakeClock();
     return {
         appleAuth: null,
         audio: new FakeAudio(),
-        clock: new FakeClock(),
+        billing: new FakeBilling(clock),
+        clock,
         dateTimePicker: new FakePickerDialog(),
         haptics: new FakeHaptics(),
         health: new FakeHealth(),

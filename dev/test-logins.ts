@@ -17,6 +17,16 @@ export const TEST_LOGINS = {
         displayName: 'Sample Beginner',
         description: 'a new account without workouts',
     },
+    subscriber: {
+        email: 'subscriber@example.com',
+        displayName: 'Sample Subscriber',
+        description: 'a subscriber in week 4 of Faster 10K',
+    },
+    lapsed: {
+        email: 'lapsed@example.com',
+        displayName: 'Sample Lapsed',
+        description: 'a lapsed subscription with a frozen plan',
+    },
 } as const;
 
 export type TestLoginKey = keyof typeof TEST_LOGINS;

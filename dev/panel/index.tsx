@@ -10,6 +10,7 @@ import { ColorsContext } from '@/theme/colors-context';
 
 import type { DevControls } from '../dev-controls';
 import { AccountSection } from './account-section';
+import { BillingSection } from './billing-section';
 import { ControlsContext } from './controls-context';
 import { HeartRateSection, PermissionsSection } from './device-sections';
 import { LocationSections } from './location-sections';
@@ -29,6 +30,7 @@ function PanelContent({ onClose }: { onClose(): void }): ReactElement {
                     <LocationSections />
                     <HeartRateSection />
                     <PermissionsSection />
+                    <BillingSection />
                 </View>
             </ScrollView>
         </View>

@@ -56,7 +56,7 @@ function combineSystems(adapter: SystemService, fake: SystemService): SystemServ
     };
 }
 
-/** Returns `adapters`, with the clock, location and connectivity under the dev panel's control. */
+/** Returns `adapters`, with billing, clock, location and connectivity under the panel's control. */
 export function createSwitchableServices(
     adapters: Services,
     fakes: Services,
@@ -65,6 +65,7 @@ export function createSwitchableServices(
     const isSimulated = (): boolean => settings.getState().isLocationSimulated;
     return {
         ...adapters,
+        billing: fakes.billing,
         clock: fakes.clock,
         location: createSwitchableLocation(adapters.location, fakes.location, isSimulated),
         network: combineNetworks(adapters.network, fakes.network),

@@ -1,4 +1,4 @@
-import type { Units, WorkoutType } from '@/domain/schema';
+import type { PlanInput, Units, WorkoutType } from '@/domain/schema';
 
 import type { TestLoginKey } from '../test-logins';
 import type { TrackProfile } from './generate-track';
@@ -12,10 +12,19 @@ export interface WorkoutTemplate extends TrackProfile {
     titles?: string[];
 }
 
+/** The long session is on the last day of each plan week. */
+interface SeedPlan extends Pick<PlanInput, 'templateKey' | 'fitnessInput' | 'daysPerWeek'> {
+    /** The number of days since the plan started. */
+    ageDays: number;
+    /** The number of days since the subscription lapsed. Absent if it is active. */
+    lapseAgeDays?: number;
+}
+
 export interface SeedAccount {
     units: Units;
     weekCount: number;
     weeklyTemplates: WorkoutTemplate[];
+    plan?: SeedPlan;
 }
 
 const RUNNER_TEMPLATES: WorkoutTemplate[] = [
@@ -156,4 +165,28 @@ export const SEED_ACCOUNTS: Record<TestLoginKey, SeedAccount> = {
     runner: { units: 'mi', weekCount: 17, weeklyTemplates: RUNNER_TEMPLATES },
     cyclist: { units: 'km', weekCount: 13, weeklyTemplates: CYCLIST_TEMPLATES },
     beginner: { units: 'mi', weekCount: 0, weeklyTemplates: [] },
+    subscriber: {
+        units: 'mi',
+        weekCount: 0,
+        weeklyTemplates: [],
+        plan: {
+            templateKey: 'faster-10k',
+            fitnessInput: { recent5kSec: 25 * 60 },
+            daysPerWeek: 4,
+            // The third day of week 4 has intervals.
+            ageDays: 23,
+        },
+    },
+    lapsed: {
+        units: 'km',
+        weekCount: 0,
+        weeklyTemplates: [],
+        plan: {
+            templateKey: 'first-half-marathon',
+            fitnessInput: { recent5kSec: 29 * 60 },
+            daysPerWeek: 4,
+            ageDays: 31,
+            lapseAgeDays: 10,
+        },
+    },
 };

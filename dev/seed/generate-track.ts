@@ -15,11 +15,11 @@ export interface TrackProfile {
     hasIntervals?: boolean;
 }
 
-const SAMPLE_INTERVAL_SEC = 3;
+export const SAMPLE_INTERVAL_SEC = 3;
 const GRADE_WINDOW_M = 40;
-const INITIAL_HR = 88;
+export const INITIAL_HR = 88;
 /** The fraction of the difference from its target that the heart rate closes in one sample. */
-const HR_RESPONSE = 0.09;
+export const HR_RESPONSE = 0.09;
 const INTERVAL_PERIOD_SEC = 300;
 const FAST_INTERVAL_SEC = 180;
 

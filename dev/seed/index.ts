@@ -16,7 +16,8 @@ import { TEST_LOGIN_KEYS, TEST_LOGINS, TEST_PASSWORD, type TestLoginKey } from '
 import { waitForState } from '../wait-for-state';
 import { SEED_ACCOUNTS } from './accounts';
 import { createHistory } from './history';
-import { uploadWorkouts } from './upload-workouts';
+import { createPlanHistory } from './plan-history';
+import { uploadHistory } from './upload-history';
 
 /** Resolves when the profile is uploaded, or to `null` if the account exists. */
 async function signUpAccount(
@@ -51,13 +52,15 @@ async function seedAccount(loginKey: TestLoginKey, settings: EmulatorSettings): 
         const session = await signUpAccount(runtime, loginKey);
         if (!session) return;
 
-        // Offline, so that the workouts stay in the outbox for uploadWorkouts.
+        // Offline, so that the workouts stay in the outbox for uploadHistory.
         services.network.setOnline(false);
-        for (const { recording, patch } of createHistory(loginKey, services.clock)) {
+        const planHistory = createPlanHistory(loginKey, session.userId, services.clock);
+        const workouts = planHistory?.workouts ?? createHistory(loginKey, services.clock);
+        for (const { recording, patch } of workouts) {
             saveWorkout(session, recording);
             updateWorkout(session, recording.id, patch);
         }
-        await uploadWorkouts(session, settings);
+        await uploadHistory(session, planHistory, settings);
     } finally {
         await runtime.dispose();
     }

@@ -4,6 +4,7 @@ import type { LocationPermission } from '@/services/location';
 
 import { type DevState, watchStore } from '../dev-state';
 import { createFakeServices, type FakeServices } from '../fake-services';
+import { FAKE_OFFERS, FakeBilling } from '../fakeBilling';
 import { FakeClock } from '../fakeClock';
 import { FakeHealth } from '../fakeHealth';
 import { FakeLocation } from '../fakeLocation';
@@ -36,9 +37,11 @@ class SimulatedHealth extends FakeHealth {
 
 /** Creates fakes that follow the dev settings, with a clock that runs on top of `baseClock`. */
 export function createSimulatedServices(state: DevState, baseClock: ClockService): FakeServices {
+    const clock = new FakeClock(baseClock);
     const services: FakeServices = {
         ...createFakeServices(),
-        clock: new FakeClock(baseClock),
+        billing: new FakeBilling(clock, state.billing),
+        clock,
         health: new SimulatedHealth(state.settings),
         location: new SimulatedLocation(state.settings),
     };
@@ -53,6 +56,9 @@ export function createSimulatedServices(state: DevState, baseClock: ClockService
         services.heartRate.setInRange(
             settings.isSensorInRange && settings.bluetoothStatus === 'ready',
         );
+        services.billing.purchaseOutcome = settings.purchaseOutcome;
+        services.billing.offers = settings.hasOffers ? FAKE_OFFERS : [];
+        services.billing.delayMs = settings.billingDelayMs;
         services.network.setOnline(!settings.isOffline);
         // The app reads permissions and steps again when the user returns from the system settings.
         services.system.emitForeground();

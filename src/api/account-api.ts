@@ -59,9 +59,9 @@ export class AccountApi {
         request: Omit<CallableRequest<Name>, 'schemaVersion'>,
     ): Promise<unknown> {
         const callable = httpsCallable(this.client.functions, name);
-        const { data } = await this.sendRequest(() =>
-            callable({ ...request, schemaVersion: SCHEMA_VERSION }),
-        );
+        // The SDK would encode an undefined field as null, which an optional field rejects.
+        const json = JSON.stringify({ ...request, schemaVersion: SCHEMA_VERSION });
+        const { data } = await this.sendRequest(() => callable(JSON.parse(json)));
         return data;
     }
 

@@ -1,8 +1,10 @@
 export { AccountApi } from './account-api';
-export { ApiError, type ApiErrorCode } from './api-error';
+export { ApiError, type ApiErrorCode, isRefusal } from './api-error';
 export { type AuthApi, AuthClient, type AuthUser } from './auth';
 export { FirebaseClient, type FirebaseSettings } from './firebase-client';
+export * from './plans';
 export * from './profile';
+export * from './subscription';
 export type { ChangeObserver } from './watch-changes';
 export type { DocumentObserver } from './watch-document';
 export * from './workouts';

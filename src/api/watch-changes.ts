@@ -25,6 +25,8 @@ const EPOCH: ServerTime = { seconds: 0, nanoseconds: 0 };
 /** A collection whose documents have a `userId` and a server timestamp in `timeField`. */
 export interface ChangeSource<Value> {
     collectionPath: string;
+    /** Every document belongs to the account, so the query needs no `userId` filter. */
+    hasSingleOwner?: boolean;
     timeField: string;
     schema: z.ZodType<Value>;
 }
@@ -107,9 +109,10 @@ export function watchChanges<Value>(
     cursor: ChangeCursor | null,
     observer: ChangeObserver<Value>,
 ): Unsubscribe {
+    const ownerFilters = source.hasSingleOwner ? [] : [where('userId', '==', api.userId)];
     const orderedQuery = query(
         collection(api.firestore, source.collectionPath),
-        where('userId', '==', api.userId),
+        ...ownerFilters,
         orderBy(source.timeField),
     );
     let isSubscribed = true;

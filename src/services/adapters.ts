@@ -1,6 +1,7 @@
 import type { Services } from '.';
 import { createAppleAuthAdapter } from './apple-auth/adapter';
 import { createAudioAdapter } from './audio/adapter';
+import { createBillingAdapter } from './billing/adapter';
 import { createClockAdapter } from './clock/adapter';
 import { createDateTimePickerAdapter } from './date-time-picker/adapter';
 import { createHapticsAdapter } from './haptics/adapter';
@@ -18,6 +19,7 @@ export function createAdapters(): Services {
     return {
         appleAuth: createAppleAuthAdapter(),
         audio: createAudioAdapter(),
+        billing: createBillingAdapter(),
         clock: createClockAdapter(),
         dateTimePicker: createDateTimePickerAdapter(),
         haptics: createHapticsAdapter(),

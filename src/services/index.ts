@@ -1,5 +1,6 @@
 import type { AppleAuthService } from './apple-auth';
 import type { AudioService } from './audio';
+import type { BillingService } from './billing';
 import type { ClockService } from './clock';
 import type { DateTimePickerService } from './date-time-picker';
 import type { HapticsService } from './haptics';
@@ -17,6 +18,7 @@ export interface Services {
     /** `null` on platforms without Sign in with Apple. */
     appleAuth: AppleAuthService | null;
     audio: AudioService;
+    billing: BillingService;
     clock: ClockService;
     dateTimePicker: DateTimePickerService;
     haptics: HapticsService;

@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 import {
     changeCursorSchema,
+    entitlementSchema,
+    planInputSchema,
+    planSchema,
+    planWorkoutSchema,
     profileSchema,
     settingsSchema,
     workoutSchema,
@@ -92,6 +96,43 @@ export const changeCursorFormat = defineFormat({
 /** Present once the first download of workouts on this device is complete. */
 export const initialDownloadFormat = defineFormat({
     name: 'initialDownload',
+    version: 1,
+    schema: z.literal(true),
+});
+
+export const entitlementFormat = defineFormat({
+    name: 'entitlement',
+    version: 1,
+    schema: entitlementSchema,
+});
+
+/** The server's record, without pending edits, by plan id. */
+export const planFormat = defineFormat({ name: 'plan', version: 1, schema: planSchema });
+
+/** The server's records in date order, without pending edits, by plan id. */
+export const planWorkoutsFormat = defineFormat({
+    name: 'planWorkouts',
+    version: 1,
+    schema: z.array(planWorkoutSchema),
+});
+
+/** The id of the plan that is active on the server. */
+export const activePlanIdFormat = defineFormat({
+    name: 'activePlanId',
+    version: 1,
+    schema: z.string(),
+});
+
+/** The last `createPlan` request, until its plan is local. */
+export const planRequestFormat = defineFormat({
+    name: 'planRequest',
+    version: 1,
+    schema: z.object({ planId: z.string(), input: planInputSchema }),
+});
+
+/** Present once the first download of plans on this device is complete. */
+export const initialPlanDownloadFormat = defineFormat({
+    name: 'initialPlanDownload',
     version: 1,
     schema: z.literal(true),
 });

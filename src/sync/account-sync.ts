@@ -5,6 +5,7 @@ import type { OperationContext } from './operation';
 import { OPERATIONS } from './operations';
 import { Outbox } from './outbox';
 import { RestartingListener } from './restarting-listener';
+import { syncStoreTransactions } from './store-transactions';
 import type { SyncContext } from './sync-context';
 import { createSyncStore } from './sync-store';
 
@@ -16,18 +17,19 @@ export interface AccountSync {
 
 /** Runs the outbox and the listeners of one account according to connectivity. */
 export function startAccountSync(
-    { api, storage }: OperationContext,
-    { network, system }: Pick<Services, 'network' | 'system'>,
+    { api, storage }: Pick<OperationContext, 'api' | 'storage'>,
+    services: Pick<Services, 'billing' | 'network' | 'system'>,
 ): AccountSync {
+    const { network, system } = services;
     const syncStore = createSyncStore(storage);
     const outbox = new Outbox({
-        context: { api, storage },
+        context: { api, storage, services },
         operations: OPERATIONS,
         onStateChange: (state) => syncStore.setState(state),
         // New snapshots replace the dismissed edits with the server's values.
         onDismiss: restartListeners,
     });
-    const context: SyncContext = { api, storage, outbox, syncStore };
+    const context: SyncContext = { api, storage, services, outbox, syncStore };
     const listeners = LISTENERS.map(
         (subscribe) => new RestartingListener((events) => subscribe(context, events)),
     );
@@ -56,6 +58,7 @@ export function startAccountSync(
         outbox.resetBackoff();
         updateListeners();
     });
+    const unwatchTransactions = syncStoreTransactions(context);
 
     return {
         context,
@@ -63,6 +66,7 @@ export function startAccountSync(
         dispose() {
             unwatchConnectivity();
             unwatchForeground();
+            unwatchTransactions();
             outbox.dispose();
             isOnline = false;
             stopListeners();

@@ -2,7 +2,7 @@ import type { ChangeCursor } from '@/domain/schema';
 import { changeCursorFormat } from '@/storage/formats';
 import type { TypedStorage } from '@/storage/typed-storage';
 
-type CursorId = 'workouts' | 'deletedWorkouts';
+export type CursorId = 'workouts' | 'deletedWorkouts' | 'plans' | 'planWorkouts';
 
 export function readCursor(storage: TypedStorage, cursorId: CursorId): ChangeCursor | null {
     return storage.tryReadValue(changeCursorFormat, cursorId);

@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 
 import type { AccountApi } from '@/api';
+import type { Services } from '@/services';
 import type { TypedStorage } from '@/storage/typed-storage';
 
 export interface OperationContext {
     api: AccountApi;
     storage: TypedStorage;
+    services: Pick<Services, 'billing'>;
 }
 
 /** The entries for one record and one destination, which are sent in order. */
@@ -28,6 +30,8 @@ export interface Operation<Payload = unknown> {
     /** A refused entry cannot be dismissed, because its record would never reach the server. */
     isRequired?: boolean;
     getQueue(payload: Payload): OutboxQueue;
+    /** The entry is not sent while one of these other queues has entries. */
+    listPrerequisiteQueues?(payload: Payload): OutboxQueue[];
     /** It must be idempotent: an entry is sent again whenever the outcome is unknown. */
     sendPayload(context: OperationContext, payload: Payload): Promise<unknown>;
     /** Called when the user dismisses a refused entry, before the listeners restart. */

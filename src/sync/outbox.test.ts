@@ -27,6 +27,10 @@ function createOperation(type, { requiresNetwork = true, supersedesQueue = false
 const updateOperation = createOperation('update');
 const deleteOperation = createOperation('delete', { supersedesQueue: true });
 const deviceOperation = createOperation('writeToDevice', { requiresNetwork: false });
+const dependentOperation = {
+    ...createOperation('updateAfterRecordA'),
+    listPrerequisiteQueues: () => [updateOperation.getQueue('a')],
+};
 
 let keyValue;
 let store;
@@ -35,7 +39,7 @@ let state;
 function openOutbox({ isOnline = true, payloads = [] } = {}) {
     const outbox = new Outbox({
         context: { storage: new TypedStorage(store) },
-        operations: [updateOperation, deleteOperation, deviceOperation],
+        operations: [updateOperation, deleteOperation, deviceOperation, dependentOperation],
         onStateChange: (nextState) => (state = nextState),
         onDismiss: jest.fn(),
     });
@@ -58,6 +62,16 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('sending', () => {
+    test('sends an entry only after its prerequisite queue is empty', async () => {
+        sendPayload.mockRejectedValueOnce(new ApiError('timeout'));
+        const outbox = openOutbox({ payloads: ['a1'] });
+
+        outbox.enqueueEntry(dependentOperation, 'b1');
+        await advanceTime(1000);
+
+        expect(getSentPayloads()).toEqual(['a1', 'a1', 'b1']);
+    });
+
     test('removes an acknowledged entry', async () => {
         openOutbox({ payloads: ['a1'] });
         await advanceTime();
@@ -129,8 +143,10 @@ describe('order', () => {
 
     test('waits for a superseded entry that is in flight', async () => {
         sendPayload.mockImplementationOnce(() => respondAfter(100));
-        openOutbox({ payloads: ['a1'] }).enqueueEntry(deleteOperation, 'a2');
+        const outbox = openOutbox({ payloads: ['a1'] });
+        await advanceTime();
 
+        outbox.enqueueEntry(deleteOperation, 'a2');
         await advanceTime(99);
         expect(getSentPayloads()).toEqual(['a1']);
 
@@ -189,7 +205,7 @@ describe('a refused entry', () => {
     });
 
     test('is reported with its workoutId', () => {
-        expect(state.refusedEntries).toEqual([{ id: '1', workoutId: 'a' }]);
+        expect(state.refusedEntries).toEqual([{ id: '1', workoutId: 'a', isDismissible: true }]);
     });
 
     test('is not retried, even after a restart', async () => {
@@ -221,7 +237,9 @@ describe('a refused entry', () => {
 
 describe('persistence', () => {
     test('resends an entry that was in flight when the process ended', async () => {
-        openOutbox({ payloads: ['a1', 'a2'] }).dispose();
+        const outbox = openOutbox({ payloads: ['a1', 'a2'] });
+        sendPayload.mockImplementationOnce(() => outbox.dispose());
+        await advanceTime();
 
         openOutbox();
         await advanceTime();
@@ -230,8 +248,11 @@ describe('persistence', () => {
     });
 
     test('ignores a refusal that arrives after dispose', async () => {
-        sendPayload.mockRejectedValueOnce(new ApiError('refused'));
-        openOutbox({ payloads: ['a1'] }).dispose();
+        const outbox = openOutbox({ payloads: ['a1'] });
+        sendPayload.mockImplementationOnce(() => {
+            outbox.dispose();
+            throw new ApiError('refused');
+        });
         await advanceTime();
 
         openOutbox({ isOnline: false });

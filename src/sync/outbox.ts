@@ -49,6 +49,11 @@ export class Outbox {
         this.processEntries();
     }
 
+    /** False after `dispose`, when another outbox can own the stored entries. */
+    get isOpen(): boolean {
+        return !this.isDisposed;
+    }
+
     /** The entry is persisted when this returns. Throws for an invalid `payload`. */
     enqueueEntry<Payload>(operation: Operation<Payload>, payload: Payload): void {
         const validPayload = operation.payloadSchema.parse(payload);
@@ -57,7 +62,9 @@ export class Outbox {
             : [];
         this.entries.addEntry(operation, validPayload);
         this.removeEntries(supersededEntries);
-        this.processEntries();
+        this.publishState();
+        // sendPayload can read the local value, which the caller writes after this returns.
+        void Promise.resolve().then(() => this.processEntries());
     }
 
     /** The unacknowledged payloads of `operation`, oldest first. */
@@ -66,6 +73,12 @@ export class Outbox {
             .listEntries()
             .filter((entry) => entry.operation === operation)
             .map((entry) => entry.payload as Payload);
+    }
+
+    /** True if `queue` has entries and no refusal blocks them. */
+    isQueuePending(queue: OutboxQueue): boolean {
+        const entries = this.listQueueEntries(queue);
+        return entries.length > 0 && !entries[0].isRefused;
     }
 
     /** For a record that no longer exists. A request in flight is not cancelled. */
@@ -128,16 +141,22 @@ export class Outbox {
                 this.startSend(entry);
             visitedQueueKeys.add(entry.queue.key);
         }
+        this.publishState();
+    }
+
+    private publishState(): void {
         this.options.onStateChange(getOutboxState(this.entries.listEntries()));
     }
 
-    private canSend({ id, queue, isRefused }: OutboxEntry): boolean {
+    private canSend({ id, operation, payload, queue, isRefused }: OutboxEntry): boolean {
+        const prerequisiteQueues = operation.listPrerequisiteQueues?.(payload) ?? [];
         return (
             !isRefused &&
             (this.isOnline || !queue.requiresNetwork) &&
             !this.retryTimersById.has(id) &&
             !this.inFlightQueueKeys.has(queue.key) &&
-            this.inFlightQueueKeys.size < MAX_CONCURRENT_SEND_COUNT
+            this.inFlightQueueKeys.size < MAX_CONCURRENT_SEND_COUNT &&
+            prerequisiteQueues.every((other) => this.listQueueEntries(other).length === 0)
         );
     }
 

@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { initialDownloadFormat, profileFormat, settingsFormat } from '@/storage/formats';
+import {
+    initialDownloadFormat,
+    initialPlanDownloadFormat,
+    profileFormat,
+    settingsFormat,
+} from '@/storage/formats';
 import type { TypedStorage } from '@/storage/typed-storage';
 
 /** `loaded`: profile and settings are both local. `missing`: the server confirmed one absent. */
@@ -24,6 +29,8 @@ export interface SyncState extends OutboxState {
     profileStatus: ProfileStatus;
     /** The first download of workouts on this device is complete. */
     hasLoadedWorkouts: boolean;
+    /** The first download of the entitlement and the plans on this device is complete. */
+    hasLoadedPlans: boolean;
 }
 
 export function hasLocalProfile(storage: TypedStorage): boolean {
@@ -37,6 +44,7 @@ export function createSyncStore(storage: TypedStorage): StoreApi<SyncState> {
     return createStore<SyncState>(() => ({
         profileStatus: hasLocalProfile(storage) ? 'loaded' : 'loading',
         hasLoadedWorkouts: storage.hasValue(initialDownloadFormat),
+        hasLoadedPlans: storage.hasValue(initialPlanDownloadFormat),
         pendingWorkoutIds: [],
         pendingCount: 0,
         refusedEntries: [],

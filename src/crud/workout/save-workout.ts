@@ -16,6 +16,7 @@ import { isWorkoutDeleted, storeWorkouts } from '@/storage/workouts';
 import { createWorkoutOperation } from '@/sync';
 
 import type { AccountContext } from '../account-context';
+import { linkSavedWorkout } from '../plan';
 import { createDefaultSettings, getSettings } from '../settings';
 
 export interface FinishedRecording extends Pick<
@@ -60,7 +61,7 @@ export function hasSavedWorkout({ storage }: AccountContext, workoutId: string):
 
 /**
  * Idempotent by `recording.id`, and a repeated call completes an interrupted one. The order of the
- * writes is track, outbox entry, workout, index, so a stored workout can lack only its index item.
+ * writes is track, outbox, workout, index, so a stored workout can lack only its index item.
  */
 export function saveWorkout(account: AccountContext, recording: FinishedRecording): void {
     const { storage, outbox } = account;
@@ -78,5 +79,6 @@ export function saveWorkout(account: AccountContext, recording: FinishedRecordin
 
     storage.writeValue(trackFormat, encodeTrack(recording.track), workout.id);
     outbox.enqueueEntry(createWorkoutOperation, { workout, splitsByUnit });
+    linkSavedWorkout(account, workout);
     storeWorkouts(storage, [workout]);
 }

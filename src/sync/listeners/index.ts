@@ -2,6 +2,8 @@ import type { Unsubscribe } from '@/services/subscription';
 
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
+import { syncEntitlement } from './entitlement';
+import { syncPlans } from './plans';
 import { syncProfile, syncSettings } from './profile';
 import { syncDeletedWorkouts, syncWorkouts } from './workouts';
 
@@ -13,4 +15,6 @@ export const LISTENERS: SyncListener[] = [
     syncSettings,
     syncWorkouts,
     syncDeletedWorkouts,
+    syncEntitlement,
+    syncPlans,
 ];

@@ -1,5 +1,7 @@
 import type { Operation } from '../operation';
+import { editPlanOperation, endPlanOperation } from './plan';
 import { createProfileOperation, updateProfileOperation, updateSettingsOperation } from './profile';
+import { verifyTransactionOperation } from './subscription';
 import { createWorkoutOperation, deleteWorkoutOperation, updateWorkoutOperation } from './workout';
 
 /** The outbox finds the operation of a stored entry in this list. */
@@ -10,4 +12,7 @@ export const OPERATIONS: Operation[] = [
     createWorkoutOperation,
     updateWorkoutOperation,
     deleteWorkoutOperation,
+    verifyTransactionOperation,
+    editPlanOperation,
+    endPlanOperation,
 ];

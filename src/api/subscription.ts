@@ -1,0 +1,33 @@
+import { doc } from 'firebase/firestore';
+import { z } from 'zod';
+
+import { type Entitlement, entitlementSchema } from '@/domain/schema';
+import type { Unsubscribe } from '@/services/subscription';
+
+import type { AccountApi } from './account-api';
+import { type DocumentObserver, watchDocument } from './watch-document';
+
+const otherAccountErrorSchema = z.object({
+    cause: z.object({ code: z.literal('functions/already-exists') }),
+});
+
+/** Resolves to `null` if the purchase belongs to another account. */
+export async function verifyPurchase(
+    api: AccountApi,
+    signedTransaction: string,
+): Promise<Entitlement | null> {
+    try {
+        const response = await api.callFunction('verifyPurchase', { signedTransaction });
+        return entitlementSchema.parse(response);
+    } catch (error) {
+        if (otherAccountErrorSchema.safeParse(error).success) return null;
+        throw error;
+    }
+}
+
+export function watchEntitlement(
+    api: AccountApi,
+    observer: DocumentObserver<Entitlement>,
+): Unsubscribe {
+    return watchDocument(doc(api.firestore, 'accounts', api.userId), entitlementSchema, observer);
+}

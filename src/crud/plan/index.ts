@@ -1,0 +1,6 @@
+export { createPlan } from './create-plan';
+export { editPlan, linkSavedWorkout } from './edit-plan';
+export { endPlan } from './end-plan';
+export { type ActivePlan, getActivePlan } from './get-active-plan';
+export { getPlanWorkout, type PlanWorkoutRecords } from './get-plan-workout';
+export { PLAN_FORMATS } from './read-plan-records';
