@@ -1,10 +1,6 @@
-const { Agent } = require('node:http');
-
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
-const NodeXMLHttpRequest = require('xhr2');
 
-// The emulator closes a listener's socket after each response, so reusing one causes ECONNRESET.
-NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+const { StreamingXMLHttpRequest } = require('./streaming-xhr');
 
 /**
  * React Native's test environment with working network APIs, so that the React Native build of
@@ -19,12 +15,11 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
         await super.setup();
         const { timers, openRequests } = this;
 
-        class XMLHttpRequest extends NodeXMLHttpRequest {
+        class XMLHttpRequest extends StreamingXMLHttpRequest {
             send(body) {
                 openRequests.add(this);
                 this.addEventListener('loadend', () => openRequests.delete(this));
-                // xhr2 warns about the empty string that Firestore sends as the body of a GET.
-                super.send(body || undefined);
+                super.send(body);
             }
         }
 
