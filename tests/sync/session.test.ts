@@ -207,6 +207,11 @@ describe('an account switch with an unsynced workout', () => {
 });
 
 describe('a sign-out during a request', () => {
+    beforeEach(() => {
+        // The SDK logs each denied request.
+        jest.spyOn(console, 'warn').mockImplementation();
+    });
+
     test('leaves the upload pending until the next sign-in', async () => {
         const device = await createSignedInDevice();
         const { email, userId } = device.account;
@@ -223,7 +228,6 @@ describe('a sign-out during a request', () => {
 
     test('does not report a denial as refused', async () => {
         const device = await createSignedInDevice();
-        jest.spyOn(console, 'warn').mockImplementation();
         interceptNextRequest('commit', () => device.runtime.signOut());
 
         const request = patchProfile(device.account.api, { displayName: '' });

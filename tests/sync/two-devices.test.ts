@@ -10,7 +10,11 @@ import {
 } from '@/crud/workout';
 
 import { createSecondDevice, createSignedInDevice } from './support/device';
-import { blockCommits, dropNextCommitResponse } from './support/network-faults';
+import {
+    blockCommits,
+    dropNextCommitResponse,
+    interceptNextRequest,
+} from './support/network-faults';
 import { listServerWorkoutIds, readServerDocument } from './support/server';
 import { createRecording } from './support/workouts';
 
@@ -69,6 +73,14 @@ describe('a synced workout', () => {
         await secondDevice.waitUntilSynced();
 
         await waitForWorkout(firstDevice, { title: 'Second', notes: 'Windy' });
+    });
+
+    test('is shared by an edit while the outbox is empty', async () => {
+        await firstDevice.waitUntilSynced();
+
+        updateWorkout(firstDevice.account, recording.id, { visibility: 'followers' });
+
+        await waitForWorkout(secondDevice, { visibility: 'followers' });
     });
 
     test('keeps a pending edit when a snapshot arrives', async () => {
@@ -160,7 +172,9 @@ describe('an upload that is repeated after a lost acknowledgement', () => {
 });
 
 test('a workout that is deleted during its upload is on neither device', async () => {
+    const firstRead = new Promise((resolve) => interceptNextRequest('batchGet', resolve));
     saveWorkout(firstDevice.account, recording);
+    await firstRead;
 
     deleteWorkout(firstDevice.account, recording.id);
 

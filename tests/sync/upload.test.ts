@@ -131,6 +131,7 @@ test('retries a failed upload at once when the app returns to the foreground', a
     const runTransaction = jest.spyOn(device.account.api, 'runTransaction');
     blockCommits();
     saveWorkout(device.account, recording);
+    await waitFor(() => expect(runTransaction).toHaveBeenCalled());
     await expect(runTransaction.mock.results[0].value).rejects.toMatchObject({ code: 'offline' });
     await new Promise(setImmediate);
 
@@ -200,11 +201,11 @@ describe('a refused upload', () => {
         expect(await listServerWorkoutIds(device.account.userId)).toEqual([recording.id]);
     });
 
-    test('keeps the local workout and its track when it is dismissed', async () => {
+    test('cannot be dismissed, and keeps the local workout and its track', async () => {
         device.account.outbox.dismissRefusedEntries();
         await device.relaunchApp();
-        await device.waitUntilSynced();
 
+        expect(device.syncState.refusedEntries).toMatchObject([{ workoutId: recording.id }]);
         expect(getWorkout(device.account, recording.id).durationSec).toBe(600);
         expect(await loadTrack(device.account, recording.id)).toEqual(recording.track);
     });

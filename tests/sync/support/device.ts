@@ -1,5 +1,3 @@
-import { Agent } from 'node:http';
-
 import { waitFor } from '@testing-library/react-native';
 import { nanoid } from 'nanoid';
 
@@ -9,13 +7,14 @@ import { createAppRuntime } from '@/session';
 import { createFakeServices } from '../../../dev/fake-services';
 import { getEmulatorSettings } from '../../support/emulators';
 import { InstrumentedKeyValue } from './instrumented-key-value';
+import { disableFetchKeepAlive, enableXhrStreaming } from './network-globals';
 
 export const PASSWORD = 'test-password';
 
 const devices = [];
 
-// The emulator closes a listener's socket after each response, so reusing one causes ECONNRESET.
-XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+disableFetchKeepAlive();
+enableXhrStreaming();
 
 afterEach(async () => {
     jest.restoreAllMocks();
