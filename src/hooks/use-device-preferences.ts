@@ -33,5 +33,6 @@ export function useUpdateDevicePreferencesMutation(): UseMutationResult<
 }
 
 export function useHasReminder(): boolean {
-    return useDevicePreferences().verseReminder.isEnabled;
+    const { verseReminder, trainingReminder } = useDevicePreferences();
+    return verseReminder.isEnabled || trainingReminder.isEnabled;
 }

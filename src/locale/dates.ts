@@ -1,10 +1,4 @@
-import {
-    addDays,
-    countDaysBetween,
-    DAYS_PER_WEEK,
-    formatLocalDate,
-    type LocalDate,
-} from '@/domain/dates';
+import { countDaysBetween, DAYS_PER_WEEK, formatLocalDate, type LocalDate } from '@/domain/dates';
 
 import { i18n } from '.';
 
@@ -24,8 +18,11 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 }
 
 /** "Jan 11–17" or "Dec 28–Jan 3", with the year if it differs from that of `today`. */
-export function formatWeekRange(startDate: LocalDate, today: LocalDate): string {
-    const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+export function formatDateRange(
+    startDate: LocalDate,
+    endDate: LocalDate,
+    today: LocalDate,
+): string {
     const startMonth = formatLocalDate(startDate, 'MMM ');
     return `${formatLocalDate(startDate, 'MMM D')}–${formatShortDate(endDate, today).replace(startMonth, '')}`;
 }

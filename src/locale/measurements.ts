@@ -93,3 +93,24 @@ export function describePersonalBest({ key, value }: PersonalBest, units: Units)
     if (key === 'longest') return describeDistance(value, units);
     return key === 'mostClimbing' ? describeElevation(value, units) : describeDuration(value);
 }
+
+/** The values of a bar chart, for its text summary. */
+export function formatDistanceList(distancesM: number[], units: Units): string {
+    return distancesM
+        .map((distanceM) => formatMeasurement(describeTotalDistance(distanceM, units)))
+        .join(', ');
+}
+
+/** "9.4 / 21 mi", or "9.4 mi" if `plannedDistanceM` is 0. */
+export function describeDistanceProgress(
+    distanceM: number,
+    plannedDistanceM: number,
+    units: Units,
+): Measurement {
+    const { value, unit } = describeTotalDistance(distanceM, units);
+    return {
+        value,
+        unit:
+            plannedDistanceM > 0 ? `/ ${formatDistance(plannedDistanceM, units, 0)} ${unit}` : unit,
+    };
+}

@@ -1,7 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { getActivePlan, PLAN_FORMATS } from '@/crud/plan';
+import { getSettings } from '@/crud/settings';
+import { getEntitlement } from '@/crud/subscription';
 import { addDays, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
+import { getEntitlementStatus } from '@/domain/plan-state';
 import { getVerseForDate } from '@/domain/verse';
+import { getSessionTitle } from '@/locale/plan-sessions';
+import { formatSessionSummary } from '@/locale/plan-summaries';
 import type { Services } from '@/services';
 import { getToday } from '@/services/clock';
 import type { ScheduledNotification } from '@/services/notifications';
@@ -11,12 +17,16 @@ import {
     readDevicePreferences,
     type Reminder,
 } from '@/storage/device-preferences';
+import { entitlementFormat, settingsFormat } from '@/storage/formats';
 import type { TypedStorage } from '@/storage/typed-storage';
 
+import type { AccountSession } from './account-session';
 import type { AppState } from './app-runtime';
 
 /** Each day's text differs, so a repeating notification cannot be used. iOS keeps at most 64. */
 const SCHEDULED_DAY_COUNT = 30;
+
+const INPUT_FORMATS = [devicePreferencesFormat, entitlementFormat, settingsFormat, ...PLAN_FORMATS];
 
 type NotificationContent = Omit<ScheduledNotification, 'timeMs'>;
 
@@ -25,10 +35,35 @@ function createVerseContent(date: LocalDate): NotificationContent {
     return { title: reference, body: text, path: `/verse?date=${date}` };
 }
 
+function createTrainingContents(session: AccountSession): Map<LocalDate, NotificationContent> {
+    const activePlan = getActivePlan(session);
+    const units = getSettings(session)?.units;
+    const status = getEntitlementStatus(
+        getEntitlement(session),
+        session.services.clock.getWallTimeMs(),
+    );
+    if (!activePlan || !units || status !== 'active') return new Map();
+
+    const { sport } = activePlan.plan;
+    const sessions = activePlan.planWorkouts.filter(
+        (day) => day.kind !== 'rest' && day.status === 'scheduled',
+    );
+    return new Map(
+        sessions.map((day) => [
+            day.date,
+            {
+                title: getSessionTitle(day, sport, units),
+                body: formatSessionSummary(day, sport, units),
+                path: `/plan-day/${day.id}`,
+            },
+        ]),
+    );
+}
+
 function listNotifications(
     { clock }: Services,
     reminder: Reminder,
-    createContent: (date: LocalDate) => NotificationContent | null,
+    createContent: (date: LocalDate) => NotificationContent | undefined,
 ): ScheduledNotification[] {
     if (!reminder.isEnabled) return [];
 
@@ -56,15 +91,24 @@ export function startReminders({
     store,
 }: ReminderDependencies): Unsubscribe {
     let lastUpdate = Promise.resolve();
+    let isUpdateQueued = false;
     let lastScheduleJson: string | null = null;
 
     function createSchedule(): ScheduledNotification[] {
-        if (!store.getState().session) return [];
-        const { verseReminder } = readDevicePreferences(deviceStorage);
-        return listNotifications(services, verseReminder, createVerseContent);
+        const { session } = store.getState();
+        if (!session) return [];
+        const { verseReminder, trainingReminder } = readDevicePreferences(deviceStorage);
+        const trainingContents = trainingReminder.isEnabled
+            ? createTrainingContents(session)
+            : null;
+        return [
+            ...listNotifications(services, verseReminder, createVerseContent),
+            ...listNotifications(services, trainingReminder, (date) => trainingContents?.get(date)),
+        ];
     }
 
     async function replaceChangedSchedule(): Promise<void> {
+        isUpdateQueued = false;
         const schedule = createSchedule();
         const scheduleJson = JSON.stringify(schedule);
         if (scheduleJson === lastScheduleJson) return;
@@ -76,19 +120,32 @@ export function startReminders({
     }
 
     function updateSchedule(): void {
+        if (isUpdateQueued) return;
+        isUpdateQueued = true;
         lastUpdate = lastUpdate
             .then(replaceChangedSchedule)
             .catch((error: unknown) => console.warn('replaceSchedule failed', error));
     }
 
+    function watchInputs(storage: TypedStorage | undefined): Unsubscribe | undefined {
+        return storage?.watchChanges((formatName) => {
+            if (INPUT_FORMATS.some(({ name }) => name === formatName)) updateSchedule();
+        });
+    }
+
+    const unwatchDevice = watchInputs(deviceStorage);
+    let unwatchAccount = watchInputs(store.getState().session?.storage);
     updateSchedule();
+
     return combineSubscriptions(
         services.system.watchForeground(updateSchedule),
         store.subscribe(({ session }, previous) => {
-            if (session !== previous.session) updateSchedule();
+            if (session === previous.session) return;
+            unwatchAccount?.();
+            unwatchAccount = watchInputs(session?.storage);
+            updateSchedule();
         }),
-        deviceStorage.watchChanges((formatName) => {
-            if (formatName === devicePreferencesFormat.name) updateSchedule();
-        }),
+        () => unwatchDevice?.(),
+        () => unwatchAccount?.(),
     );
 }

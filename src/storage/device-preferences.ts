@@ -12,6 +12,7 @@ const reminderSchema = z.object({ isEnabled: z.boolean(), minuteOfDay: z.int().m
 const devicePreferencesSchema = z.object({
     appearance: appearanceSchema.default('system'),
     verseReminder: reminderSchema.default({ isEnabled: false, minuteOfDay: 7 * 60 }),
+    trainingReminder: reminderSchema.default({ isEnabled: false, minuteOfDay: 6 * 60 + 30 }),
     hasSeenPermissionPrompts: z.boolean().default(false),
     workoutType: workoutTypeSchema.default('run'),
 });

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import type { ColorName } from '@/theme/colors';
+
 import { IconCircle } from '../primitives/icon-circle';
 import { Pressable } from '../primitives/pressable';
 
@@ -8,6 +10,7 @@ interface IconButtonProps {
     icon: LucideIcon;
     label: string;
     onPress(): void;
+    fill?: ColorName;
     isDisabled?: boolean;
 }
 
@@ -15,11 +18,12 @@ export function IconButton({
     icon,
     label,
     onPress,
+    fill,
     isDisabled = false,
 }: IconButtonProps): ReactElement {
     return (
         <Pressable aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
-            <IconCircle icon={icon} color={isDisabled ? 'border' : 'text'} />
+            <IconCircle icon={icon} fill={fill} color={isDisabled ? 'border' : 'text'} />
         </Pressable>
     );
 }

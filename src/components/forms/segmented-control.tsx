@@ -5,7 +5,7 @@ import { Pressable } from '../primitives/pressable';
 import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
     label: string;
     options: { value: Value; label: string }[];
     value: Value;

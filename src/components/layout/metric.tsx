@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { formatMeasurement, type Measurement } from '@/locale/measurements';
 import type { ColorName } from '@/theme/colors';
 
-import { Column } from '../primitives/stack';
+import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { Card } from './card';
 
 export interface MetricProps {
     label: string;
     measurement: Measurement;
-    variant?: 'number' | 'numberLarge';
+    variant?: 'subheading' | 'number' | 'numberLarge';
     color?: ColorName;
 }
 
@@ -38,6 +38,15 @@ export function Metric({
     );
 }
 
+/** Spreads metrics across a card, and wraps them at large text sizes. */
+export function MetricRow({ children }: { children: ReactNode }): ReactElement {
+    return (
+        <Row gap={3} justify="space-between" style={styles.row}>
+            {children}
+        </Row>
+    );
+}
+
 /** A metric on a card that fills a `Grid` cell. */
 export function MetricCard(props: MetricProps): ReactElement {
     return (
@@ -48,6 +57,7 @@ export function MetricCard(props: MetricProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+    row: { flexWrap: 'wrap' },
     unit: { letterSpacing: 0 },
     card: {
         flexGrow: 1,

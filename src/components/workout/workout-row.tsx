@@ -3,12 +3,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import type { LocalDate } from '@/domain/dates';
 import type { Workout } from '@/domain/schema';
 import { computeSpeedMps } from '@/domain/units';
-import { useIsWorkoutPending } from '@/hooks/use-workouts';
+import { useIsWorkoutPending, useStoredWorkout } from '@/hooks/use-workouts';
 import { useSettings } from '@/hooks/use-settings';
 import { formatRelativeDate } from '@/locale/dates';
 import {
@@ -20,15 +19,11 @@ import {
 } from '@/locale/measurements';
 
 import { RouteThumbnail } from '../charts/route-thumbnail';
-import { Card } from '../layout/card';
+import { THUMBNAIL_SIZE, ThumbnailCard } from '../layout/thumbnail-card';
 import { Icon } from '../primitives/icon';
-import { Pressable } from '../primitives/pressable';
-import { Column } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { WORKOUT_TYPE_ICONS } from './type-icons';
 import { VISIBILITY_ICONS } from './visibility';
-
-const THUMBNAIL_SIZE = 58;
 
 export function WorkoutRow({
     workout,
@@ -50,33 +45,15 @@ export function WorkoutRow({
         : [describeDuration(workout.durationSec)];
 
     return (
-        <Pressable onPress={() => router.navigate(`/workout/${workout.id}`)}>
-            <Card style={styles.card}>
-                <View style={styles.thumbnail}>
-                    {workout.normalizedRoute.length > 0 ? (
-                        <RouteThumbnail lines={workout.normalizedRoute} size={THUMBNAIL_SIZE} />
-                    ) : (
-                        <Icon
-                            icon={WORKOUT_TYPE_ICONS[workout.type]}
-                            color="accentText"
-                            size={24}
-                        />
-                    )}
-                </View>
-                <Column isFlexible>
-                    <Text variant="caption" color="textMuted">
-                        {joinDetails([
-                            formatRelativeDate(workout.localDate, today),
-                            t(`workout.type.${workout.type}`),
-                        ])}
-                    </Text>
-                    <Text variant="bodyStrong" numberOfLines={1}>
-                        {workout.title}
-                    </Text>
-                    <Text variant="caption">
-                        {joinDetails(measurements.map(formatMeasurement))}
-                    </Text>
-                </Column>
+        <ThumbnailCard
+            thumbnail={
+                workout.normalizedRoute.length > 0 ? (
+                    <RouteThumbnail lines={workout.normalizedRoute} size={THUMBNAIL_SIZE} />
+                ) : (
+                    <Icon icon={WORKOUT_TYPE_ICONS[workout.type]} color="accentText" size={24} />
+                )
+            }
+            accessory={
                 <View
                     role="img"
                     aria-label={
@@ -91,26 +68,32 @@ export function WorkoutRow({
                         size={16}
                     />
                 </View>
-            </Card>
-        </Pressable>
+            }
+            onPress={() => router.navigate(`/workout/${workout.id}`)}
+        >
+            <Text variant="caption" color="textMuted">
+                {joinDetails([
+                    formatRelativeDate(workout.localDate, today),
+                    t(`workout.type.${workout.type}`),
+                ])}
+            </Text>
+            <Text variant="bodyStrong" numberOfLines={1}>
+                {workout.title}
+            </Text>
+            <Text variant="caption">{joinDetails(measurements.map(formatMeasurement))}</Text>
+        </ThumbnailCard>
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
-    card: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: theme.getSpacing(3),
-        paddingVertical: theme.getSpacing(3),
-        paddingHorizontal: theme.getSpacing(3),
-        paddingRight: theme.getSpacing(4),
-    },
-    thumbnail: {
-        width: THUMBNAIL_SIZE,
-        height: THUMBNAIL_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: theme.radius.medium,
-        backgroundColor: theme.colors.background,
-    },
-}));
+/** Reads its workout when it mounts, so that a long list needs only ids. */
+export function StoredWorkoutRow({
+    workoutId,
+    today,
+}: {
+    workoutId: string;
+    today: LocalDate;
+}): ReactElement | null {
+    const workout = useStoredWorkout(workoutId);
+
+    return workout && <WorkoutRow workout={workout} today={today} />;
+}

@@ -6,7 +6,7 @@ extend(utcPlugin);
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Its string order is its date order. */
 export type LocalDate = string;
 
-const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 const MS_PER_MINUTE = 60_000;
 export const DAYS_PER_WEEK = 7;
 
@@ -66,6 +66,6 @@ export function formatLocalTime(timeMs: number, utcOffsetMin: number): string {
     return getLocalClockTime(timeMs, utcOffsetMin).format('h:mm A');
 }
 
-export function formatWeekday(weekday: number, template: 'dd' | 'ddd' | 'dddd'): string {
+export function formatWeekday(weekday: number, template: 'ddd' | 'dddd'): string {
     return dayjs.utc(0).day(weekday).format(template);
 }

@@ -3,7 +3,11 @@ export const home = {
     thisWeek: 'This week',
     latest: 'Latest',
     seeAll: 'See all',
-    day: { withWorkout: '{{date}}: workout recorded', withoutWorkout: '{{date}}: no workout' },
+    day: {
+        recorded: '{{date}}: workout recorded',
+        planned: '{{date}}: workout planned',
+        empty: '{{date}}: no workout',
+    },
     steps: {
         label: 'Steps today',
         connect: 'Connect',
@@ -11,7 +15,6 @@ export const home = {
         unavailable: 'Steps need {{storeName}}',
     },
     healthStore: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
-    start: { title: 'Start a workout', description: 'Run, ride, hike or walk' },
     empty: {
         title: 'No workouts yet',
         message: 'A walk around the block counts.',

@@ -1,10 +1,13 @@
 import { auth } from './auth';
 import { common, errors, sync, tabs, units } from './common';
 import { home } from './home';
+import { legal } from './legal';
 import { onboarding } from './onboarding';
 import { planSessions } from './plan-sessions';
+import { plans } from './plans';
 import { record, sensor } from './record';
 import { settings } from './settings';
+import { subscription } from './subscription';
 import { verse } from './verse';
 import { summary, workout } from './workout';
 import { you } from './you';
@@ -14,11 +17,14 @@ export const en = {
     common,
     errors,
     home,
+    legal,
     onboarding,
     planSessions,
+    plans,
     record,
     sensor,
     settings,
+    subscription,
     summary,
     sync,
     tabs,

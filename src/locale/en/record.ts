@@ -1,6 +1,7 @@
 export const record = {
     title: 'Record',
     typePicker: 'Workout type',
+    followPlan: 'Today’s plan workout',
     start: 'Start',
     startNow: 'Start now',
     pause: 'Pause',

@@ -16,6 +16,8 @@ export const settings = {
     reminders: {
         title: 'Reminders',
         verse: 'The day’s verse, every day',
+        trainingTitle: 'Training days',
+        training: 'When your plan has a workout',
         time: 'Time',
         denied: 'Notifications are off for Unweary, so reminders can’t reach you.',
     },

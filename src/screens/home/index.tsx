@@ -8,10 +8,10 @@ import { MetricCard } from '@/components/layout/metric';
 import { Screen } from '@/components/layout/screen';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
-import { describeTotalDistance } from '@/locale/measurements';
+import { describeDistanceProgress } from '@/locale/measurements';
 
 import { LatestWorkouts } from './components/latest-workouts';
-import { StartCard } from './components/start-card';
+import { PlanCard } from './components/plan-card';
 import { StepsCard } from './components/steps-card';
 import { VerseCard } from './components/verse-card';
 import { WeekStrip } from './components/week-strip';
@@ -28,12 +28,16 @@ export function TodayScreen(): ReactElement {
             <OfflineBanner />
             <RefusedWritesBanner />
             <WeekStrip days={week.days} />
-            <StartCard />
+            <PlanCard />
             <VerseCard key={today} today={today} />
             <Grid columnCount={2}>
                 <MetricCard
                     label={t('home.thisWeek')}
-                    measurement={describeTotalDistance(week.distanceM, units)}
+                    measurement={describeDistanceProgress(
+                        week.distanceM,
+                        week.plannedDistanceM,
+                        units,
+                    )}
                 />
                 <StepsCard today={today} />
             </Grid>

@@ -11,17 +11,23 @@ import { SessionContext, useSyncState } from '@/hooks/use-session';
 import { AutoSaveNotice } from '../record/components/auto-save-notice';
 import { QueryProvider } from './query-provider';
 
-/** The routes that need an onboarded account. A route missing from this list is unprotected. */
+/** The routes that need an onboarded account. A route missing from these lists is unprotected. */
 const MAIN_ROUTE_NAMES = [
     'heart-rate-sensor',
+    'plan-day/[planWorkoutId]',
+    'plans/[templateKey]',
+    'plans/index',
+    'privacy',
     'settings/about',
     'settings/index',
     'settings/max-heart-rate',
     'settings/name',
     'settings/reminders',
+    'terms',
     'workout/[workoutId]/edit',
     'workout/[workoutId]/index',
 ];
+const MODAL_ROUTE_NAMES = ['paywall', 'record', 'verse'];
 
 function AccountStack(): ReactElement {
     const hasProfile = useSyncState((state) => state.profileStatus === 'loaded');
@@ -32,8 +38,13 @@ function AccountStack(): ReactElement {
         <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={hasProfile && hasSeenPermissionPrompts}>
                 <Stack.Screen name="(tabs)" />
-                <Stack.Screen name="record" options={{ animation: 'slide_from_bottom' }} />
-                <Stack.Screen name="verse" options={{ animation: 'slide_from_bottom' }} />
+                {MODAL_ROUTE_NAMES.map((name) => (
+                    <Stack.Screen
+                        key={name}
+                        name={name}
+                        options={{ animation: 'slide_from_bottom' }}
+                    />
+                ))}
                 {MAIN_ROUTE_NAMES.map((name) => (
                     <Stack.Screen key={name} name={name} />
                 ))}

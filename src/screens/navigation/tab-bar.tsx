@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import Play from 'lucide-react-native/icons/play';
@@ -15,6 +16,7 @@ import { Text } from '@/components/primitives/text';
 
 const TABS = {
     index: { icon: House, labelKey: 'tabs.home' },
+    plan: { icon: CalendarDays, labelKey: 'tabs.plan' },
     you: { icon: ChartNoAxesColumn, labelKey: 'tabs.you' },
 } as const;
 
@@ -49,6 +51,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
     return (
         <Row role="tablist" style={styles.bar}>
             <TabButton routeName="index" {...props} />
+            <TabButton routeName="plan" {...props} />
             <Pressable
                 role="tab"
                 aria-label={t('tabs.record')}

@@ -23,6 +23,7 @@ export function TabNavigator(): ReactElement {
     return (
         <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="index" />
+            <Tabs.Screen name="plan" />
             <Tabs.Screen name="you" />
         </Tabs>
     );

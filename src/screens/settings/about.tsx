@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -24,6 +25,13 @@ export function AboutScreen(): ReactElement {
                     {t('settings.about.version', { version: Constants.expoConfig?.version })}
                 </Text>
             </Column>
+            <ListGroup>
+                <ListRow
+                    label={t('legal.privacy.title')}
+                    onPress={() => router.navigate('/privacy')}
+                />
+                <ListRow label={t('legal.terms.title')} onPress={() => router.navigate('/terms')} />
+            </ListGroup>
             <ListGroup>
                 {CREDIT_KEYS.map((key) => (
                     <ListRow

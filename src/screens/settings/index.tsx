@@ -16,6 +16,7 @@ import { describeHeartRate, formatMeasurement } from '@/locale/measurements';
 import { ExportRow } from './components/export-row';
 import { PreferenceList } from './components/preference-list';
 import { SignOutRow } from './components/sign-out-row';
+import { RestoreRow, SubscriptionRow } from './components/subscription-rows';
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
@@ -41,6 +42,8 @@ export function SettingsScreen(): ReactElement {
                 />
             </ListGroup>
             <ListGroup>
+                <SubscriptionRow />
+                <RestoreRow />
                 <ExportRow />
                 <ListRow
                     icon={Info}

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +45,13 @@ export function RemindersScreen(): ReactElement {
                 description={t('settings.reminders.verse')}
                 reminder={preferences.verseReminder}
                 onChange={(verseReminder) => updatePreferences({ verseReminder })}
+            />
+            <ReminderList
+                icon={CalendarDays}
+                label={t('settings.reminders.trainingTitle')}
+                description={t('settings.reminders.training')}
+                reminder={preferences.trainingReminder}
+                onChange={(trainingReminder) => updatePreferences({ trainingReminder })}
             />
         </Screen>
     );

@@ -12,10 +12,10 @@ import type { WeekDay } from '../hooks/use-current-week';
 /** Seven circles must fit one row, whatever the text size. */
 const MAX_FONT_SCALE = 1.2;
 
-function DayCircle({ date, isToday, hasWorkout }: WeekDay): ReactElement {
+function DayCircle({ date, isToday, state }: WeekDay): ReactElement {
     const { t } = useTranslation();
     const color = isToday ? 'text' : 'textMuted';
-    const label = t(hasWorkout ? 'home.day.withWorkout' : 'home.day.withoutWorkout', {
+    const label = t(`home.day.${state}`, {
         date: isToday ? t('common.today') : formatLocalDate(date, 'dddd'),
     });
 
@@ -24,10 +24,10 @@ function DayCircle({ date, isToday, hasWorkout }: WeekDay): ReactElement {
             <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {formatLocalDate(date, 'ddd')}
             </Text>
-            <View style={[styles.circle, hasWorkout && styles.filled, isToday && styles.today]}>
+            <View style={[styles.circle, styles[state], isToday && styles.today]}>
                 <Text
                     variant="bodyStrong"
-                    color={hasWorkout ? 'onAccent' : color}
+                    color={state === 'recorded' ? 'onAccent' : color}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                     {formatLocalDate(date, 'D')}
@@ -55,8 +55,9 @@ const styles = StyleSheet.create((theme, runtime) => ({
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
         borderWidth: 1,
-        borderColor: theme.colors.border,
     },
-    filled: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
-    today: { borderWidth: 2, borderColor: theme.colors.text },
+    empty: { borderColor: theme.colors.border },
+    planned: { borderStyle: 'dashed', borderColor: theme.colors.accentText },
+    recorded: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
+    today: { borderWidth: 2, borderStyle: 'solid', borderColor: theme.colors.text },
 }));

@@ -30,7 +30,11 @@ export function LocationExplanation({
                 <>
                     <Button
                         label={t('common.openSettings')}
-                        onPress={() => permission === 'disabled' ? system.openLocationSettings() : system.openAppSettings()}
+                        onPress={() =>
+                            permission === 'disabled'
+                                ? system.openLocationSettings()
+                                : system.openAppSettings()
+                        }
                     />
                     <Button label={t('common.notNow')} variant="secondary" onPress={onDismiss} />
                 </>

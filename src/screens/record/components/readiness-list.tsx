@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/layout/list';
@@ -28,7 +28,13 @@ function GpsRow(): ReactElement {
     );
 }
 
-export function ReadinessList({ locationGuard }: { locationGuard: LocationGuard }): ReactElement {
+export function ReadinessList({
+    locationGuard,
+    children,
+}: {
+    locationGuard: LocationGuard;
+    children: ReactNode;
+}): ReactElement {
     const { t } = useTranslation();
     const { permission, requireLocation } = locationGuard;
 
@@ -46,6 +52,7 @@ export function ReadinessList({ locationGuard }: { locationGuard: LocationGuard 
                 />
             )}
             <HeartRateSensorRow />
+            {children}
         </ListGroup>
     );
 }

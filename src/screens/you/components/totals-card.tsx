@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { BarChart } from '@/components/charts/bar-chart';
 import { Card } from '@/components/layout/card';
-import { Metric } from '@/components/layout/metric';
+import { Metric, MetricRow } from '@/components/layout/metric';
 import { Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { formatLocalDate, getWeekStartDate, type LocalDate } from '@/domain/dates';
@@ -14,7 +14,7 @@ import { useSettings } from '@/hooks/use-settings';
 import {
     describeTotalDistance,
     describeTotalDuration,
-    formatMeasurement,
+    formatDistanceList,
 } from '@/locale/measurements';
 
 import { formatTotals } from '../format-totals';
@@ -38,7 +38,7 @@ export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElemen
 
     return (
         <Card>
-            <Row gap={3} justify="space-between" style={styles.wrap}>
+            <MetricRow>
                 <Metric
                     label={t('you.recentWeeks', { count: WEEK_COUNT })}
                     measurement={describeTotalDistance(recentTotals.distanceM, units)}
@@ -51,17 +51,13 @@ export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElemen
                     label={t(`you.typePlural.${type}`)}
                     measurement={{ value: String(recentTotals.workoutCount) }}
                 />
-            </Row>
+            </MetricRow>
             <BarChart
                 values={distancesM}
                 highlightedIndex={WEEK_COUNT - 1}
                 height={96}
                 label={t('you.chartLabel', {
-                    distances: distancesM
-                        .map((distanceM) =>
-                            formatMeasurement(describeTotalDistance(distanceM, units)),
-                        )
-                        .join(', '),
+                    distances: formatDistanceList(distancesM, units),
                 })}
             />
             <Row aria-hidden justify="space-between">
@@ -71,7 +67,7 @@ export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElemen
                     </Text>
                 ))}
             </Row>
-            <Row justify="space-between" style={[styles.wrap, styles.allTime]}>
+            <Row justify="space-between" style={styles.allTime}>
                 <Text variant="caption" color="textMuted">
                     {t('you.allTime')}
                 </Text>
@@ -82,8 +78,8 @@ export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create((theme) => ({
-    wrap: { flexWrap: 'wrap' },
     allTime: {
+        flexWrap: 'wrap',
         paddingTop: theme.getSpacing(3),
         borderTopWidth: 1,
         borderTopColor: theme.colors.surfaceRaised,

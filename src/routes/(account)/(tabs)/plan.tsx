@@ -1,0 +1,1 @@
+export { PlanTabScreen as default } from '@/screens/plan';

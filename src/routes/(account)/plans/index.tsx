@@ -1,0 +1,1 @@
+export { PlanCatalogueScreen as default } from '@/screens/plan/catalogue';

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type FitnessInput, fitnessInputSchema, type Sport } from '@/domain/schema';
+import { useSettings } from '@/hooks/use-settings';
+import { useToday } from '@/hooks/use-today';
+import { useWorkoutSummaries } from '@/hooks/use-workouts';
+
+import { getFitnessField } from './fitness-fields';
+
+export interface FitnessState {
+    text: string;
+    errorMessage: string | null;
+    /** The last valid value, which keeps the preview steady while the user types. */
+    fitnessInput: FitnessInput;
+    setText(text: string): void;
+    setFitnessInput(fitnessInput: FitnessInput): void;
+    stepValue(direction: 1 | -1): void;
+}
+
+/** Starts from the athlete's recorded 5K best or longest recent ride, if there is one. */
+export function useFitnessInput(sport: Sport): FitnessState {
+    const { t } = useTranslation();
+    const { name, range, defaultValue, step, parseValue, formatValue, findRecordedValue } =
+        getFitnessField(sport, useSettings().units);
+    const workouts = useWorkoutSummaries();
+    const today = useToday();
+
+    function isValidValue(value: number | null): value is number {
+        return fitnessInputSchema.safeParse({ [name]: value }).success;
+    }
+
+    const [{ text, value }, setState] = useState(() => {
+        const recordedValue = findRecordedValue(workouts, today);
+        const initialValue = isValidValue(recordedValue) ? recordedValue : defaultValue;
+        return { text: formatValue(initialValue), value: initialValue };
+    });
+
+    function setText(newText: string): void {
+        const newValue = parseValue(newText);
+        setState({ text: newText, value: isValidValue(newValue) ? newValue : value });
+    }
+
+    function getErrorMessage(): string | null {
+        const typedValue = parseValue(text);
+        if (typedValue === null) return t(`plans.setup.unreadable.${sport}`);
+        if (isValidValue(typedValue)) return null;
+        return t(`plans.setup.outOfRange.${sport}`, {
+            min: formatValue(range.min),
+            max: formatValue(range.max),
+        });
+    }
+
+    return {
+        text,
+        errorMessage: getErrorMessage(),
+        fitnessInput: { [name]: value },
+        setText,
+        setFitnessInput: (fitnessInput) => setText(formatValue(fitnessInput[name] ?? value)),
+        stepValue(direction) {
+            const steppedValue = (Math.round(value / step) + direction) * step;
+            setText(formatValue(Math.min(range.max, Math.max(range.min, steppedValue))));
+        },
+    };
+}
