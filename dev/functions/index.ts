@@ -1,12 +1,21 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createNoteWriter } from '../../functions/src/coach';
 import { createFunctions } from '../../functions/src/create-functions';
 import { verifyFakeReceipt } from './verify-fake-receipt';
 
-export const { deleteWorkout, verifyPurchase, createPlan, editPlan, endPlan, linkPlanWorkout } =
-    createFunctions({
-        firestore: getFirestore(initializeApp()),
-        getNowMs: Date.now,
-        verifyTransaction: verifyFakeReceipt,
-    });
+export const {
+    deleteWorkout,
+    verifyPurchase,
+    createPlan,
+    editPlan,
+    endPlan,
+    requestCoachNote,
+    linkPlanWorkout,
+} = createFunctions({
+    firestore: getFirestore(initializeApp()),
+    getNowMs: Date.now,
+    verifyTransaction: verifyFakeReceipt,
+    writeCoachNote: createNoteWriter(),
+});

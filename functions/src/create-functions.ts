@@ -2,6 +2,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import type { CallableName } from '@/domain/schema';
 
+import { requestCoachNote } from './coach/request-coach-note';
 import { type Callable, createCallable } from './create-callable';
 import type { FunctionDependencies } from './dependencies';
 import { createPlan } from './plans/create-plan';
@@ -34,6 +35,9 @@ export function createFunctions(dependencies: FunctionDependencies): Functions {
         ),
         endPlan: createCallable('endPlan', (userId, request) =>
             endPlan(dependencies, userId, request),
+        ),
+        requestCoachNote: createCallable('requestCoachNote', (userId, request) =>
+            requestCoachNote(dependencies, userId, request),
         ),
         linkPlanWorkout: onDocumentCreated({ document: WORKOUT_PATH, retry: true }, ({ data }) =>
             linkCreatedWorkout(dependencies, data?.data()),

@@ -6,6 +6,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { handleNotification } from './app-store/handle-notification';
 import { readAppStoreSettings } from './app-store/parameters';
 import { verifyAppStoreTransaction } from './app-store/signed-data';
+import { createNoteWriter } from './coach';
+import { readLanguageModelSettings } from './coach-parameters';
 import { createFunctions } from './create-functions';
 import type { FunctionDependencies } from './dependencies';
 import { expireEntitlements } from './subscriptions/expire-entitlements';
@@ -15,10 +17,18 @@ const dependencies: FunctionDependencies = {
     getNowMs: Date.now,
     verifyTransaction: (signedTransaction) =>
         verifyAppStoreTransaction(readAppStoreSettings(), signedTransaction),
+    writeCoachNote: (input) => createNoteWriter(readLanguageModelSettings())(input),
 };
 
-export const { deleteWorkout, verifyPurchase, createPlan, editPlan, endPlan, linkPlanWorkout } =
-    createFunctions(dependencies);
+export const {
+    deleteWorkout,
+    verifyPurchase,
+    createPlan,
+    editPlan,
+    endPlan,
+    requestCoachNote,
+    linkPlanWorkout,
+} = createFunctions(dependencies);
 
 export const receiveAppStoreNotification = onRequest(async ({ body }, response) => {
     response.sendStatus(await handleNotification(dependencies, readAppStoreSettings(), body));

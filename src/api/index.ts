@@ -1,6 +1,7 @@
 export { AccountApi } from './account-api';
 export { ApiError, type ApiErrorCode, isRefusal } from './api-error';
 export { type AuthApi, AuthClient, type AuthUser } from './auth';
+export * from './coach-notes';
 export { FirebaseClient, type FirebaseSettings } from './firebase-client';
 export * from './plans';
 export * from './profile';

@@ -5,7 +5,7 @@ import { editPlan, endPlan, getActivePlan, PLAN_FORMATS } from '@/crud/plan';
 import { computeTotals, type Totals } from '@/domain/history';
 import { createPlanSchedule, type PlanSchedule } from '@/domain/plan-schedule';
 import { getFreezeDate } from '@/domain/plan-state';
-import type { PlanEdit, PlanWorkout } from '@/domain/schema';
+import type { PlanEdit, PlanWorkout, Workout } from '@/domain/schema';
 
 import { useClockValue } from './use-clock-value';
 import { useLocalMutation, useLocalQuery } from './use-local-query';
@@ -32,6 +32,13 @@ export function usePlanSchedule(): PlanSchedule | null {
         () => activePlan && createPlanSchedule(activePlan, today, freezeDate),
         [activePlan, today, freezeDate],
     );
+}
+
+/** True if `workout` was started from a plan, or was linked to the active plan afterwards. */
+export function useIsPlanWorkout({ id, planWorkoutId }: Workout): boolean {
+    const days = usePlanSchedule()?.days ?? [];
+
+    return planWorkoutId !== null || days.some(({ workoutId }) => workoutId === id);
 }
 
 /** The totals of the workouts linked to `days`, which are in date order. */

@@ -25,12 +25,12 @@ export function useStoreActions(onResult: (message: string) => void): StoreActio
         mutationFn: async (id: string | null) =>
             id === null ? restoreSubscription(session) : purchaseSubscription(session, id),
         onSuccess: (outcome) => onResult(i18n.t(`subscription.outcome.${outcome}`)),
-        onError: () =>
-            onResult(i18n.t(isOnline ? 'subscription.outcome.failed' : 'subscription.offline')),
+        onError: () => onResult(i18n.t('subscription.outcome.failed')),
     });
 
     function startAction(id: string | null): void {
-        if (!isPending) mutate(id);
+        if (!isOnline) onResult(i18n.t('subscription.offline'));
+        else if (!isPending) mutate(id);
     }
 
     return {

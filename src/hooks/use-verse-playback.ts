@@ -8,31 +8,41 @@ import { showToast } from '@/stores/toast';
 import { VERSE_AUDIO_ASSETS } from '../../assets/verses/audio-assets';
 import { useServices } from './use-runtime';
 
+/** Only `requested` playback is audible on a muted phone. */
+export type PlaybackState = 'stopped' | 'requested' | 'automatic';
+
 interface VersePlayback {
     isPlaying: boolean;
     togglePlayback(): void;
 }
 
 /** Playback stops when the screen loses focus. */
-export function useVersePlayback({ audioFile }: Verse): VersePlayback {
+export function useVersePlayback(
+    { audioFile }: Verse,
+    initialState: PlaybackState = 'stopped',
+): VersePlayback {
     const { t } = useTranslation();
     const { audio } = useServices();
-    const [isPlaying, setIsPlaying] = useState(false);
+    const [state, setState] = useState(initialState);
+    const isPlaying = state !== 'stopped';
 
     useEffect(() => {
-        if (!isPlaying) return;
+        if (state === 'stopped') return;
         const controller = new AbortController();
         const { signal } = controller;
         audio
-            .playAsset(VERSE_AUDIO_ASSETS[audioFile], { signal })
+            .playAsset(VERSE_AUDIO_ASSETS[audioFile], {
+                signal,
+                respectsSilentMode: state === 'automatic',
+            })
             .catch(() => showToast(t('verse.playbackFailed')))
             .finally(() => {
-                if (!signal.aborted) setIsPlaying(false);
+                if (!signal.aborted) setState('stopped');
             });
         return () => controller.abort();
-    }, [audio, audioFile, isPlaying, t]);
+    }, [audio, audioFile, state, t]);
 
-    useFocusEffect(useCallback(() => () => setIsPlaying(false), []));
+    useFocusEffect(useCallback(() => () => setState('stopped'), []));
 
-    return { isPlaying, togglePlayback: () => setIsPlaying(!isPlaying) };
+    return { isPlaying, togglePlayback: () => setState(isPlaying ? 'stopped' : 'requested') };
 }

@@ -1,9 +1,12 @@
 import { AccountApi, type AuthUser, type FirebaseClient } from '@/api';
 import type { AccountContext } from '@/crud/account-context';
+import { getPlanWorkout } from '@/crud/plan';
+import { createDefaultSettings, getSettings } from '@/crud/settings';
 import { hasSavedWorkout, saveWorkout } from '@/crud/workout';
 import { type HeartRateMonitor, Recorder } from '@/recording';
 import type { Services } from '@/services';
-import { openAccountStorage } from '@/storage/typed-storage';
+import { readDevicePreferences } from '@/storage/device-preferences';
+import { openAccountStorage, type TypedStorage } from '@/storage/typed-storage';
 import { startAccountSync } from '@/sync';
 
 /** Everything that exists only while one account is signed in. */
@@ -17,12 +20,13 @@ export interface AccountSession extends AccountContext {
 interface SessionDependencies {
     services: Services;
     client: FirebaseClient;
+    deviceStorage: TypedStorage;
     heartRateMonitor: HeartRateMonitor;
 }
 
 export function openAccountSession(
     user: AuthUser,
-    { services, client, heartRateMonitor }: SessionDependencies,
+    { services, client, deviceStorage, heartRateMonitor }: SessionDependencies,
 ): AccountSession {
     const storage = openAccountStorage(services.keyValue, user.userId);
     const sync = startAccountSync({ api: new AccountApi(client, user.userId), storage }, services);
@@ -31,6 +35,12 @@ export function openAccountSession(
         services,
         storage,
         heartRateMonitor,
+        getPlanSegments: (planWorkoutId) =>
+            getPlanWorkout(account, planWorkoutId)?.planWorkout.segments ?? null,
+        getCuePreferences: () => ({
+            ...readDevicePreferences(deviceStorage),
+            units: (getSettings(account) ?? createDefaultSettings()).units,
+        }),
         hasSavedWorkout: (workoutId) => hasSavedWorkout(account, workoutId),
         saveWorkout: (recording) => saveWorkout(account, recording),
     });

@@ -52,7 +52,12 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
     let cancelDeferredClose: Unsubscribe | undefined;
 
     function openSession(user: AuthUser): void {
-        const session = openAccountSession(user, { services, client, heartRateMonitor });
+        const session = openAccountSession(user, {
+            services,
+            client,
+            deviceStorage,
+            heartRateMonitor,
+        });
         store.setState({ session });
     }
 

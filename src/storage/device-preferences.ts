@@ -13,6 +13,10 @@ const devicePreferencesSchema = z.object({
     appearance: appearanceSchema.default('system'),
     verseReminder: reminderSchema.default({ isEnabled: false, minuteOfDay: 7 * 60 }),
     trainingReminder: reminderSchema.default({ isEnabled: false, minuteOfDay: 6 * 60 + 30 }),
+    splitAnnouncements: z.boolean().default(true),
+    segmentCues: z.boolean().default(true),
+    paceAlerts: z.boolean().default(true),
+    cueHaptics: z.boolean().default(true),
     hasSeenPermissionPrompts: z.boolean().default(false),
     workoutType: workoutTypeSchema.default('run'),
 });

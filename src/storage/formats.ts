@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
     changeCursorSchema,
+    coachNoteSchema,
     entitlementSchema,
     planInputSchema,
     planSchema,
@@ -135,4 +136,11 @@ export const initialPlanDownloadFormat = defineFormat({
     name: 'initialPlanDownload',
     version: 1,
     schema: z.literal(true),
+});
+
+/** By workout id. */
+export const coachNoteFormat = defineFormat({
+    name: 'coachNote',
+    version: 1,
+    schema: coachNoteSchema,
 });

@@ -1,6 +1,6 @@
-import type { Workout } from '@/domain/schema';
+import type { CoachNote, Workout } from '@/domain/schema';
 
-import { deletedWorkoutFormat, trackFormat, workoutFormat } from './formats';
+import { coachNoteFormat, deletedWorkoutFormat, trackFormat, workoutFormat } from './formats';
 import type { TypedStorage } from './typed-storage';
 import { addToIndex, removeFromIndex } from './workout-index';
 
@@ -24,4 +24,12 @@ export function removeWorkout(storage: TypedStorage, workoutId: string): void {
         storage.removeValue(workoutFormat, workoutId);
     }
     storage.removeValue(trackFormat, workoutId);
+    storage.removeValue(coachNoteFormat, workoutId);
+}
+
+/** A ready note is final, so a late snapshot of its pending state is ignored. */
+export function storeCoachNote(storage: TypedStorage, note: CoachNote): void {
+    const isReady = storage.tryReadValue(coachNoteFormat, note.workoutId)?.status === 'ready';
+    if (isReady || isWorkoutDeleted(storage, note.workoutId)) return;
+    storage.writeValue(coachNoteFormat, note, note.workoutId);
 }

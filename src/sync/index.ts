@@ -1,4 +1,5 @@
 export { type AccountSync, startAccountSync } from './account-sync';
+export * from './operations/coach-note';
 export * from './operations/plan';
 export * from './operations/profile';
 export * from './operations/subscription';

@@ -8,7 +8,7 @@ import {
     selectDevOption,
     signUp,
     startRecording,
-} from './steps';
+} from '../support/browser-steps';
 
 test('opens a seeded workout of a test login', async ({ page }) => {
     await page.goto('/');

@@ -10,7 +10,7 @@ import {
     signInOnNewDevice,
     signUp,
     startRecording,
-} from './steps';
+} from '../support/browser-steps';
 
 const TRACK_5K = generateTrack({ distanceM: 5000, speedMps: 3.4, reliefM: 30, hr: 155 }, 7);
 /** 5 km is 3.11 mi; fixes cut the corners of the route by up to 1%. */

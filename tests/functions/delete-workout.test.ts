@@ -1,10 +1,6 @@
 import { nanoid } from 'nanoid';
 
-import {
-    createServerWorkout,
-    readServerDocument,
-    writeServerDocument,
-} from '../sync/support/server';
+import { createServerWorkout, readServerDocument, writeServerDocument } from '../support/server';
 import { createCaller, createSignedOutCaller } from './environment';
 
 let owner;

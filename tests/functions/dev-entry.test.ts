@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 import { createFakeReceipt } from '../../dev/functions/fake-receipt';
-import { createServerWorkout, readServerDocument } from '../sync/support/server';
+import { createServerWorkout, readServerDocument } from '../support/server';
 import { createCaller } from './environment';
 
 const DAY_MS = 86_400_000;

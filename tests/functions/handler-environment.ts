@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { handleNotification } from '../../functions/src/app-store/handle-notification';
 import { verifyAppStoreTransaction } from '../../functions/src/app-store/signed-data';
+import { createNoteWriter } from '../../functions/src/coach';
 import { createFunctions } from '../../functions/src/create-functions';
 import { getEmulatorSettings } from '../support/emulators';
 import { createAppStore } from './app-store';
@@ -46,6 +47,7 @@ export function createUser() {
         firestore,
         getNowMs: () => nowMs,
         verifyTransaction: (jws) => verifyAppStoreTransaction(appStore.settings, jws),
+        writeCoachNote: createNoteWriter(),
     };
     const functions = createFunctions(dependencies);
     const callFunction = (name, request) =>

@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid';
 
-import { createWorkout } from '../sync/support/workouts';
+import { createWorkout } from '../support/workouts';
 import { createUser, firestore } from './handler-environment';
 
 const UNLINKED = { status: 'scheduled', workoutId: null };

@@ -1,11 +1,11 @@
 import { serverTimestamp } from 'firebase/firestore';
 
-import { createWorkout } from '../sync/support/workouts';
+import { createWorkout } from '../support/workouts';
 
 export function createProfileDocument(overrides = {}) {
     return {
         schemaVersion: 1,
-        displayName: 'Lydia Carter',
+        displayName: 'Test Athlete',
         createdAt: Date.UTC(2027, 0, 1),
         updatedAt: serverTimestamp(),
         ...overrides,

@@ -17,6 +17,7 @@ const { getFirestoreAs, seedDocument } = setUpRulesEnvironment();
 describe.each([
     ['users/owner/plans/plan-1', OWNER_ONLY],
     ['users/owner/planWorkouts/plan-1_000', OWNER_ONLY],
+    ['users/owner/coachNotes/workout-1', OWNER_ONLY],
     ['purchases/1000', SERVER_ONLY],
 ])('%s', (path, readOutcomes) => {
     const getRefAs = (userId) => doc(getFirestoreAs(userId), path);

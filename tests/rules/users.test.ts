@@ -79,7 +79,7 @@ describe('users/{userId}', () => {
 
     test.each(OWNER_ONLY)('update by %s is %s', async (userId, expected) => {
         await seedProfile();
-        const patch = createPatch({ displayName: 'Lydia' });
+        const patch = createPatch({ displayName: 'Renamed' });
 
         expect(await getOutcome(updateDoc(getRefAs(userId), patch))).toBe(expected);
     });

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
     deleteOpenWorkout,
     finishRecording,
-    launchSignedIn,
+    launchSubscriber,
     openSettings,
     pressButton,
     pressTab,
@@ -12,7 +12,7 @@ import {
     toggleSwitch,
 } from '../support/actions';
 import { simulateMovement } from '../support/render-app';
-import { startPlan, subscribeAthlete } from '../support/subscription';
+import { startPlan } from '../support/subscription';
 
 /** The fake clock starts on Wednesday 6 January, so today's session is the long run. */
 const PLAN_INPUT = {
@@ -21,16 +21,15 @@ const PLAN_INPUT = {
     daysPerWeek: 3,
     longDay: 3,
     restDay: 4,
-    startDate: '2027-01-06',
+    startDate: '2055-01-06',
 };
 const RUN = { distanceM: 1000, speedMps: 4 };
 
 let device;
 
 beforeEach(async () => {
-    const app = await launchSignedIn({ units: 'km' });
+    const app = await launchSubscriber();
     device = app.device;
-    await subscribeAthlete(app.runtime);
     await startPlan(app.runtime, PLAN_INPUT);
 });
 
@@ -41,6 +40,7 @@ function setTime(time) {
 
 test('a workout that is started from the plan marks its day done', async () => {
     await recordWorkout(device, RUN);
+    await pressButton('See my workout');
 
     await pressButton('Back');
 
@@ -49,6 +49,7 @@ test('a workout that is started from the plan marks its day done', async () => {
 
 test('deleting the linked workout schedules its day again', async () => {
     await recordWorkout(device, RUN);
+    await pressButton('See my workout');
 
     await deleteOpenWorkout();
 
@@ -96,7 +97,7 @@ test('a session is missed from local midnight', async () => {
     await pressTab('Plan');
     device.clock.setUtcOffset(120);
 
-    setTime('2027-01-06T22:00Z');
+    setTime('2055-01-06T22:00Z');
 
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
 });
@@ -114,7 +115,7 @@ test('abandoning the plan shows the catalogue', async () => {
 test('the completion screen follows the last day', async () => {
     await pressTab('Plan');
 
-    setTime('2027-03-17T12:00Z');
+    setTime('2055-03-17T12:00Z');
 
     expect(await screen.findByRole('heading', { name: 'Plan complete' })).toBeOnTheScreen();
 });
@@ -129,7 +130,7 @@ test('a lapse freezes the plan', async () => {
 });
 
 test('the training reminder names the session of the day', async () => {
-    setTime('2027-01-06T05:00Z');
+    setTime('2055-01-06T05:00Z');
     await openSettings();
     await pressButton(/^Reminders/);
 
@@ -138,7 +139,7 @@ test('the training reminder names the session of the day', async () => {
     await waitFor(() =>
         expect(device.notifications.schedule[0]).toMatchObject({
             title: 'Long run',
-            timeMs: Date.parse('2027-01-06T06:30Z'),
+            timeMs: Date.parse('2055-01-06T06:30Z'),
         }),
     );
 });

@@ -2,20 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
     enterText,
-    launchSignedIn,
+    launchSubscriber,
     pressButton,
     pressTab,
     recordWorkout,
     selectOption,
 } from '../support/actions';
-import { subscribeAthlete } from '../support/subscription';
 
 let device;
 
 beforeEach(async () => {
-    const app = await launchSignedIn({ units: 'km' });
+    const app = await launchSubscriber();
     device = app.device;
-    await subscribeAthlete(app.runtime);
     await pressTab('Plan');
 });
 
@@ -62,7 +60,7 @@ test('puts the goal on the selected race date', async () => {
     await selectOption('Race date');
     await pressButton(/^Race date/);
 
-    act(() => device.dateTimePicker.selectValue(new Date(2027, 3, 18)));
+    act(() => device.dateTimePicker.selectValue(new Date(2055, 3, 18)));
 
     expect(screen.getByText(/goal on Apr 18$/)).toBeOnTheScreen();
 });

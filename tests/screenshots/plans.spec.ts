@@ -1,24 +1,24 @@
-import { signInAs, test, updateDevSettings } from '../support/browser';
-import { captureState, openNewAccount, pressButton, pressTab } from './steps';
+import { pairSensor, signInAs, skipTime, test, updateDevSettings } from '../support/browser';
+import { captureState, signUp, clickButton, clickTab } from '../support/browser-steps';
 
 test('paywall and setup', async ({ page }) => {
-    await openNewAccount(page);
-    await pressTab(page, 'Plan');
+    await signUp(page);
+    await clickTab(page, 'Plan');
     await captureState(page, 'paywall', 'per year');
     await updateDevSettings(page, { hasOffers: false });
     await captureState(page, 'paywall-no-offers', 'aren’t sold');
     await updateDevSettings(page, { hasOffers: true, purchaseOutcome: 'failed' });
-    await pressButton(page, 'Subscribe');
+    await clickButton(page, 'Subscribe');
     await captureState(page, 'paywall-failed', 'couldn’t complete');
-    await pressButton(page, 'Privacy');
+    await clickButton(page, 'Privacy');
     await captureState(page, 'privacy', 'What we store');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await updateDevSettings(page, { purchaseOutcome: 'purchased' });
-    await pressButton(page, 'Subscribe');
+    await clickButton(page, 'Subscribe');
     await captureState(page, 'plan-catalogue', 'Faster 5K');
-    await pressButton(page, /First Marathon/);
+    await clickButton(page, /First Marathon/);
     await captureState(page, 'plan-setup', 'Days per week');
-    await pressButton(page, 'I don’t have a 5K time');
+    await clickButton(page, 'I don’t have a 5K time');
     await captureState(page, 'plan-setup-levels', 'Which sounds like you?');
     await page.getByRole('dialog').getByRole('radio').first().click();
     await captureState(page, 'plan-setup-suggestion', 'See that plan');
@@ -29,18 +29,18 @@ test('paywall and setup', async ({ page }) => {
 test('calendar', async ({ page }) => {
     await signInAs(page, 'subscriber');
     await captureState(page, 'home-plan', 'Week 4 of 10');
-    await pressButton(page, /Week 4 of 10/);
+    await clickButton(page, /Week 4 of 10/);
     await captureState(page, 'plan-day', 'Start workout');
-    await pressButton(page, 'Start workout');
+    await clickButton(page, 'Start workout');
     await captureState(page, 'record-ready-plan', 'Today’s plan workout');
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Back');
-    await pressTab(page, 'Plan');
+    await clickButton(page, 'Close');
+    await clickButton(page, 'Back');
+    await clickTab(page, 'Plan');
     await captureState(page, 'plan-calendar', /^Week 4 of 10/);
-    await pressButton(page, 'Show earlier weeks');
+    await clickButton(page, 'Show earlier weeks');
     await captureState(page, 'plan-calendar-earlier', /^Week 1$/);
-    await pressButton(page, 'Back to this week');
-    await pressButton(page, /^Swap/);
+    await clickButton(page, 'Back to this week');
+    await clickButton(page, /^Swap/);
     await captureState(page, 'plan-swap', /^Swap .* with/);
 });
 
@@ -56,6 +56,41 @@ test('completion', async ({ page }) => {
 test('frozen plan', async ({ page }) => {
     await signInAs(page, 'lapsed');
     await captureState(page, 'home-plan-frozen', 'Your plan is on hold');
-    await pressTab(page, 'Plan');
+    await clickTab(page, 'Plan');
     await captureState(page, 'plan-frozen', /^Renew$/);
+});
+
+test('guided workout', async ({ page }) => {
+    await signInAs(page, 'subscriber');
+    await clickButton(page, 'Start today’s workout');
+    // Offline, so that the seeded account keeps today's session.
+    await updateDevSettings(page, { isOffline: true, speedMps: 2.7 });
+    await pairSensor(page);
+    await clickButton(page, 'Audio cues');
+    await captureState(page, 'settings-audio-cues', 'Pace alerts');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Start');
+    await page.getByRole('button', { name: 'Pause' }).waitFor();
+    await skipTime(page, 400);
+    await clickButton(page, 'Skip segment');
+    await updateDevSettings(page, { speedMps: 3.4 });
+    await skipTime(page, 45);
+    await captureState(page, 'record-guided', /^Next:/);
+    await clickButton(page, 'Route');
+    await captureState(page, 'record-guided-route', /^Next:/);
+    await skipTime(page, 3000);
+    await captureState(page, 'record-guided-complete', 'Workout complete');
+    await clickButton(page, 'Pause');
+    await clickButton(page, 'Finish');
+    await captureState(page, 'workout-scripture', 'See my workout');
+    await clickButton(page, 'See my workout');
+    await captureState(page, 'summary-coach-note-offline', 'waiting for a connection');
+});
+
+test('coach note', async ({ page }) => {
+    await signInAs(page, 'subscriber');
+    await clickButton(page, /· Run/);
+    await captureState(page, 'summary-coach-note-unrequested', 'Get my note');
+    await clickButton(page, 'Get my note');
+    await captureState(page, 'summary-coach-note', /\b[Mm]iles? \d.*\./);
 });

@@ -1,49 +1,55 @@
 import { skipTime, test, updateDevSettings } from '../support/browser';
-import { captureState, openNewAccount, pressButton, pressTab, startRecording } from './steps';
+import {
+    captureState,
+    signUp,
+    clickButton,
+    clickTab,
+    startRecording,
+} from '../support/browser-steps';
 
-test.beforeEach(({ page }) => openNewAccount(page));
+test.beforeEach(({ page }) => signUp(page));
 
 test('recording', async ({ page }) => {
-    await pressTab(page, 'Record');
-    await pressButton(page, /Heart rate sensor/);
+    await clickTab(page, 'Record');
+    await clickButton(page, /Heart rate sensor/);
     await captureState(page, 'sensor-scan', /^Pair$/);
-    await pressButton(page, /Pair$/);
+    await clickButton(page, /Pair$/);
     await captureState(page, 'sensor-paired', /\d+ bpm/);
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await captureState(page, 'record-ready', 'Ready');
-    await pressButton(page, 'Start');
+    await clickButton(page, 'Start');
     await page.getByRole('button', { name: 'Pause' }).waitFor();
     await skipTime(page, 1290);
     await captureState(page, 'record-live', 'Pace /mi');
-    await pressButton(page, 'Minimize');
+    await clickButton(page, 'Minimize');
     await captureState(page, 'home-recording', 'Recording');
-    await pressButton(page, 'Back to your run');
+    await clickButton(page, 'Back to your run');
     await updateDevSettings(page, { gpsSignal: 'none' });
     await skipTime(page, 30);
     await captureState(page, 'record-no-gps', 'No GPS signal');
-    await pressButton(page, 'Pause');
+    await clickButton(page, 'Pause');
     await captureState(page, 'record-paused', 'Finish');
-    await pressButton(page, 'Discard');
+    await clickButton(page, 'Discard');
     await captureState(page, 'record-discard', 'Keep it');
     await page.reload();
     await captureState(page, 'record-interrupted', 'Your run is safe');
     await updateDevSettings(page, { isOffline: true });
-    await pressButton(page, 'Save workout');
+    await clickButton(page, 'Save workout');
     await captureState(page, 'summary-unsynced', 'Saved on this phone');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await captureState(page, 'home-offline', 'will sync later');
 });
 
 test('countdown', async ({ page }) => {
-    await pressTab(page, 'Record');
-    await pressButton(page, 'Start');
+    await clickTab(page, 'Record');
+    await clickButton(page, 'Start');
     await captureState(page, 'record-countdown', 'Cancel');
 });
 
 test('too short', async ({ page }) => {
     await startRecording(page);
-    await pressButton(page, 'Pause');
-    await pressButton(page, 'Finish');
+    await clickButton(page, 'Pause');
+    await clickButton(page, 'Finish');
     await captureState(page, 'record-too-short', 'Discard run');
 });
 
@@ -55,12 +61,12 @@ test('duration limit', async ({ page }) => {
 
 test('permissions', async ({ page }) => {
     await updateDevSettings(page, { locationPermission: 'denied', bluetoothStatus: 'denied' });
-    await pressTab(page, 'Record');
+    await clickTab(page, 'Record');
     await page.getByRole('radio', { name: 'Run' }).click();
     await captureState(page, 'record-location-denied', 'Location is off');
     await updateDevSettings(page, { locationPermission: 'approximate' });
     await captureState(page, 'record-location-approximate', 'Precise location is off');
-    await pressButton(page, 'Not now');
-    await pressButton(page, /Heart rate sensor/);
+    await clickButton(page, 'Not now');
+    await clickButton(page, /Heart rate sensor/);
     await captureState(page, 'sensor-denied', 'Bluetooth isn’t allowed');
 });

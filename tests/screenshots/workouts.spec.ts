@@ -1,34 +1,34 @@
 import { signInAs, test, updateDevSettings } from '../support/browser';
-import { captureState, pressButton } from './steps';
+import { captureState, clickButton } from '../support/browser-steps';
 
 test.beforeEach(({ page }) => signInAs(page, 'runner'));
 
 test('summary', async ({ page }) => {
     await captureState(page, 'home', 'Latest');
-    await pressButton(page, /· Run/);
+    await clickButton(page, /· Run/);
     await captureState(page, 'summary', 'Splits');
-    await pressButton(page, /^Visible to/);
+    await clickButton(page, /^Visible to/);
     await captureState(page, 'summary-visibility', 'People you approved');
     await page.getByRole('radio', { checked: true }).click();
     await captureState(page, 'summary-splits', /\/mi avg/);
     await captureState(page, 'summary-charts', /gained/);
-    await pressButton(page, 'More actions');
+    await clickButton(page, 'More actions');
     await captureState(page, 'summary-actions', 'Delete workout');
-    await pressButton(page, 'Delete workout');
+    await clickButton(page, 'Delete workout');
     await captureState(page, 'summary-delete', 'Cancel');
-    await pressButton(page, 'Cancel');
-    await pressButton(page, 'More actions');
-    await pressButton(page, 'Edit title and notes');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'More actions');
+    await clickButton(page, 'Edit title and notes');
     await page.getByLabel('Notes').fill('Cold start, strong finish.');
     await captureState(page, 'workout-editor', 'Edit workout');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await captureState(page, 'workout-editor-unsaved', 'Keep editing');
 });
 
 test('summary without the track', async ({ page }) => {
     await page.getByText('Latest').waitFor();
     await updateDevSettings(page, { isOffline: true });
-    await pressButton(page, /· Run/);
+    await clickButton(page, /· Run/);
     await captureState(page, 'summary-offline', 'Splits and charts will load');
 });
 

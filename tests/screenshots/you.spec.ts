@@ -1,11 +1,11 @@
 import { signInAs, test, updateDevSettings } from '../support/browser';
-import { captureState, pressButton, pressTab } from './steps';
+import { captureState, clickButton, clickTab } from '../support/browser-steps';
 
 test('history', async ({ page }) => {
     await signInAs(page, 'runner');
-    await pressTab(page, 'You');
+    await clickTab(page, 'You');
     await captureState(page, 'you', 'Personal bests');
-    await pressButton(page, /1 mile/);
+    await clickButton(page, /1 mile/);
     await captureState(page, 'summary-personal-best', 'Your fastest mile');
     await page.getByRole('img', { name: /Heart rate chart/ }).hover();
     await page.mouse.down();
@@ -14,25 +14,25 @@ test('history', async ({ page }) => {
 
 test('empty history', async ({ page }) => {
     await signInAs(page, 'beginner');
-    await pressTab(page, 'You');
+    await clickTab(page, 'You');
     await captureState(page, 'you-empty', 'No runs yet');
 });
 
 test('verse', async ({ page }) => {
     await signInAs(page, 'beginner');
-    await pressButton(page, /Verse of the day/);
+    await clickButton(page, /Verse of the day/);
     await captureState(page, 'verse', 'Today');
 });
 
 test('settings', async ({ page }) => {
     await signInAs(page, 'cyclist');
-    await pressTab(page, 'You');
-    await pressButton(page, 'Settings');
+    await clickTab(page, 'You');
+    await clickButton(page, 'Settings');
     await captureState(page, 'settings', 'Units');
-    await pressButton(page, 'Export my workouts');
+    await clickButton(page, 'Export my workouts');
     await captureState(page, 'settings-export', 'Cancel');
     await page.goto('/settings');
-    await pressButton(page, /^Sign out/);
+    await clickButton(page, /^Sign out/);
     await captureState(page, 'settings-sign-out', 'Cancel');
     await page.goto('/settings/name');
     await captureState(page, 'settings-name', 'Display name');

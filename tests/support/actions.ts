@@ -9,6 +9,7 @@ import {
     simulateMovement,
     type TestDevice,
 } from './render-app';
+import { subscribeAthlete } from './subscription';
 
 type Name = string | RegExp;
 
@@ -74,7 +75,7 @@ export async function finishRecording() {
     await pressButton('Finish');
 }
 
-/** Starts on a tab and ends on Summary. */
+/** Starts on a tab and ends on Summary, or on the scripture after a plan workout. */
 export async function recordWorkout(
     device: TestDevice,
     { type = 'Run', ...movement }: Parameters<typeof simulateMovement>[1] & { type?: string },
@@ -82,7 +83,7 @@ export async function recordWorkout(
     await startRecording(type);
     simulateMovement(device, movement);
     await finishRecording();
-    await screen.findByRole('button', { name: 'More actions' });
+    await screen.findByRole('button', { name: /More actions|See my workout/ });
 }
 
 /** Starts on Summary. */
@@ -90,4 +91,17 @@ export async function deleteOpenWorkout() {
     await pressButton('More actions');
     await pressButton('Delete workout');
     await pressButton('Delete for good');
+}
+
+/**
+ * Opens Home for a subscriber at noon UTC on Wednesday 2055-01-06. The server uses the real clock
+ * and skips past sessions, so a plan with fixed dates must be in the future.
+ */
+export async function launchSubscriber() {
+    const device = createTestDevice();
+    device.clock.setWallTime(Date.parse('2055-01-06T12:00Z'));
+    await signUpAthlete(device, { units: 'km' });
+    const runtime = await launchApp(device);
+    await subscribeAthlete(runtime);
+    return { device, runtime };
 }

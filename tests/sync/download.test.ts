@@ -8,7 +8,7 @@ import {
     createServerWorkout,
     readServerDocument,
     writeServerDocument,
-} from './support/server';
+} from '../support/server';
 
 const CURSOR_SEC = 1_700_000_000;
 const CURSOR_NANOSECONDS = 123_456_000;

@@ -12,7 +12,7 @@ import { StoredValueError } from '@/storage/typed-storage';
 import { storeWorkouts } from '@/storage/workouts';
 
 import { createSecondDevice, createSignedInDevice } from './support/device';
-import { createRecording, createWorkout } from './support/workouts';
+import { createRecording, createWorkout } from '../support/workouts';
 
 let device;
 let account;

@@ -16,8 +16,8 @@ import { planFormat } from '@/storage/formats';
 import { disposeRuntime } from '../../dev/dispose-runtime';
 import { startPlan, subscribeAthlete } from '../support/subscription';
 import { createSecondDevice, createSignedInDevice } from './support/device';
-import { readServerDocument, writeServerDocument } from './support/server';
-import { createRecording } from './support/workouts';
+import { readServerDocument, writeServerDocument } from '../support/server';
+import { createRecording } from '../support/workouts';
 
 const MS_PER_DAY = 86_400_000;
 

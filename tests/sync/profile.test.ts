@@ -26,7 +26,7 @@ test('createProfile sets profileStatus to loaded while offline', async () => {
     await device.signUp();
     device.setOnline(false);
 
-    createProfile(device.account, { displayName: 'Lydia', units: 'km' });
+    createProfile(device.account, { displayName: 'Renamed', units: 'km' });
 
     expect(device.syncState.profileStatus).toBe('loaded');
 });
@@ -83,9 +83,9 @@ describe('with two devices', () => {
     });
 
     test('a new displayName reaches the second device', async () => {
-        updateDisplayName(firstDevice.account, 'Lydia 🏃');
+        updateDisplayName(firstDevice.account, 'Renamed 🏃');
 
-        await waitFor(() => expect(getProfile(secondDevice.account).displayName).toBe('Lydia 🏃'));
+        await waitFor(() => expect(getProfile(secondDevice.account).displayName).toBe('Renamed 🏃'));
     });
 
     test('edits of different settings are merged', async () => {

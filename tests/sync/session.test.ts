@@ -9,8 +9,8 @@ import { activeAccountFormat } from '@/storage/formats';
 import { FakeAppleAuth } from '../../dev/fakeAppleAuth';
 import { createEmail, createSignedInDevice, Device, PASSWORD } from './support/device';
 import { interceptNextRequest } from './support/network-faults';
-import { disableUser, listServerWorkoutIds, readServerDocument } from './support/server';
-import { createRecording } from './support/workouts';
+import { disableUser, listServerWorkoutIds, readServerDocument } from '../support/server';
+import { createRecording } from '../support/workouts';
 
 describe('sign-in', () => {
     afterEach(() => jest.useRealTimers());
@@ -78,7 +78,7 @@ describe('Sign in with Apple', () => {
     let credential;
 
     beforeEach(async () => {
-        const appleUser = { userId: nanoid(), email: createEmail(), fullName: 'Lydia Carter' };
+        const appleUser = { userId: nanoid(), email: createEmail(), fullName: 'Test Athlete' };
         credential = await Object.assign(new FakeAppleAuth(), appleUser).requestCredential();
         device = new Device();
     });
@@ -89,7 +89,7 @@ describe('Sign in with Apple', () => {
 
         await device.relaunchApp();
 
-        expect(device.account.suggestedDisplayName).toBe('Lydia Carter');
+        expect(device.account.suggestedDisplayName).toBe('Test Athlete');
     });
 
     test('uses the fullName of a failed attempt', async () => {
@@ -99,7 +99,7 @@ describe('Sign in with Apple', () => {
 
         await device.runtime.auth.signInWithApple({ ...credential, fullName: null });
 
-        await waitFor(() => expect(device.account.suggestedDisplayName).toBe('Lydia Carter'));
+        await waitFor(() => expect(device.account.suggestedDisplayName).toBe('Test Athlete'));
     });
 });
 
@@ -115,7 +115,7 @@ describe('relaunch', () => {
             profileStatus: 'loaded',
             hasLoadedWorkouts: true,
         });
-        expect(getProfile(device.account).displayName).toBe('Lydia Carter');
+        expect(getProfile(device.account).displayName).toBe('Test Athlete');
     });
 
     test('keeps the credentials when the Auth server is unreachable at launch', async () => {

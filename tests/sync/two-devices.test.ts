@@ -15,8 +15,8 @@ import {
     dropNextCommitResponse,
     interceptNextRequest,
 } from './support/network-faults';
-import { listServerWorkoutIds, readServerDocument } from './support/server';
-import { createRecording } from './support/workouts';
+import { listServerWorkoutIds, readServerDocument } from '../support/server';
+import { createRecording } from '../support/workouts';
 
 let firstDevice;
 let secondDevice;

@@ -20,8 +20,8 @@ import {
     listServerWorkoutIds,
     readServerDocument,
     writeServerDocument,
-} from './support/server';
-import { createRecording, createWorkout } from './support/workouts';
+} from '../support/server';
+import { createRecording, createWorkout } from '../support/workouts';
 
 let device;
 let recording;

@@ -30,6 +30,7 @@ export async function deleteWorkout(
 
         await unlinkWorkout(new PlanRepository(firestore, transaction, userId), workoutId);
         transaction.delete(workoutRef);
+        transaction.delete(firestore.doc(`users/${userId}/coachNotes/${workoutId}`));
         if (tombstone.exists) return;
         transaction.create(tombstoneRef, {
             schemaVersion: SCHEMA_VERSION,

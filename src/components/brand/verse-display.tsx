@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Verse } from '@/domain/verse';
-import { useVersePlayback } from '@/hooks/use-verse-playback';
+import { type PlaybackState, useVersePlayback } from '@/hooks/use-verse-playback';
 
 import { IconCircle } from '../primitives/icon-circle';
 import { Pressable } from '../primitives/pressable';
@@ -15,10 +15,16 @@ import { Logo } from './logo';
 
 const MAX_LARGE_TEXT_LENGTH = 130;
 
+interface VerseDisplayProps {
+    title: string;
+    verse: Verse;
+    initialPlayback?: PlaybackState;
+}
+
 /** A verse that fills a `BrandScreen`, with its listen button. */
-export function VerseDisplay({ title, verse }: { title: string; verse: Verse }): ReactElement {
+export function VerseDisplay({ title, verse, initialPlayback }: VerseDisplayProps): ReactElement {
     const { t } = useTranslation();
-    const { isPlaying, togglePlayback } = useVersePlayback(verse);
+    const { isPlaying, togglePlayback } = useVersePlayback(verse, initialPlayback);
 
     return (
         <Column gap={5} align="center" justify="center" style={styles.container}>

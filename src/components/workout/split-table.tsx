@@ -15,7 +15,7 @@ import { Text } from '../primitives/text';
 import { createSplitRows } from './split-rows';
 
 const BAR_ANIMATION_MS = 500;
-const COLUMN_WIDTHS = { name: 38, speed: 50, elevation: 44, heartRate: 36 };
+const COLUMN_WIDTHS = { name: 42, speed: 50, elevation: 44, heartRate: 36 };
 
 interface CellProps {
     column: keyof typeof COLUMN_WIDTHS;

@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalHour } from '@/domain/dates';
-import { type Workout, workoutSchema } from '@/domain/schema';
+import { isLongEnoughForCoachNote, type Workout, workoutSchema } from '@/domain/schema';
 import {
     analyzeTrack,
     computeBestEfforts,
@@ -9,6 +9,7 @@ import {
     type Track,
     type TrackAnalysis,
 } from '@/domain/track';
+import { getSessionTitle } from '@/locale/plan-sessions';
 import { getDefaultWorkoutTitle } from '@/locale/workout-title';
 import { trackFormat, workoutFormat } from '@/storage/formats';
 import { addToIndex } from '@/storage/workout-index';
@@ -17,6 +18,8 @@ import { createWorkoutOperation } from '@/sync';
 
 import type { AccountContext } from '../account-context';
 import { linkSavedWorkout } from '../plan';
+import { requestCoachNote } from '../coach-note';
+import { getPlanWorkout } from '../plan/get-plan-workout';
 import { createDefaultSettings, getSettings } from '../settings';
 
 export interface FinishedRecording extends Pick<
@@ -33,6 +36,7 @@ function createWorkout(
 ): Workout {
     // Missing settings must not prevent a save.
     const settings = getSettings(account) ?? createDefaultSettings();
+    const planned = planWorkoutId === null ? null : getPlanWorkout(account, planWorkoutId);
     return workoutSchema.parse({
         ...analysis.stats,
         id,
@@ -44,7 +48,9 @@ function createWorkout(
         utcOffsetMin,
         bestEffortsSec: computeBestEfforts(analysis),
         normalizedRoute: createNormalizedRoute(analysis, settings.routePrivacySeed),
-        title: getDefaultWorkoutTitle(type, getLocalHour(startedAt, utcOffsetMin)),
+        title: planned
+            ? getSessionTitle(planned.planWorkout, planned.plan.sport, settings.units)
+            : getDefaultWorkoutTitle(type, getLocalHour(startedAt, utcOffsetMin)),
         notes: '',
         visibility: settings.defaultVisibility,
         planWorkoutId,
@@ -80,5 +86,8 @@ export function saveWorkout(account: AccountContext, recording: FinishedRecordin
     storage.writeValue(trackFormat, encodeTrack(recording.track), workout.id);
     outbox.enqueueEntry(createWorkoutOperation, { workout, splitsByUnit });
     linkSavedWorkout(account, workout);
+    if (workout.planWorkoutId !== null && isLongEnoughForCoachNote(workout)) {
+        requestCoachNote(account, workout.id);
+    }
     storeWorkouts(storage, [workout]);
 }

@@ -1,3 +1,5 @@
+export * from './coach-note';
+export * from './community';
 export * from './entitlement';
 export * from './plan';
 export * from './plan-records';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { followSchema, reportReasonSchema, reportTargetSchema } from './community';
 import { planInputSchema } from './plan';
 import { planEditSchema, planIdSchema } from './plan-records';
 import { recordIdSchema } from './workout';
@@ -11,6 +12,11 @@ const MAX_UTC_OFFSET_MIN = 14 * 60;
 export const SCHEMA_VERSION = 1;
 
 export const versionedSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
+
+/** Identifies a follow of the caller. The call does nothing if that follow has another `requestId`. */
+const followerRequestSchema = versionedSchema.extend(
+    followSchema.pick({ followerId: true, requestId: true }).shape,
+);
 
 /** The app and the functions both derive the name and request type of a callable from this map. */
 export const callableRequestSchemas = {
@@ -27,6 +33,29 @@ export const callableRequestSchemas = {
     endPlan: versionedSchema.extend({
         planId: planIdSchema,
         status: z.enum(['completed', 'abandoned']),
+    }),
+    requestCoachNote: versionedSchema.extend({
+        workoutId: recordIdSchema,
+        attemptNumber: z.int().positive(),
+    }),
+    acceptFollowRequest: followerRequestSchema,
+    declineFollowRequest: followerRequestSchema,
+    removeFollower: followerRequestSchema,
+    deleteComment: versionedSchema.extend({ workoutId: recordIdSchema, commentId: recordIdSchema }),
+    markNotificationsRead: versionedSchema.extend({
+        /** The `createdAt` of the newest notification that the user saw. Newer ones stay unread. */
+        maxCreatedAt: z.number(),
+    }),
+    blockUser: versionedSchema.extend({ userId: recordIdSchema }),
+    unblockUser: versionedSchema.extend({ userId: recordIdSchema }),
+    /**
+     * Send it before a `blockUser` or `deleteComment` that follows it: a `target` that the caller
+     * cannot see any more is stored as a report of its author, without the content.
+     */
+    reportContent: versionedSchema.extend({
+        reportId: recordIdSchema,
+        target: reportTargetSchema,
+        reason: reportReasonSchema,
     }),
 };
 

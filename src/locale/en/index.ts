@@ -1,5 +1,7 @@
 import { auth } from './auth';
+import { coaching } from './coaching';
 import { common, errors, sync, tabs, units } from './common';
+import { cues } from './cues';
 import { home } from './home';
 import { legal } from './legal';
 import { onboarding } from './onboarding';
@@ -14,7 +16,9 @@ import { you } from './you';
 
 export const en = {
     auth,
+    coaching,
     common,
+    cues,
     errors,
     home,
     legal,

@@ -8,6 +8,8 @@ export const record = {
     resume: 'Resume',
     finish: 'Finish',
     discard: 'Discard',
+    showRoute: 'Route',
+    showPace: 'Pace',
     minimize: 'Minimize',
     startFailed: 'GPS couldn’t start. Check that location is on and try again.',
     status: { recording: 'Recording', paused: 'Paused', interrupted: 'Interrupted' },

@@ -5,14 +5,15 @@ export const subscription = {
             title: '12 running and cycling plans',
             description: 'Built around your pace and your week',
         },
-        targets: {
-            title: 'A target for every session',
-            description: 'Paces and efforts from your own fitness',
+        guidance: {
+            title: 'Live audio guidance',
+            description: 'Every segment and pace, in your ear',
         },
-        schedule: {
-            title: 'A schedule that bends',
-            description: 'Swap days, and keep your day of rest',
+        coachNotes: {
+            title: 'A coach note after each session',
+            description: 'What went well and what comes next',
         },
+        scripture: { title: 'Scripture at the finish', description: 'Spoken as you cool down' },
     },
     offers: 'Subscription options',
     period: { year: 'per year', month: 'per month' },

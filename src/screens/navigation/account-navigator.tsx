@@ -19,6 +19,7 @@ const MAIN_ROUTE_NAMES = [
     'plans/index',
     'privacy',
     'settings/about',
+    'settings/audio-cues',
     'settings/index',
     'settings/max-heart-rate',
     'settings/name',
@@ -27,7 +28,7 @@ const MAIN_ROUTE_NAMES = [
     'workout/[workoutId]/edit',
     'workout/[workoutId]/index',
 ];
-const MODAL_ROUTE_NAMES = ['paywall', 'record', 'verse'];
+const MODAL_ROUTE_NAMES = ['paywall', 'record', 'verse', 'workout/[workoutId]/scripture'];
 
 function AccountStack(): ReactElement {
     const hasProfile = useSyncState((state) => state.profileStatus === 'loaded');

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Screen } from '@/components/layout/screen';
@@ -10,6 +9,7 @@ import { LocationExplanation } from './components/location-explanation';
 import { RecordingSetup } from './components/recording-setup';
 import { StartCountdown } from './components/start-countdown';
 import { useLocationGuard } from './hooks/use-location-guard';
+import { openSavedWorkout } from './open-saved-workout';
 
 export function RecordScreen(): ReactElement {
     const recording = useRecorderState((state) => state.recording);
@@ -20,7 +20,7 @@ export function RecordScreen(): ReactElement {
 
     function openSummary(workoutId: string): void {
         setIsSaved(true);
-        router.replace(`/workout/${workoutId}`);
+        openSavedWorkout(workoutId, Boolean(recording?.planWorkoutId));
     }
 
     // Without this, the Start button would show during the transition to Summary.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,11 @@ export function SettingsScreen(): ReactElement {
                     onPress={() => router.navigate('/settings/max-heart-rate')}
                 />
                 <HeartRateSensorRow />
+                <ListRow
+                    icon={Headphones}
+                    label={t('coaching.settings.title')}
+                    onPress={() => router.navigate('/settings/audio-cues')}
+                />
                 <ListRow
                     icon={Bell}
                     label={t('settings.reminders.title')}

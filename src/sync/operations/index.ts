@@ -1,4 +1,5 @@
 import type { Operation } from '../operation';
+import { requestCoachNoteOperation } from './coach-note';
 import { editPlanOperation, endPlanOperation } from './plan';
 import { createProfileOperation, updateProfileOperation, updateSettingsOperation } from './profile';
 import { verifyTransactionOperation } from './subscription';
@@ -15,4 +16,5 @@ export const OPERATIONS: Operation[] = [
     verifyTransactionOperation,
     editPlanOperation,
     endPlanOperation,
+    requestCoachNoteOperation,
 ];

@@ -2,6 +2,13 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 const { StreamingXMLHttpRequest } = require('./streaming-xhr');
 
+/** The emulators close sockets that Node still has in its pool, and reuse causes ECONNRESET. */
+function fetchWithoutKeepAlive(url, options) {
+    const headers = new Headers(options?.headers);
+    headers.set('Connection', 'close');
+    return fetch(url, { ...options, headers });
+}
+
 /**
  * React Native's test environment with working network APIs, so that the React Native build of
  * the Firebase SDK reaches the emulators. Timers and requests end with the test file, as they do
@@ -34,7 +41,13 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
         this.global.setTimeout = trackTimers(setTimeout);
         this.global.setInterval = trackTimers(setInterval);
         // The presets' setup files replace these globals; native-setup.ts restores them.
-        this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
+        this.global.nodeNetworkGlobals = {
+            fetch: fetchWithoutKeepAlive,
+            Headers,
+            Request,
+            Response,
+            XMLHttpRequest,
+        };
     }
 
     async teardown() {

@@ -7,8 +7,8 @@ import '@/theme/unistyles';
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 
-// `findBy` and `waitFor` wait for real requests to the emulators.
-configure({ asyncUtilTimeout: 15_000 });
+// `findBy` and `waitFor` wait for real requests to the emulators, cold starts of functions included.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Responses update state at times that no act() scope can cover, and React would warn about each.
 beforeAll(() => {

@@ -4,17 +4,14 @@ import { nanoid } from 'nanoid';
 import { createProfile } from '@/crud/profile';
 import { createAppRuntime } from '@/session';
 
+import { disposeRuntime } from '../../../dev/dispose-runtime';
 import { createFakeServices } from '../../../dev/fake-services';
 import { getEmulatorSettings } from '../../support/emulators';
 import { InstrumentedKeyValue } from './instrumented-key-value';
-import { disableFetchKeepAlive, enableXhrStreaming } from './network-globals';
 
 export const PASSWORD = 'test-password';
 
 const devices = [];
-
-disableFetchKeepAlive();
-enableXhrStreaming();
 
 afterEach(async () => {
     jest.restoreAllMocks();
@@ -56,7 +53,7 @@ export class Device {
     }
 
     async endProcess() {
-        await this.runtime?.dispose();
+        if (this.runtime) await disposeRuntime(this.runtime);
         this.runtime = null;
     }
 
@@ -76,7 +73,7 @@ export class Device {
 
     async createAccount() {
         await this.signUp();
-        createProfile(this.account, { displayName: 'Lydia Carter', units: 'mi' });
+        createProfile(this.account, { displayName: 'Test Athlete', units: 'mi' });
         await this.waitUntilSynced();
     }
 

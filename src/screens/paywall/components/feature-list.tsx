@@ -1,6 +1,7 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Gauge from 'lucide-react-native/icons/gauge';
+import Headphones from 'lucide-react-native/icons/headphones';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -12,8 +13,9 @@ import { Text } from '@/components/primitives/text';
 
 const FEATURES = [
     { key: 'plans', icon: CalendarDays },
-    { key: 'targets', icon: Gauge },
-    { key: 'schedule', icon: ArrowUpDown },
+    { key: 'guidance', icon: Headphones },
+    { key: 'coachNotes', icon: MessageSquareText },
+    { key: 'scripture', icon: BookOpen },
 ] as const;
 
 export function FeatureList(): ReactElement {

@@ -74,7 +74,7 @@ function SegmentList({ segments, sport }: { segments: Segment[]; sport: Sport })
                     label={getSegmentName(segments, index, sport)}
                     description={joinDetails([
                         formatTargetRange(segment, sport, units),
-                        formatEffort(segment),
+                        ...(sport === 'ride' ? [formatEffort(segment)] : []),
                     ])}
                     accessory={
                         <Text variant="bodyStrong">{formatSegmentLength(segment, units)}</Text>

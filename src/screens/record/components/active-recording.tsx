@@ -52,6 +52,7 @@ export function ActiveRecording({
                 showToast(t('errors.saveFailed'));
             }
         },
+        skipSegment: () => recorder.skipSegment(),
         requestDiscard: () => setOpenSheet('discard'),
     };
 

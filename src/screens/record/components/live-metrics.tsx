@@ -21,7 +21,7 @@ import {
 import type { Recording } from '@/recording';
 
 /** The current pace or speed; while paused, the average. */
-function MainMetric({
+export function MainMetric({
     recording: { type, status, stats, currentSpeedMps },
 }: {
     recording: Recording;
@@ -51,7 +51,7 @@ function MainMetric({
     );
 }
 
-export function LiveMetrics({ recording }: { recording: Recording }): ReactElement {
+export function MetricGrid({ recording }: { recording: Recording }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
     const maxHr = useMaxHr();
@@ -59,35 +59,32 @@ export function LiveMetrics({ recording }: { recording: Recording }): ReactEleme
     const { distanceM, durationSec, elevGainM } = recording.stats;
 
     return (
-        <>
-            <MainMetric recording={recording} />
-            <Grid columnCount={2}>
-                <MetricCard
-                    variant="numberLarge"
-                    label={t('workout.metric.distance')}
-                    measurement={describeDistance(distanceM, units)}
-                />
-                <MetricCard
-                    variant="numberLarge"
-                    label={t('workout.metric.time')}
-                    measurement={describeDuration(durationSec)}
-                />
-                <MetricCard
-                    variant="numberLarge"
-                    label={
-                        bpm === null
-                            ? t('workout.metric.heartRate')
-                            : t('record.heartRateZone', { zone: getHeartRateZone(bpm, maxHr) })
-                    }
-                    measurement={describeHeartRate(bpm)}
-                />
-                <MetricCard
-                    variant="numberLarge"
-                    label={t('workout.metric.elevationGain')}
-                    measurement={describeElevation(elevGainM, units)}
-                />
-            </Grid>
-        </>
+        <Grid columnCount={2}>
+            <MetricCard
+                variant="numberLarge"
+                label={t('workout.metric.distance')}
+                measurement={describeDistance(distanceM, units)}
+            />
+            <MetricCard
+                variant="numberLarge"
+                label={t('workout.metric.time')}
+                measurement={describeDuration(durationSec)}
+            />
+            <MetricCard
+                variant="numberLarge"
+                label={
+                    bpm === null
+                        ? t('workout.metric.heartRate')
+                        : t('record.heartRateZone', { zone: getHeartRateZone(bpm, maxHr) })
+                }
+                measurement={describeHeartRate(bpm)}
+            />
+            <MetricCard
+                variant="numberLarge"
+                label={t('workout.metric.elevationGain')}
+                measurement={describeElevation(elevGainM, units)}
+            />
+        </Grid>
     );
 }
 

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -18,6 +18,7 @@ export interface RecordingActions {
     pauseRecording(): void;
     resumeRecording(): void;
     finishRecording(): void;
+    skipSegment(): void;
     requestDiscard(): void;
 }
 
@@ -26,7 +27,7 @@ interface RoundControlProps extends IconCircleProps {
     onPress(): void;
 }
 
-function RoundControl({ label, onPress, ...circleProps }: RoundControlProps): ReactElement {
+export function RoundControl({ label, onPress, ...circleProps }: RoundControlProps): ReactElement {
     return (
         <Pressable onPress={onPress} style={styles.control}>
             <IconCircle diameter={SIDE_DIAMETER} {...circleProps} />
@@ -40,15 +41,24 @@ function RoundControl({ label, onPress, ...circleProps }: RoundControlProps): Re
 interface RecordingControlsProps {
     isPaused: boolean;
     actions: RecordingActions;
+    /** Shown on the two sides of Pause. */
+    leftControl?: ReactNode;
+    rightControl?: ReactNode;
 }
 
 /** Finish and Discard appear only while paused, so one accidental touch cannot end a recording. */
-export function RecordingControls({ isPaused, actions }: RecordingControlsProps): ReactElement {
+export function RecordingControls({
+    isPaused,
+    actions,
+    leftControl,
+    rightControl,
+}: RecordingControlsProps): ReactElement {
     const { t } = useTranslation();
 
     if (!isPaused) {
         return (
             <Row justify="space-evenly">
+                {leftControl}
                 <RoundControl
                     label={t('record.pause')}
                     icon={Pause}
@@ -58,6 +68,7 @@ export function RecordingControls({ isPaused, actions }: RecordingControlsProps)
                     isFilled
                     onPress={actions.pauseRecording}
                 />
+                {rightControl}
             </Row>
         );
     }

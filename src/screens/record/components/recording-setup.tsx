@@ -24,6 +24,7 @@ import { getSessionTitle } from '@/locale/plan-sessions';
 import { showToast } from '@/stores/toast';
 
 import type { LocationGuard } from '../hooks/use-location-guard';
+import { AudioCuesButton } from './audio-cues-button';
 import { ReadinessList } from './readiness-list';
 import { StartButton } from './start-button';
 import { TypePicker } from './type-picker';
@@ -57,7 +58,15 @@ export function RecordingSetup({ locationGuard }: { locationGuard: LocationGuard
     }
 
     return (
-        <Screen header={<StackHeader title={t('record.title')} backButton="close" />}>
+        <Screen
+            header={
+                <StackHeader
+                    title={t('record.title')}
+                    backButton="close"
+                    action={<AudioCuesButton />}
+                />
+            }
+        >
             <TypePicker value={type} onChange={selectType} />
             <ReadinessList locationGuard={locationGuard}>
                 {canFollowPlan && (

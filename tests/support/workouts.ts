@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid';
 
-import { createTrack } from '../../support/tracks';
+import { createTrack } from './tracks';
 
 export function createWorkout(overrides = {}) {
     return {

@@ -15,7 +15,7 @@ import {
 } from 'firebase/firestore/lite';
 import { nanoid } from 'nanoid';
 
-import { getEmulatorSettings } from '../../support/emulators';
+import { getEmulatorSettings } from './emulators';
 import { createWorkout } from './workouts';
 
 const { options, emulators } = getEmulatorSettings();

@@ -3,10 +3,22 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../dev/test-logins';
-import { expect } from '../support/browser';
+import { captureScreen, expect } from './browser';
 
-export function clickButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true }).click();
+export function clickButton(page: Page, name: string | RegExp) {
+    return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export function clickTab(page: Page, name: string) {
+    return page.getByRole('tab', { name }).click();
+}
+
+/** Captures the screen once `text` is in view. */
+export async function captureState(page: Page, name: string, text: string | RegExp) {
+    const element = page.getByText(text).filter({ visible: true }).last();
+    await element.scrollIntoViewIfNeeded();
+    await expect(element).toBeInViewport();
+    await captureScreen(page, name);
 }
 
 /** Selects `option` in the dev panel's `group`. The panel must be open. */
@@ -22,14 +34,20 @@ async function fillCredentials(page: Page, email: string) {
     await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
 }
 
-/** Creates an account, completes onboarding, and returns the email address. */
-export async function signUp(page: Page) {
-    const email = `${randomUUID()}@example.com`;
-    await page.goto('/');
-    await clickButton(page, 'Continue with email');
+/** Starts on the sign-up form, and returns the new email address. */
+export async function submitSignUp(page: Page) {
+    const email = `${randomUUID().slice(0, 8)}@example.com`;
     await fillCredentials(page, email);
     await clickButton(page, 'Create account');
-    await page.getByRole('textbox', { name: 'Display name' }).fill('Test Athlete');
+    return email;
+}
+
+/** Creates an account, completes onboarding, and returns the email address. */
+export async function signUp(page: Page, displayName = 'Test Athlete') {
+    await page.goto('/');
+    await clickButton(page, 'Continue with email');
+    const email = await submitSignUp(page);
+    await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
     await clickButton(page, 'Continue');
     await clickButton(page, 'Allow location');
     await clickButton(page, 'Connect Apple Health');
@@ -55,7 +73,7 @@ export async function loadTrackFile(page: Page, name: string, text: string) {
 }
 
 export async function startRecording(page: Page) {
-    await page.getByRole('tab', { name: 'Record' }).click();
+    await clickTab(page, 'Record');
     await expect(page.getByText('Ready', { exact: true })).toBeVisible();
     await clickButton(page, 'Start');
     await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();

@@ -1,0 +1,1 @@
+export { AudioCuesScreen as default } from '@/screens/settings/audio-cues';

@@ -1,0 +1,1 @@
+export { WorkoutScriptureScreen as default } from '@/screens/workout-scripture';
