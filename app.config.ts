@@ -19,7 +19,7 @@ const config: ExpoConfig = {
         supportsTablet: false,
         usesAppleSignIn: true,
         config: { usesNonExemptEncryption: false },
-        infoPlist: { UIBackgroundModes: ['bluetooth-central'] },
+        infoPlist: { UIBackgroundModes: ['audio', 'bluetooth-central'] },
     },
     android: {
         package: APPLICATION_ID,
@@ -90,6 +90,7 @@ const config: ExpoConfig = {
             {
                 microphonePermission: false,
                 recordAudioAndroid: false,
+                // It would add a media service on Android, where the location service suffices.
                 enableBackgroundPlayback: false,
             },
         ],

@@ -1,7 +1,9 @@
 import CheapRuler from 'cheap-ruler';
 
 import type { FinishedRecording } from '@/crud/workout';
-import { HeartRateMonitor, Recorder, type Recording } from '@/recording';
+import type { Segment } from '@/domain/schema/plan';
+import type { TrackPoint } from '@/domain/track';
+import { type CuePreferences, HeartRateMonitor, Recorder, type Recording } from '@/recording';
 import type { KeyValueStore } from '@/services/key-value';
 import type { LocationSample } from '@/services/location';
 import { openDeviceStorage, TypedStorage } from '@/storage/typed-storage';
@@ -32,6 +34,15 @@ export class FakeRecordingDevice {
     saveError: Error | null = null;
     /** The distance north of the start. */
     positionM = 0;
+    /** The segments of every plan workout. */
+    planSegments: Segment[] | null = null;
+    cuePreferences: CuePreferences = {
+        units: 'km',
+        segmentCues: true,
+        paceAlerts: true,
+        splitAnnouncements: true,
+        cueHaptics: true,
+    };
     recorder: Recorder = this.createRecorder();
 
     getRecording(): Recording | null {
@@ -42,6 +53,23 @@ export class FakeRecordingDevice {
     async startRun(): Promise<void> {
         await this.recorder.startRecording({ type: 'run' });
         this.emitSample();
+    }
+
+    /** Starts a plan workout that consists of `segments`, and emits no fix. */
+    async startGuidedRun(segments: Segment[] | null): Promise<void> {
+        this.planSegments = segments;
+        await this.recorder.startRecording({ type: 'run', planWorkoutId: 'plan-workout' });
+    }
+
+    /** Emits the first of `points` now and the rest at their intervals. Promises settle between. */
+    async replayPoints(points: TrackPoint[]): Promise<void> {
+        let previousSec = points[0].t;
+        for (const { t, lat, lng, altM } of points) {
+            this.services.clock.advanceTime((t - previousSec) * 1000);
+            previousSec = t;
+            this.emitSample({ lat, lng, altM });
+            await Promise.resolve();
+        }
     }
 
     /** Returns a fix at the current time and position. */
@@ -74,6 +102,14 @@ export class FakeRecordingDevice {
         }
     }
 
+    /** Like `simulateMovement`, but promises settle after each fix, so that spoken cues end. */
+    async simulateMovementWithCues(movement: Movement): Promise<void> {
+        for (let second = 0; second < movement.durationSec; second++) {
+            this.simulateMovement({ ...movement, durationSec: 1 });
+            await Promise.resolve();
+        }
+    }
+
     /** Replaces the recorder, as the end of the process and a launch `delaySec` later would. */
     relaunchApp(delaySec: number): void {
         const { clock, location } = this.services;
@@ -91,6 +127,8 @@ export class FakeRecordingDevice {
             storage: new TypedStorage(this.accountStore),
             heartRateMonitor: this.heartRateMonitor,
             hasSavedWorkout: (id) => this.savedRecordings.some((recording) => recording.id === id),
+            getPlanSegments: () => this.planSegments,
+            getCuePreferences: () => this.cuePreferences,
             saveWorkout: (recording) => {
                 if (this.saveError) throw this.saveError;
                 this.savedRecordings.push(recording);

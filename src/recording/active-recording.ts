@@ -1,15 +1,19 @@
 import { nanoid } from 'nanoid';
 
 import type { FinishedRecording } from '@/crud/workout';
+import type { Cue } from '@/domain/guidance';
 import type { NormalizedRoute } from '@/domain/schema';
+import type { Segment } from '@/domain/schema/plan';
 import { roundTrackPoint } from '@/domain/track';
 import type { ClockService } from '@/services/clock';
 import type { LocationSample } from '@/services/location';
 import type { TypedStorage } from '@/storage/typed-storage';
 
+import type { RecordingContext } from './cue-player';
 import { Journal, type RecordingSnapshot } from './journal';
-import type { RecordingMetadata } from './journal-format';
+import type { JournaledGuidance, RecordingMetadata } from './journal-format';
 import { MAX_DURATION_SEC, MAX_PAUSE_SEC } from './limits';
+import { LiveGuidance } from './live-guidance';
 import { LiveTrack } from './live-track';
 import { RecordingClock } from './recording-clock';
 import type { Recording, RecordingStatus, StartOptions } from './types';
@@ -33,6 +37,7 @@ export class ActiveRecording {
     private readonly track: LiveTrack;
     /** The elapsed time that an earlier process recorded; 0 for a new recording. */
     private readonly recoveredElapsedMs: number;
+    private guidance: LiveGuidance;
     private checkpointElapsedMs: number;
     private lastFixElapsedMs = -Infinity;
     private isInterrupted = false;
@@ -48,6 +53,7 @@ export class ActiveRecording {
         this.recoveredElapsedMs = snapshot.checkpoint.elapsedMs;
         this.checkpointElapsedMs = snapshot.checkpoint.elapsedMs;
         this.recordingClock = new RecordingClock(clock, this.recoveredElapsedMs + snapshotAgeMs);
+        this.guidance = this.createGuidance(snapshot.guidance);
     }
 
     /** The recording started `elapsedMs` ago. */
@@ -55,6 +61,7 @@ export class ActiveRecording {
         clock: ClockService,
         storage: TypedStorage,
         { type, planWorkoutId = null }: StartOptions,
+        segments: Segment[],
         elapsedMs: number,
     ): ActiveRecording {
         const startedAt = clock.getWallTimeMs() - elapsedMs;
@@ -64,6 +71,7 @@ export class ActiveRecording {
             points: [],
             pauses: [],
             pauseStartSec: null,
+            guidance: { segments },
             checkpoint: { elapsedMs: 0, wallTimeMs: startedAt },
         };
         const recording = new ActiveRecording(clock, new Journal(storage), snapshot, elapsedMs);
@@ -104,6 +112,7 @@ export class ActiveRecording {
             currentSpeedMps: this.track.getCurrentSpeedMps(nowSec),
             hasGpsSignal: nowMs - this.lastFixElapsedMs <= GPS_SIGNAL_TIMEOUT_MS,
             hasStorageError: this.journal.hasWriteError,
+            guidance: this.guidance.getState(),
         };
     }
 
@@ -114,7 +123,13 @@ export class ActiveRecording {
     getFinishedRecording(): FinishedRecording {
         const { points, pauses } = this.track.getData();
         const endSec = this.track.getEndSec(this.getElapsedSec());
-        return { ...this.metadata, source: 'phone', track: { points, pauses, endSec } };
+        const segmentTimes = this.guidance.getSegmentTimes({ pauses, endSec });
+        const track = { points, pauses, endSec, segmentTimes };
+        return { ...this.metadata, source: 'phone', track };
+    }
+
+    getCueContext(): RecordingContext {
+        return { type: this.metadata.type, segments: this.guidance.segments };
     }
 
     hasReachedLimit(): boolean {
@@ -138,9 +153,10 @@ export class ActiveRecording {
 
             const t = floorToSeconds(elapsedMs);
             const hr = getBpm(nowMs - elapsedMs);
-            this.track.addPoint(
+            const isAdded = this.track.addPoint(
                 roundTrackPoint({ t, lat, lng, altM, hr, accuracyM: accuracyM ?? undefined }),
             );
+            if (isAdded) this.guidance.addSample(this.track.getLastSample());
             if ((accuracyM ?? 0) <= GPS_SIGNAL_ACCURACY_M) this.lastFixElapsedMs = elapsedMs;
         }
         this.writeJournal();
@@ -152,14 +168,28 @@ export class ActiveRecording {
         if (ageMs >= CHECKPOINT_INTERVAL_MS) this.writeJournal();
     }
 
+    /** Returns the cues that are due. They are journaled first, so that a relaunch repeats none. */
+    advanceGuidance(): Cue[] {
+        const cues = this.guidance.advanceTime(this.getActiveSec());
+        if (cues.length > 0) this.writeJournal();
+        return cues;
+    }
+
+    skipSegment(): void {
+        this.guidance.skipSegment(this.getActiveSec());
+        this.writeJournal();
+    }
+
     startPause(): void {
         this.track.startPause(this.getElapsedSec());
+        this.guidance.startPause(this.getActiveSec());
         this.writeJournal();
     }
 
     endPause(): void {
         this.isInterrupted = false;
         this.track.endPause(this.getElapsedSec());
+        this.guidance.endPause();
         this.writeJournal();
     }
 
@@ -167,6 +197,9 @@ export class ActiveRecording {
     markInterrupted(): void {
         this.isInterrupted = true;
         this.track.startPause(floorToSeconds(this.recoveredElapsedMs));
+        // The pause can start in the past, which cancels the segment boundaries since then.
+        this.guidance = this.createGuidance(this.guidance.getData());
+        this.guidance.startPause(this.getActiveSec());
         this.writeJournal();
     }
 
@@ -178,12 +211,27 @@ export class ActiveRecording {
         return floorToSeconds(this.recordingClock.getElapsedMs());
     }
 
+    private getActiveSec(): number {
+        return this.track.getDurationSec(this.getElapsedSec());
+    }
+
+    /** Continues from the start of the current pause, or else from the recovered time. */
+    private createGuidance(data: JournaledGuidance): LiveGuidance {
+        return new LiveGuidance({
+            ...data,
+            type: this.metadata.type,
+            activeSec: this.track.getDurationSec(floorToSeconds(this.recoveredElapsedMs)),
+            lastSample: this.track.getLastSample(),
+        });
+    }
+
     private writeJournal(): void {
         const elapsedMs = this.recordingClock.getElapsedMs();
         const checkpoint = { elapsedMs, wallTimeMs: this.clock.getWallTimeMs() };
         this.journal.writeSnapshot({
             ...this.track.getData(),
             metadata: this.metadata,
+            guidance: this.guidance.getData(),
             checkpoint,
         });
         this.checkpointElapsedMs = elapsedMs;

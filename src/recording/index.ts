@@ -4,6 +4,7 @@ export { LocationPermissionError } from './location-updates';
 export { Recorder } from './recorder';
 export type {
     Countdown,
+    CuePreferences,
     FinishResult,
     RecorderState,
     Recording,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { guidanceProgressSchema } from '@/domain/guidance';
 import { workoutSchema } from '@/domain/schema';
+import { segmentSchema } from '@/domain/schema/plan';
 import type { TrackPoint } from '@/domain/track';
 import type { StoredFormat } from '@/storage/typed-storage';
 
@@ -15,10 +17,17 @@ const metadataSchema = workoutSchema.pick({
 /** The moment of a write, on the recording's time axis and on the wall clock. */
 const checkpointSchema = z.object({ elapsedMs: z.number().nonnegative(), wallTimeMs: z.number() });
 
+const guidanceSchema = z.object({
+    segments: z.array(segmentSchema),
+    progress: guidanceProgressSchema.optional(),
+});
+
 const headerSchema = z.object({
     metadata: metadataSchema,
     pauses: z.array(z.object({ startSec: z.int(), endSec: z.int() })),
     pauseStartSec: z.int().nullable(),
+    // Unreadable guidance must not make the recording unreadable.
+    guidance: guidanceSchema.catch({ segments: [] }),
     checkpoint: checkpointSchema,
 });
 
@@ -42,6 +51,7 @@ const chunkSchema = z.object({
 
 export type RecordingMetadata = z.infer<typeof metadataSchema>;
 export type Checkpoint = z.infer<typeof checkpointSchema>;
+export type JournaledGuidance = z.infer<typeof guidanceSchema>;
 export type JournalHeader = z.infer<typeof headerSchema>;
 export type JournalChunk = z.infer<typeof chunkSchema>;
 type PointTuple = z.infer<typeof pointTupleSchema>;

@@ -6,6 +6,7 @@ import {
     packPoint,
     unpackPoint,
     type Checkpoint,
+    type JournaledGuidance,
     type RecordingMetadata,
 } from './journal-format';
 import type { LiveTrackData } from './live-track';
@@ -16,6 +17,7 @@ const HEADER_IDS = ['primary', 'backup'];
 
 export interface RecordingSnapshot extends LiveTrackData {
     metadata: RecordingMetadata;
+    guidance: JournaledGuidance;
     checkpoint: Checkpoint;
 }
 
@@ -27,7 +29,8 @@ export class Journal {
     private openChunkIndex = 0;
     /** The index in the snapshot's `points` of the open chunk's first point. */
     private openChunkOffset = 0;
-    private writtenHeader: { pauseCount: number; pauseStartSec: number | null } | null = null;
+    /** The values of the stored header that can change, for comparison by identity. */
+    private writtenHeaderValues: unknown[] = [];
 
     constructor(private readonly storage: TypedStorage) {}
 
@@ -56,7 +59,7 @@ export class Journal {
         return { ...header, points, checkpoint };
     }
 
-    /** Writes only the open chunk, and the header if the pauses changed. Never throws. */
+    /** Writes only the open chunk, and the header if it changed. Never throws. */
     writeSnapshot(snapshot: RecordingSnapshot): void {
         try {
             this.writeHeader(snapshot);
@@ -75,14 +78,15 @@ export class Journal {
             .forEach((id) => this.storage.removeValue(CHUNK_FORMAT, id));
     }
 
-    private writeHeader({ metadata, pauses, pauseStartSec, checkpoint }: RecordingSnapshot): void {
-        const written = this.writtenHeader;
-        if (written?.pauseCount === pauses.length && written.pauseStartSec === pauseStartSec)
-            return;
+    private writeHeader(snapshot: RecordingSnapshot): void {
+        const { metadata, pauses, pauseStartSec, guidance, checkpoint } = snapshot;
+        const { boundaries, splitTotals } = guidance.progress ?? {};
+        const values = [pauses.length, pauseStartSec, boundaries, splitTotals];
+        if (values.every((value, index) => value === this.writtenHeaderValues[index])) return;
 
-        const header = { metadata, pauses, pauseStartSec, checkpoint };
+        const header = { metadata, pauses, pauseStartSec, guidance, checkpoint };
         HEADER_IDS.forEach((id) => this.storage.writeValue(HEADER_FORMAT, header, id));
-        this.writtenHeader = { pauseCount: pauses.length, pauseStartSec };
+        this.writtenHeaderValues = values;
     }
 
     private writeChunks(snapshot: RecordingSnapshot): void {

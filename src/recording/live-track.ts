@@ -1,3 +1,4 @@
+import type { GuidanceSample } from '@/domain/guidance';
 import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
 import { TrackAccumulator, type Pause, type TrackPoint, type WorkoutStats } from '@/domain/track';
 
@@ -37,18 +38,19 @@ export class LiveTrack {
         return this.pauseStartSec !== null;
     }
 
-    /** Ignores a point that is not after the last one, is inside a pause or exceeds the limit. */
-    addPoint(point: TrackPoint): void {
+    /** Returns false, and ignores `point`, if it is out of order, in a pause or over the limit. */
+    addPoint(point: TrackPoint): boolean {
         const { t } = point;
-        if (t <= this.getLastPointSec() || t > this.getEndSec(t)) return;
+        if (t <= this.getLastPointSec() || t > this.getEndSec(t)) return false;
 
         while (this.pendingPauses.length > 0 && this.pendingPauses[0].startSec < t) {
-            if (t < this.pendingPauses[0].endSec) return;
+            if (t < this.pendingPauses[0].endSec) return false;
             this.accumulator.addPause(this.pendingPauses[0]);
             this.pendingPauses.shift();
         }
         this.points.push(point);
         this.accumulator.addPoint(point);
+        return true;
     }
 
     /** Has no effect during a pause. The pause never starts before the last point or pause. */
@@ -80,6 +82,13 @@ export class LiveTrack {
 
     getStats(nowSec: number): WorkoutStats {
         return { ...this.accumulator.getStats(), durationSec: this.getDurationSec(nowSec) };
+    }
+
+    /** The totals at the last point. */
+    getLastSample(): GuidanceSample {
+        const { durationSec, distanceM, movingSec } = this.accumulator.getStats();
+        const altM = this.points.at(-1)?.altM ?? null;
+        return { activeSec: durationSec, distanceM, movingSec, altM };
     }
 
     getCurrentSpeedMps(nowSec: number): number | null {

@@ -1,30 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FinishedRecording } from '@/crud/workout';
 import type { NormalizedRoute } from '@/domain/schema';
-import type { Services } from '@/services';
 import type { LocationSample } from '@/services/location';
 import type { Unsubscribe } from '@/services/subscription';
-import type { TypedStorage } from '@/storage/typed-storage';
 
 import { ActiveRecording } from './active-recording';
-import type { HeartRateMonitor } from './heart-rate-monitor';
+import { CuePlayer } from './cue-player';
 import { isWorkoutTooShort } from './limits';
+import { loadSegments } from './live-guidance';
 import { LocationUpdates } from './location-updates';
-import type { FinishResult, RecorderState, StartOptions } from './types';
+import type { FinishResult, RecorderDependencies, RecorderState, StartOptions } from './types';
 
 const COUNTDOWN_MS = 3000;
-
-interface RecorderDependencies {
-    services: Pick<Services, 'clock' | 'location' | 'system'>;
-    /** The signed-in account's storage. */
-    storage: TypedStorage;
-    heartRateMonitor: HeartRateMonitor;
-    /** Must store the workout before it returns, and be idempotent for one `id`. */
-    saveWorkout: (recording: FinishedRecording) => void;
-    /** Whether a call of `saveWorkout` for `id` stored its workout, even if the call then failed. */
-    hasSavedWorkout: (id: string) => boolean;
-}
 
 /** The recording state machine of one account; see docs/recording.md. It has no timers. */
 export class Recorder {
@@ -35,6 +22,7 @@ export class Recorder {
     }));
 
     private readonly locationUpdates: LocationUpdates;
+    private readonly cuePlayer: CuePlayer;
     private readonly subscriptions: Unsubscribe[];
     private recording: ActiveRecording | null;
     private pendingStart: { options: StartOptions; monotonicTimeMs: number } | null = null;
@@ -42,8 +30,10 @@ export class Recorder {
     private isDisposed = false;
 
     constructor(private readonly dependencies: RecorderDependencies) {
-        const { clock, location, system } = dependencies.services;
+        const { services, getCuePreferences } = dependencies;
+        const { clock, location, system } = services;
         this.locationUpdates = new LocationUpdates(location);
+        this.cuePlayer = new CuePlayer(services, getCuePreferences);
         this.recording = ActiveRecording.recoverRecording(clock, dependencies.storage);
 
         if (this.recording?.getStatus() === 'recording') {
@@ -80,6 +70,7 @@ export class Recorder {
     /** Location updates continue, so that the process stays alive and GPS is ready at Resume. */
     pauseRecording(): void {
         this.recording?.startPause();
+        this.cuePlayer.cancelCues();
         this.refreshState();
     }
 
@@ -95,6 +86,12 @@ export class Recorder {
             if (!hasStarted) return;
         }
         this.recording?.endPause();
+        this.refreshState();
+    }
+
+    /** Starts the next segment. During a pause, its cue waits for Resume. */
+    skipSegment(): void {
+        this.recording?.skipSegment();
         this.refreshState();
     }
 
@@ -115,7 +112,7 @@ export class Recorder {
         this.publishState();
     }
 
-    /** Advances the time, applies the 12 h limit and updates `store`. Each sample also calls it. */
+    /** Advances time and cues, applies the 12 h limit and updates `store`. Each sample calls it. */
     refreshState(): void {
         this.dependencies.heartRateMonitor.refreshState();
         this.advanceCountdown();
@@ -124,7 +121,9 @@ export class Recorder {
         if (this.recording.hasReachedLimit()) {
             this.saveAtLimit(this.recording);
         } else {
+            const cues = this.recording.advanceGuidance();
             this.recording.updateCheckpoint();
+            this.cuePlayer.playCues(cues, this.recording.getCueContext());
             this.publishState();
         }
     }
@@ -159,7 +158,7 @@ export class Recorder {
     private advanceCountdown(): void {
         if (this.pendingStart === null) return;
 
-        const { services, storage } = this.dependencies;
+        const { services, storage, getPlanSegments } = this.dependencies;
         const { options, monotonicTimeMs } = this.pendingStart;
         const remainingMs = monotonicTimeMs - services.clock.getMonotonicTimeMs();
         if (remainingMs > 0) {
@@ -173,6 +172,7 @@ export class Recorder {
             services.clock,
             storage,
             options,
+            loadSegments(options, getPlanSegments),
             Math.round(0 - remainingMs),
         );
     }
@@ -194,6 +194,7 @@ export class Recorder {
     /** Returns the workout's id, or `null` if `recording` is too short. */
     private saveRecording(recording: ActiveRecording): string | null {
         recording.startPause();
+        this.cuePlayer.cancelCues();
         const { id, stats } = recording.getState();
         if (isWorkoutTooShort(stats)) return null;
 
@@ -240,6 +241,8 @@ export class Recorder {
 
     private stopSensors(): void {
         this.pendingStart = null;
+        // Without samples, nothing would apply the speech timeout.
+        this.cuePlayer.cancelCues();
         this.locationUpdates.stopUpdates();
         this.releaseHeartRate?.();
         this.releaseHeartRate = null;
