@@ -1,0 +1,3 @@
+export type { CoachInput } from './coach-input';
+export type { LanguageModelSettings } from './language-model';
+export { createNoteWriter, type NoteWriter } from './note-writer';
