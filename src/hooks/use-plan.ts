@@ -10,7 +10,7 @@ import type { PlanEdit, PlanWorkout, Workout } from '@/domain/schema';
 import { useClockValue } from './use-clock-value';
 import { useLocalMutation, useLocalQuery } from './use-local-query';
 import { useSession } from './use-session';
-import { useEntitlement } from './use-subscription';
+import { useEffectiveEntitlement } from './use-subscription';
 import { useToday } from './use-today';
 import { useWorkoutSummaries } from './use-workouts';
 
@@ -18,7 +18,7 @@ import { useWorkoutSummaries } from './use-workouts';
 export function usePlanSchedule(): PlanSchedule | null {
     const session = useSession();
     const today = useToday();
-    const entitlement = useEntitlement();
+    const entitlement = useEffectiveEntitlement();
     const activePlan = useLocalQuery({
         queryKey: ['activePlan'],
         formats: PLAN_FORMATS,

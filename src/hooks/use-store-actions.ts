@@ -1,6 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { purchaseSubscription, restoreSubscription } from '@/crud/subscription';
+import {
+    type PurchaseOutcome,
+    purchaseSubscription,
+    type RestoreOutcome,
+    restoreSubscription,
+} from '@/crud/subscription';
 import { i18n } from '@/locale';
 
 import { useIsOnline } from './use-runtime';
@@ -17,26 +22,29 @@ interface StoreActions {
 export function useStoreActions(onResult: (message: string) => void): StoreActions {
     const session = useSession();
     const isOnline = useIsOnline();
-    const {
-        mutate,
-        isPending,
-        variables: offerId,
-    } = useMutation({
-        mutationFn: async (id: string | null) =>
-            id === null ? restoreSubscription(session) : purchaseSubscription(session, id),
-        onSuccess: (outcome) => onResult(i18n.t(`subscription.outcome.${outcome}`)),
+    const callbacks = {
+        onSuccess: (outcome: PurchaseOutcome | RestoreOutcome) =>
+            onResult(i18n.t(`subscription.outcome.${outcome}`)),
         onError: () => onResult(i18n.t('subscription.outcome.failed')),
+    };
+    const purchase = useMutation({
+        mutationFn: (offerId: string) => purchaseSubscription(session, offerId),
+        ...callbacks,
+    });
+    const restoration = useMutation({
+        mutationFn: () => restoreSubscription(session),
+        ...callbacks,
     });
 
-    function startAction(id: string | null): void {
+    function startAction(sendRequest: () => void): void {
         if (!isOnline) onResult(i18n.t('subscription.offline'));
-        else if (!isPending) mutate(id);
+        else if (!purchase.isPending && !restoration.isPending) sendRequest();
     }
 
     return {
-        isPurchasing: isPending && offerId !== null,
-        isRestoring: isPending && offerId === null,
-        purchaseOffer: startAction,
-        restorePurchases: () => startAction(null),
+        isPurchasing: purchase.isPending,
+        isRestoring: restoration.isPending,
+        purchaseOffer: (offerId) => startAction(() => purchase.mutate(offerId)),
+        restorePurchases: () => startAction(restoration.mutate),
     };
 }

@@ -112,7 +112,11 @@ test('abandoning the plan shows the catalogue', async () => {
     expect(await screen.findByText('First Marathon')).toBeOnTheScreen();
 });
 
-test('the completion screen follows the last day', async () => {
+test('the completion screen follows the goal', async () => {
+    setTime('2055-03-10T12:00Z');
+    await recordWorkout(device, RUN);
+    await pressButton('See my workout');
+    await pressButton('Back');
     await pressTab('Plan');
 
     setTime('2055-03-17T12:00Z');

@@ -1,5 +1,11 @@
 import { pairSensor, signInAs, skipTime, test, updateDevSettings } from '../support/browser';
-import { captureState, signUp, clickButton, clickTab } from '../support/browser-steps';
+import {
+    captureState,
+    signUp,
+    clickButton,
+    clickTab,
+    startRecording,
+} from '../support/browser-steps';
 
 test('paywall and setup', async ({ page }) => {
     await signUp(page);
@@ -45,11 +51,25 @@ test('calendar', async ({ page }) => {
 });
 
 test('completion', async ({ page }) => {
-    await signInAs(page, 'subscriber');
-    await page.evaluate(() =>
-        unwearyDev.state.progress.setState({ clockOffsetMs: 60 * 86_400_000 }),
+    await signUp(page);
+    await clickTab(page, 'Plan');
+    await clickButton(page, 'Subscribe');
+    await clickButton(page, /First 5K/);
+    await clickButton(page, 'Build my plan');
+    await page.getByRole('heading', { name: 'Week 1 of 8' }).waitFor();
+    // The suggested start is the first Sunday from today, and the goal is 55 days later.
+    const dayCount = ((7 - new Date().getDay()) % 7) + 55;
+    await page.evaluate(
+        (clockOffsetMs) => unwearyDev.state.progress.setState({ clockOffsetMs }),
+        dayCount * 86_400_000,
     );
     await page.goto('/plan');
+    await startRecording(page);
+    await skipTime(page, 1700);
+    await clickButton(page, 'Pause');
+    await clickButton(page, 'Finish');
+    await clickButton(page, 'See my workout');
+    await clickButton(page, 'Back');
     await captureState(page, 'plan-complete', 'Choose my next plan');
 });
 

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../dates';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../dates';
 import { estimateSession } from '../plan';
 import { canSwapDays, getPlanWorkoutStatus } from '../plan-state';
 import type { Plan, PlanWorkout, PlanWorkoutStatus } from '../schema';
@@ -19,7 +19,9 @@ export interface PlanSchedule {
     isFrozen: boolean;
     /** The first scheduled session from `today` on; `null` if none remains. */
     nextSession: ScheduleDay | null;
+    /** No session remains, and the last week has begun. */
     isComplete: boolean;
+    isGoalDone: boolean;
 }
 
 export function createPlanSchedule(
@@ -44,8 +46,11 @@ export function createPlanSchedule(
         currentWeek,
         weekCount,
         isFrozen: freezeDate !== null,
+        isGoalDone: days.some(
+            ({ week, kind, status }) => week === weekCount && kind === 'long' && status === 'done',
+        ),
         nextSession,
-        isComplete: freezeDate === null && nextSession === null && currentWeek === weekCount,
+        isComplete: nextSession === null && currentWeek === weekCount,
     };
 }
 
@@ -64,10 +69,18 @@ export function listWeekDays({ days }: PlanSchedule, week: number): ScheduleDay[
 
 /** The days from today on to which the session on `day` can move. */
 export function listSwapTargets(schedule: PlanSchedule, day: ScheduleDay): ScheduleDay[] {
-    const { isFrozen, today } = schedule;
-    if (isFrozen) return [];
+    const { plan, isFrozen, today } = schedule;
+    if (isFrozen || day.status === 'skipped') return [];
+
     return listWeekDays(schedule, day.week).filter(
-        (target) => target.id !== day.id && target.date >= today && canSwapDays(day, target, today),
+        (target) =>
+            canSwapDays(day, target, today) &&
+            target.date >= today &&
+            getWeekday(target.date) !== plan.restDay &&
+            // A renewal can split a week, and its two parts are then more than a week apart.
+            countDaysBetween(day.date, target.date) < DAYS_PER_WEEK &&
+            // The target takes the date of `day`, and a session must not move into the past.
+            (day.date >= today || target.kind === 'rest'),
     );
 }
 

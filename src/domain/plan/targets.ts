@@ -25,8 +25,8 @@ const MIN_WALK_TO_EASY_PACE_RATIO = 1.2;
 
 /** Half the width of a band, as a fraction of its centre. Wind and grade widen those of rides. */
 const BAND_TOLERANCES: Record<Sport, Record<Effort, number>> = {
-    run: { walk: 0.15, recovery: 0.1, easy: 0.06, tempo: 0.025, interval: 0.022, race: 0.055 },
-    ride: { walk: 0.15, recovery: 0.18, easy: 0.12, tempo: 0.08, interval: 0.08, race: 0.12 },
+    run: { walk: 0.15, recovery: 0.06, easy: 0.06, tempo: 0.025, interval: 0.022, race: 0.055 },
+    ride: { walk: 0.15, recovery: 0.12, easy: 0.12, tempo: 0.08, interval: 0.08, race: 0.12 },
 };
 
 const RPE_RANGES: Record<Effort, { min: number; max: number }> = {

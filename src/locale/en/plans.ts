@@ -21,6 +21,7 @@ export const plans = {
         startsOn: 'Starts {{date}}',
         frozen: 'Your plan is on hold',
         frozenDescription: 'Renew to pick up where you left off',
+        ended: 'Your plan has ended',
         completeDescription: 'See how far you’ve come',
     },
     setup: {
@@ -41,6 +42,8 @@ export const plans = {
         daysPerWeek: 'Days per week',
         longDay: { run: 'Long run day', ride: 'Long ride day' },
         restDay: 'Day of rest',
+        restDayConflict:
+            'Your long sessions fall on {{weekday}}, so it can’t be your day of rest. Choose another.',
         noRestDay: 'No fixed day',
         anchor: 'Plan around',
         date: { start: 'Start date', race: 'Race date' },
@@ -48,6 +51,8 @@ export const plans = {
         lateStart: 'Your race is close, so you’ll join this plan in week {{week}}.',
         easierPlan:
             'This goal is a big step from where you are. {{name}} would get you ready for it.',
+        largeGoalStep:
+            'Your longest session would be {{distance}}, well short of the goal. Add a day, or build up for a few weeks first.',
         seeEasierPlan: 'See that plan',
         submit: 'Build my plan',
         replace: {
@@ -58,12 +63,13 @@ export const plans = {
         },
     },
     calendar: {
-        progress: '{{done}} of {{planned}}',
+        progress: '{{done}} of {{plannedText}}',
         showEarlier: 'Show earlier weeks',
         showCurrent: 'Back to this week',
         actions: 'Plan actions',
         browse: 'Browse other plans',
         frozen: 'Your subscription has ended, so this plan is on hold. Renew and it picks up where you left off.',
+        ended: 'This plan has no workouts left. If you did the goal, open its day to link your workout.',
         renew: 'Renew',
         abandon: {
             action: 'Abandon plan',

@@ -34,7 +34,7 @@ export const subscription = {
         otherAccount:
             'That subscription belongs to another Unweary account. Sign in with that one.',
         nothingToRestore: 'We didn’t find an active subscription to restore.',
-        failed: 'The store couldn’t complete that. Please try again.',
+        failed: 'The store couldn’t complete that. Try again, or tap Restore if you were charged.',
     },
     settings: {
         label: 'Subscription',

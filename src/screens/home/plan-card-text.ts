@@ -33,7 +33,7 @@ export function getPlanCardText(schedule: PlanSchedule | null, units: Units): Pl
 
     const { plan, currentWeek: week, weekCount, nextSession } = schedule;
     const name = getTemplateName(plan.templateKey);
-    if (schedule.isFrozen)
+    if (schedule.isFrozen && !schedule.isComplete)
         return {
             overline: name,
             title: i18n.t('plans.home.frozen'),
@@ -42,7 +42,7 @@ export function getPlanCardText(schedule: PlanSchedule | null, units: Units): Pl
     if (schedule.isComplete)
         return {
             overline: name,
-            title: i18n.t('plans.completion.title'),
+            title: i18n.t(schedule.isGoalDone ? 'plans.completion.title' : 'plans.home.ended'),
             description: i18n.t('plans.home.completeDescription'),
         };
 

@@ -14,7 +14,7 @@ function PlanTabContent(): ReactElement {
     const { t } = useTranslation();
     const schedule = usePlanSchedule();
 
-    if (schedule?.isComplete) return <PlanCompletion schedule={schedule} />;
+    if (schedule?.isComplete && schedule.isGoalDone) return <PlanCompletion schedule={schedule} />;
     if (schedule) return <PlanCalendar key={schedule.plan.id} schedule={schedule} />;
 
     return (

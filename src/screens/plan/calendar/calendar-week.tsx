@@ -18,10 +18,10 @@ import { DayRow } from './day-row';
 
 function CurrentWeekCard({
     schedule,
-    planned,
+    plannedText,
 }: {
     schedule: PlanSchedule;
-    planned: string;
+    plannedText: string;
 }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
@@ -34,7 +34,7 @@ function CurrentWeekCard({
                 title={t('plans.weekOfTotal', { week, weekCount })}
                 caption={t('plans.calendar.progress', {
                     done: formatTotalDistance(distanceM, units),
-                    planned,
+                    plannedText,
                 })}
             />
             <VolumeChart volumes={computeWeeklyVolumes(days)} highlightedWeek={week} />
@@ -52,17 +52,19 @@ export function CalendarWeek({
     const { t } = useTranslation();
     const { units } = useSettings();
     const days = listWeekDays(schedule, week);
-    const planned = formatMeasurement(describeTotalDistance(computePlannedDistanceM(days), units));
+    const plannedText = formatMeasurement(
+        describeTotalDistance(computePlannedDistanceM(days), units),
+    );
     const dates = formatDateRange(days[0].date, days[days.length - 1].date, schedule.today);
 
     return (
         <ListCell>
             {week === schedule.currentWeek ? (
-                <CurrentWeekCard schedule={schedule} planned={planned} />
+                <CurrentWeekCard schedule={schedule} plannedText={plannedText} />
             ) : (
                 <SectionHeader
                     title={t('plans.week', { week })}
-                    caption={joinDetails([dates, planned])}
+                    caption={joinDetails([dates, plannedText])}
                 />
             )}
             <Column gap={1.5}>

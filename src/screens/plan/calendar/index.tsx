@@ -1,19 +1,48 @@
 import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/buttons/icon-button';
+import { Banner } from '@/components/feedback/banner';
 import { TabHeader } from '@/components/layout/headers';
 import { ListCell } from '@/components/layout/list-cell';
 import { ScreenFrame } from '@/components/layout/screen';
 import type { PlanSchedule } from '@/domain/plan-schedule';
+import { useEndPlanMutation } from '@/hooks/use-plan';
 import { getTemplateName } from '@/locale/plan-sessions';
 
 import { FrozenBanner } from '../components/frozen-banner';
 import { CalendarWeek } from './calendar-week';
 import { PlanMenu } from './plan-menu';
+
+function CalendarNotice({
+    schedule: { plan, isFrozen, isComplete },
+}: {
+    schedule: PlanSchedule;
+}): ReactElement | null {
+    const { t } = useTranslation();
+    const { mutate: endPlan } = useEndPlanMutation(plan.id);
+    if (!isFrozen && !isComplete) return null;
+
+    return (
+        <ListCell>
+            {isFrozen ? (
+                <FrozenBanner />
+            ) : (
+                <Banner
+                    icon={Flag}
+                    message={t('plans.calendar.ended')}
+                    actions={[
+                        { label: t('plans.completion.next'), onPress: () => endPlan('completed') },
+                    ]}
+                />
+            )}
+        </ListCell>
+    );
+}
 
 export function PlanCalendar({ schedule }: { schedule: PlanSchedule }): ReactElement {
     const { t } = useTranslation();
@@ -52,13 +81,7 @@ export function PlanCalendar({ schedule }: { schedule: PlanSchedule }): ReactEle
                 keyExtractor={String}
                 renderItem={({ item: week }) => <CalendarWeek schedule={schedule} week={week} />}
                 showsVerticalScrollIndicator={false}
-                ListHeaderComponent={
-                    isFrozen ? (
-                        <ListCell>
-                            <FrozenBanner />
-                        </ListCell>
-                    ) : null
-                }
+                ListHeaderComponent={<CalendarNotice schedule={schedule} />}
             />
         </ScreenFrame>
     );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { describeTotalDistance, describeTotalDuration } from '@/locale/measureme
 import { getTemplateName } from '@/locale/plan-sessions';
 
 export function PlanCompletion({
-    schedule: { plan, days, weekCount },
+    schedule: { plan, days, weekCount, isFrozen },
 }: {
     schedule: PlanSchedule;
 }): ReactElement {
@@ -52,7 +53,10 @@ export function PlanCompletion({
                     </MetricRow>
                 </Card>
             </StateMessage>
-            <Button label={t('plans.completion.next')} onPress={() => endPlan('completed')} />
+            <Button
+                label={t('plans.completion.next')}
+                onPress={() => (isFrozen ? router.navigate('/paywall') : endPlan('completed'))}
+            />
         </BrandScreen>
     );
 }

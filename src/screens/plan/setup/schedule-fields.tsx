@@ -5,6 +5,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/feedback/banner';
 import { ChoiceRow } from '@/components/forms/choice-row';
 import { DateTimeRow } from '@/components/forms/date-time-row';
 import { SegmentedControl, type SegmentedControlProps } from '@/components/forms/segmented-control';
@@ -12,12 +13,15 @@ import { ListGroup } from '@/components/layout/list';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { DAYS_PER_WEEK, formatLocalDate, formatWeekday, LOCAL_DATE_FORMAT } from '@/domain/dates';
-import type { Sport } from '@/domain/schema';
+import { DAYS_PER_WEEK_RANGE, type Sport } from '@/domain/schema';
 import { useSettings } from '@/hooks/use-settings';
 
 import type { DateAnchor, ScheduleState } from './use-schedule-input';
 
-const DAY_COUNTS = [3, 4, 5, 6];
+const DAY_COUNTS = Array.from(
+    { length: DAYS_PER_WEEK_RANGE.max - DAYS_PER_WEEK_RANGE.min + 1 },
+    (_, index) => DAYS_PER_WEEK_RANGE.min + index,
+);
 const ANCHORS: DateAnchor[] = ['start', 'race'];
 
 function LabeledControl(props: SegmentedControlProps<number>): ReactElement {
@@ -100,6 +104,14 @@ export function ScheduleFields({
                     }}
                 />
             </ListGroup>
+            {schedule.hasRestDayConflict && (
+                <Banner
+                    icon={Sunrise}
+                    message={t('plans.setup.restDayConflict', {
+                        weekday: formatWeekday(schedule.longDay, 'dddd'),
+                    })}
+                />
+            )}
         </>
     );
 }

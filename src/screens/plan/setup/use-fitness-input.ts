@@ -26,13 +26,19 @@ export function useFitnessInput(sport: Sport): FitnessState {
     const workouts = useWorkoutSummaries();
     const today = useToday();
 
+    function clampValue(value: number): number {
+        return Math.min(range.max, Math.max(range.min, value));
+    }
+
     function isValidValue(value: number | null): value is number {
         return fitnessInputSchema.safeParse({ [name]: value }).success;
     }
 
     const [{ text, value }, setState] = useState(() => {
         const recordedValue = findRecordedValue(workouts, today);
-        const initialValue = isValidValue(recordedValue) ? recordedValue : defaultValue;
+        const initialValue = Number.isFinite(recordedValue)
+            ? clampValue(recordedValue)
+            : defaultValue;
         return { text: formatValue(initialValue), value: initialValue };
     });
 
@@ -59,7 +65,7 @@ export function useFitnessInput(sport: Sport): FitnessState {
         setFitnessInput: (fitnessInput) => setText(formatValue(fitnessInput[name] ?? value)),
         stepValue(direction) {
             const steppedValue = (Math.round(value / step) + direction) * step;
-            setText(formatValue(Math.min(range.max, Math.max(range.min, steppedValue))));
+            setText(formatValue(clampValue(steppedValue)));
         },
     };
 }

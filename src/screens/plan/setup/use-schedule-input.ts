@@ -15,6 +15,8 @@ export interface ScheduleState {
     daysPerWeek: number;
     longDay: number;
     restDay: number | null;
+    /** The selected day of rest is also the long day, so the plan has no fixed day of rest. */
+    hasRestDayConflict: boolean;
     startDate: LocalDate;
     anchor: DateAnchor;
     /** The start date or the race date, according to `anchor`. */
@@ -48,6 +50,7 @@ export function useScheduleInput({ key, weekCount }: PlanTemplate): ScheduleStat
         daysPerWeek,
         longDay,
         restDay: preferredRestDay === longDay ? null : preferredRestDay,
+        hasRestDayConflict: preferredRestDay === longDay,
         startDate: isRace ? getStartDateForRace(key, date) : date,
         anchor,
         date,
