@@ -7,7 +7,6 @@ import {
     type CoachNote,
     coachNoteSchema,
     isLongEnoughForCoachNote,
-    MAX_COACH_NOTE_ATTEMPT_COUNT,
     unitsSchema,
     type Workout,
     workoutSchema,
@@ -18,6 +17,7 @@ import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
 import { PlanRepository } from '../plans/plan-repository';
 import { assertSubscriber } from '../subscriptions/entitlement';
+import { selectAttemptAction } from './attempts';
 import type { CoachInput } from './coach-input';
 
 interface NoteSubject extends Pick<CoachInput, 'session' | 'nextSession'> {
@@ -77,16 +77,6 @@ async function createNoteText(
     });
 }
 
-/** `null` if the request needs no attempt. A pending attempt was interrupted, and runs again. */
-function getNextAttemptCount(note: CoachNote | undefined, attemptNumber: number): number | null {
-    if (!note) return 1;
-    if (note.status === 'pending') return note.attemptCount;
-    const isRetry = note.status === 'failed' && attemptNumber > note.attemptCount;
-    return isRetry && note.attemptCount < MAX_COACH_NOTE_ATTEMPT_COUNT
-        ? note.attemptCount + 1
-        : null;
-}
-
 /** Idempotent: repeating a request with the same `attemptNumber` returns the stored note. */
 export async function requestCoachNote(
     dependencies: FunctionDependencies,
@@ -97,19 +87,30 @@ export async function requestCoachNote(
     const noteRef = firestore.doc(`users/${userId}/coachNotes/${workoutId}`);
 
     const { note, subject } = await firestore.runTransaction(async (transaction) => {
-        await assertSubscriber(dependencies, transaction, userId);
         const storedNote = coachNoteSchema
             .optional()
             .parse((await transaction.get(noteRef)).data());
-        const attemptCount = getNextAttemptCount(storedNote, attemptNumber);
-        if (attemptCount === null) return { note: storedNote as CoachNote, subject: null };
+        if (storedNote) {
+            const action = selectAttemptAction(storedNote, attemptNumber, getNowMs());
+            if (action === 'returnNote') return { note: storedNote, subject: null };
+            if (action === 'awaitAttempt') {
+                // The outbox repeats the request, and so detects an attempt that never ends.
+                throw new HttpsError('aborted', `workoutId ${workoutId} has a pending attempt`);
+            }
+            if (action === 'failAttempt') {
+                const note: CoachNote = { ...storedNote, status: 'failed' };
+                transaction.set(noteRef, createDocument(note));
+                return { note, subject: null };
+            }
+        }
 
+        await assertSubscriber(dependencies, transaction, userId);
         const subject = await readSubject(firestore, transaction, userId, workoutId);
         const note: CoachNote = {
             workoutId,
             status: 'pending',
             text: '',
-            attemptCount,
+            attemptCount: (storedNote?.attemptCount ?? 0) + 1,
             createdAt: getNowMs(),
         };
         transaction.set(noteRef, createDocument(note));
@@ -128,10 +129,12 @@ export async function requestCoachNote(
         logError(`Attempt ${note.attemptCount} failed for workoutId ${workoutId}`, error);
     }
 
-    // The workout can be deleted, or a concurrent request can finish, while the note is written.
+    // The workout can be deleted, or the attempt can time out, while the note is written.
     await firestore.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(noteRef);
-        if (snapshot.get('status') === 'pending') transaction.set(noteRef, createDocument(result));
+        if (snapshot.get('attemptCount') === note.attemptCount) {
+            transaction.set(noteRef, createDocument(result));
+        }
     });
     return result;
 }

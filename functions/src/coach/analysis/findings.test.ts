@@ -215,3 +215,22 @@ describe('without segmentTimes', () => {
         expect(indexFindings(removeGuidance(input)).cutShort.actual).toBe(900);
     });
 });
+
+describe('standing still', () => {
+    test('does not count the intervals in which the user stood still', () => {
+        const input = createCoachInput(intervalRun, {
+            getStep: ({ repeatNumber }) => (repeatNumber > 2 ? { action: 'stop' } : {}),
+            noise: { seed: 1 },
+        });
+
+        expect(indexFindings(input).repeatsCutShort).toMatchObject({ completedCount: 2 });
+    });
+
+    test('reports only the moving time of a tempo block that was mostly a stop', () => {
+        const { blockCutShort } = getFindings(tempoRun, ({ segment, progress }) =>
+            segment.label === 'tempo' && progress >= 0.25 ? { action: 'stop' } : {},
+        );
+
+        expect(blockCutShort.actualSec).toBeCloseTo(300, -1);
+    });
+});

@@ -2,7 +2,7 @@ import type { Segment } from '@/domain/schema/plan';
 import type { Pause, TimeRange, WorkoutStats } from '@/domain/track';
 
 import type { CoachInput } from '../coach-input';
-import { measureSpan, type Span, type SpanSource, sumValues } from './span';
+import { measureSpan, measureStationarySec, type Span, type SpanSource, sumValues } from './span';
 
 const MIN_COMPLETE_FRACTION = 0.85;
 /** A race is complete only at its distance, less the GPS error. */
@@ -10,12 +10,14 @@ const MIN_COMPLETE_RACE_FRACTION = 0.97;
 /** A longer recording of a race contains a warm-up or a cool-down at an unknown position. */
 const MAX_UNGUIDED_RACE_FRACTION = 1.1;
 const MAX_UNMEASURED_SEC = 5;
+/** A timed segment also elapses while the user stands still. */
+const MAX_STOPPED_FRACTION = 2 / 3;
 
 export interface MeasuredSegment {
     segment: Segment;
     /** Null if no movement was recorded. */
     span: Span | null;
-    /** Without pauses. */
+    /** Without pauses, and without stops if they exceed MAX_STOPPED_FRACTION. */
     durationSec: number;
     isComplete: boolean;
     /** Whether the segment contains a stop, a pause or a GPS gap. */
@@ -48,7 +50,10 @@ function measureSegment(
     const pausedSec = sumValues(pauses, (pause) =>
         Math.max(0, Math.min(endSec, pause.endSec) - Math.max(startSec, pause.startSec)),
     );
-    const durationSec = endSec - startSec - pausedSec;
+    const activeSec = endSec - startSec - pausedSec;
+    const stoppedSec = measureStationarySec(source, startSec, endSec) - pausedSec;
+    const isAbandoned = stoppedSec > MAX_STOPPED_FRACTION * activeSec;
+    const durationSec = isAbandoned ? (span?.movingSec ?? 0) : activeSec;
     return {
         segment,
         span,

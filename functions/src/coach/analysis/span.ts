@@ -106,6 +106,17 @@ function computeAverageHr(samples: TrackSample[], movingSec: number): number | n
     return Math.round(weightedSum / coveredSec);
 }
 
+/** The time from `startSec` to `endSec` in which fixes show no movement, pauses included. */
+export function measureStationarySec(
+    { samples }: SpanSource,
+    startSec: number,
+    endSec: number,
+): number {
+    const first = samples[findSampleIndex(samples, 't', startSec)];
+    const last = samples[findSampleIndex(samples, 't', endSec)];
+    return last.t - first.t - (last.movingSec - first.movingSec);
+}
+
 /** Returns null if no movement was recorded from `start` to `end` on `axis`. */
 export function measureSpan(
     source: SpanSource,

@@ -149,9 +149,9 @@ export const FINDING_SENTENCES: Record<FindingType, readonly string[]> = {
         'Good job getting out for {distance} in {time}.',
     ],
     fastestSplit: [
-        '{span} was your quickest split at {paceAndHr}.',
+        '{span} was your quickest full split at {paceAndHr}.',
         'Your fastest full split was {span}, at {paceAndHr}.',
-        '{span} led the splits at {paceAndHr}.',
+        '{span} led the full splits at {paceAndHr}.',
     ],
     onlySplit: [
         '{span} as a whole came to {paceAndHr}.',
