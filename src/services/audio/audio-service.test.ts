@@ -25,6 +25,7 @@ beforeEach(() => {
     jest.mocked(setIsAudioActiveAsync).mockImplementation(async (isActive) => {
         sessionStates.push(isActive ? 'active' : 'inactive');
     });
+    jest.mocked(setAudioModeAsync).mockResolvedValue();
     jest.mocked(createAudioPlayer).mockImplementation(() => {
         player = Object.assign(new EventEmitter(), {
             isLoaded: true,
@@ -82,6 +83,18 @@ test.each([
     expect(await outcome).toBe(expected);
     expect(sessionStates).toEqual(['active', 'inactive']);
     expect(player.release).toHaveBeenCalled();
+});
+
+test('leaves a mode that does not duck music if the session is reactivated', async () => {
+    const outcome = speakCue();
+    await emitStatus({ currentTime: 0.4 });
+
+    getSpeechOptions().onDone();
+    await outcome;
+
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+        expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
+    );
 });
 
 test('speaks even if the chime fails', async () => {

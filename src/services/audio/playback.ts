@@ -8,6 +8,14 @@ import {
 
 const STATUS_INTERVAL_MS = 200;
 const DEFAULT_START_TIMEOUT_MS = 10_000;
+/**
+ * On iOS, expo-audio reactivates the session when an interruption such as a phone call ends. In the
+ * mode of the last playback, that would duck or pause the music until another playback ends.
+ */
+const IDLE_MODE: Partial<AudioMode> = {
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+};
 
 export interface Playback {
     assetId: number;
@@ -51,6 +59,9 @@ export async function runPlayback({
         // This also pauses the player.
         await setIsAudioActiveAsync(false).catch((error: unknown) => {
             console.warn('setIsAudioActiveAsync(false) failed', error);
+        });
+        await setAudioModeAsync(IDLE_MODE).catch((error: unknown) => {
+            console.warn('setAudioModeAsync(IDLE_MODE) failed', error);
         });
         player?.removeAllListeners('playbackStatusUpdate');
         player?.remove();
