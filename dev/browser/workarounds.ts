@@ -1,4 +1,3 @@
-import { TextInput } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
 /** Reads a custom property that dev/public/index.html sets from `env(safe-area-inset-*)`. */
@@ -19,8 +18,8 @@ export function installBrowserWorkarounds(): void {
         },
     });
 
-    // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
-    Object.assign(TextInput.State, {
-        currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+    // expo-audio does not catch the browser's refusal to play before the first user gesture.
+    window.addEventListener('unhandledrejection', (event) => {
+        if (event.reason?.name === 'NotAllowedError') event.preventDefault();
     });
 }

@@ -1,6 +1,16 @@
-import { countDaysBetween, DAYS_PER_WEEK, formatLocalDate, type LocalDate } from '@/domain/dates';
+import {
+    countDaysBetween,
+    DAYS_PER_WEEK,
+    formatLocalDate,
+    formatLocalTime,
+    getLocalDate,
+    type LocalDate,
+} from '@/domain/dates';
+import type { Workout } from '@/domain/schema';
+import { type ClockService, getToday } from '@/services/clock';
 
 import { i18n } from '.';
+import { joinDetails } from './measurements';
 
 /** "Jan 14", with the year if it differs from that of `today`. */
 export function formatShortDate(date: LocalDate, today: LocalDate): string {
@@ -25,4 +35,21 @@ export function formatDateRange(
 ): string {
     const startMonth = formatLocalDate(startDate, 'MMM ');
     return `${formatLocalDate(startDate, 'MMM D')}–${formatShortDate(endDate, today).replace(startMonth, '')}`;
+}
+
+/** "Today 6:05 AM · Run", in the time zone of the recording. */
+export function formatWorkoutCaption(
+    { localDate, startedAt, utcOffsetMin, type }: Workout,
+    today: LocalDate,
+): string {
+    const startTime = `${formatRelativeDate(localDate, today)} ${formatLocalTime(startedAt, utcOffsetMin)}`;
+    return joinDetails([startTime, i18n.t(`workout.type.${type}`)]);
+}
+
+/** The time of day for an event of today, otherwise its date. */
+export function formatEventTime(timeMs: number, clock: ClockService): string {
+    const utcOffsetMin = clock.getUtcOffsetMin(timeMs);
+    const date = getLocalDate(timeMs, utcOffsetMin);
+    const today = getToday(clock);
+    return date === today ? formatLocalTime(timeMs, utcOffsetMin) : formatShortDate(date, today);
 }

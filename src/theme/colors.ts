@@ -36,3 +36,6 @@ export const lightColors: Colors = {
 
 /** The stops of the radial gradient on brand screens, from the top edge outward. */
 export const BRAND_GRADIENT_COLORS = ['#7A4E0A', '#2A1C08', darkColors.background] as const;
+
+/** Each has a contrast above 4.5 with white initials. */
+export const AVATAR_COLORS = ['#3B4A6B', '#2F5D50', '#54406B', '#6B4A3B', '#6B3B4F', '#35596B'];

@@ -78,10 +78,10 @@ test('a session can be swapped offline', async () => {
     await pressButton(/Long run/);
 
     await pressButton('Swap with another day');
-    await selectOption(/^Thursday/);
+    await selectOption(/^Friday/);
     await pressButton('Back');
 
-    expect(await screen.findByText('Next: Long run on Thu, Jan 7')).toBeOnTheScreen();
+    expect(await screen.findByText('Next: Long run on Fri, Jan 8')).toBeOnTheScreen();
 });
 
 test('a session can be skipped offline', async () => {

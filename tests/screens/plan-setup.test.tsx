@@ -58,7 +58,7 @@ test('puts the goal on the selected race date', async () => {
     await pressButton(/First 10K/);
     await pressButton(/^Plan around/);
     await selectOption('Race date');
-    await pressButton(/^Race date/);
+    await pressButton(/Sat, Mar 20/);
 
     act(() => device.dateTimePicker.selectValue(new Date(2055, 3, 18)));
 

@@ -12,7 +12,7 @@ import { Text } from '../primitives/text';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'destructive' | 'plain';
 
-const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
+export const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
     primary: { fill: 'text', content: 'background' },
     secondary: { fill: 'surfaceRaised', content: 'text' },
     accent: { fill: 'accent', content: 'onAccent' },

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { NormalizedRoute } from '@/domain/schema';
 import type { RouteMarker } from '@/domain/track';
+import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/colors-context';
 
 import { Card } from '../layout/card';
@@ -48,14 +49,24 @@ interface RouteCardProps {
     lines: NormalizedRoute;
     markers?: RouteMarker[];
     /** Shown if `lines` is empty. */
-    emptyMessage: string;
+    emptyMessage?: string;
+    fill?: ColorName;
     /** Without a height, the card takes the free space of its parent. */
     height?: number;
 }
 
-export function RouteCard({ lines, markers, emptyMessage, height }: RouteCardProps): ReactElement {
+export function RouteCard({
+    lines,
+    markers,
+    emptyMessage,
+    fill,
+    height,
+}: RouteCardProps): ReactElement {
     return (
-        <Card style={[styles.card, height === undefined ? styles.flexible : { height }]}>
+        <Card
+            fill={fill}
+            style={[styles.card, height === undefined ? styles.flexible : { height }]}
+        >
             <DotPattern />
             {lines.length > 0 ? (
                 <RouteMap lines={lines} markers={markers} />

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useColors } from '@/theme/colors-context';
 
 import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
+import { TextInput } from '../primitives/text-input';
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
     control: Control<Values, unknown, Output>;
@@ -49,10 +50,7 @@ export function TextField<Values extends FieldValues, Output>({
                         setIsFocused(false);
                         onBlur();
                     }}
-                    maxFontSizeMultiplier={2}
-                    placeholderTextColor={colors.textMuted}
-                    selectionColor={colors.accentText}
-                    style={[styles.input, inputProps.multiline && styles.multiline]}
+                    style={inputProps.multiline && styles.multiline}
                     {...inputProps}
                 />
                 {accessory}
@@ -71,18 +69,6 @@ const styles = StyleSheet.create((theme) => ({
         borderWidth: 1.5,
         borderRadius: theme.radius.medium,
         backgroundColor: theme.colors.surface,
-    },
-    input: {
-        flex: 1,
-        minWidth: 0,
-        minHeight: theme.getSpacing(13),
-        paddingHorizontal: theme.getSpacing(4),
-        paddingVertical: theme.getSpacing(3),
-        fontFamily: theme.typography.body.fontFamily,
-        fontSize: theme.typography.body.fontSize,
-        color: theme.colors.text,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
     multiline: { minHeight: theme.getSpacing(36), textAlignVertical: 'top' },
 }));

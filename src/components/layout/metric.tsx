@@ -11,7 +11,7 @@ import { Card } from './card';
 export interface MetricProps {
     label: string;
     measurement: Measurement;
-    variant?: 'subheading' | 'number' | 'numberLarge';
+    variant?: 'subheading' | 'heading' | 'number' | 'numberLarge';
     color?: ColorName;
 }
 

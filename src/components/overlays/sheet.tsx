@@ -5,7 +5,7 @@ import {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { useAndroidBackHandler } from '@/hooks/navigation';
@@ -40,6 +40,7 @@ export function Sheet({
     const modalRef = useRef<BottomSheetModal>(null);
 
     useEffect(() => {
+        Keyboard.dismiss();
         modalRef.current?.present();
     }, []);
     useAndroidBackHandler(onClose);

@@ -8,7 +8,7 @@ import {
 
 const PRESSED_STYLE: ViewStyle = { opacity: 0.65 };
 
-interface PressableProps extends Omit<NativePressableProps, 'style'> {
+export interface PressableProps extends Omit<NativePressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
 }
 

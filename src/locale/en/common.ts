@@ -24,7 +24,7 @@ export const common = {
     },
 };
 
-export const tabs = { home: 'Home', plan: 'Plan', record: 'Record', you: 'You' };
+export const tabs = { home: 'Home', plan: 'Plan', record: 'Record', feed: 'Feed', you: 'You' };
 
 export const units = {
     name: { mi: 'Miles', km: 'Kilometers' },

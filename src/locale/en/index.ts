@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { coaching } from './coaching';
 import { common, errors, sync, tabs, units } from './common';
+import { community } from './community';
 import { cues } from './cues';
 import { home } from './home';
 import { legal } from './legal';
@@ -18,6 +19,7 @@ export const en = {
     auth,
     coaching,
     common,
+    community,
     cues,
     errors,
     home,

@@ -25,11 +25,11 @@ export const legal = {
         sections: [
             {
                 title: 'What we store',
-                text: 'Your email, name, settings, plans, subscription status and workouts, including routes and heart rate. They are kept on your phone and in your account, which runs on Google’s Firebase.',
+                text: 'Your email, name, settings, plans, subscription status and workouts, including routes, heart rate and photos, plus your follows, comments and reactions. They are kept on your phone and in your account, which runs on Google’s Firebase.',
             },
             {
                 title: 'Who can see it',
-                text: 'Workouts are private unless you share them. No other athlete ever gets your coordinates. Your display name is visible to people who are signed in.',
+                text: 'Workouts are private unless you share them. No other athlete ever gets your coordinates. Followers you approve see a shared workout’s figures, heart rate, notes, photos and the shape of its route, without the start and finish. Your display name and profile photo are visible to people who are signed in.',
             },
             {
                 title: 'Location and steps',

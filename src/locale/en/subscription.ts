@@ -18,7 +18,7 @@ export const subscription = {
     offers: 'Subscription options',
     period: { year: 'per year', month: 'per month' },
     subscribe: 'Subscribe',
-    conditions: 'Renews automatically until you cancel.\nRecording stays free.',
+    conditions: 'Renews automatically until you cancel.\nRecording and community stay free.',
     restore: 'Restore',
     terms: 'Terms',
     privacy: 'Privacy',

@@ -10,7 +10,7 @@ export const workout = {
     visibility: { private: 'Only you', followers: 'Followers' },
     visibilityDescription: {
         private: 'No one else can see it',
-        followers: 'People you approved, without your start and finish',
+        followers: 'They see notes and photos too, but not where you start or finish',
     },
     metric: {
         distance: 'Distance',
@@ -83,6 +83,7 @@ export const summary = {
     editor: {
         title: 'Edit workout',
         titleLabel: 'Title',
+        sharedHint: 'Your followers can read this.',
         titleMissing: 'Give this workout a title.',
     },
 };

@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/use-today';
 import { describeDistanceProgress } from '@/locale/measurements';
 
 import { LatestWorkouts } from './components/latest-workouts';
+import { NotificationsButton } from './components/notifications-button';
 import { PlanCard } from './components/plan-card';
 import { StepsCard } from './components/steps-card';
 import { VerseCard } from './components/verse-card';
@@ -24,7 +25,14 @@ export function TodayScreen(): ReactElement {
     const week = useCurrentWeek(today);
 
     return (
-        <Screen isTab header={<TabHeader title={t('home.title')} />}>
+        <Screen
+            isTab
+            header={
+                <TabHeader title={t('home.title')}>
+                    <NotificationsButton />
+                </TabHeader>
+            }
+        >
             <OfflineBanner />
             <RefusedWritesBanner />
             <WeekStrip days={week.days} />

@@ -13,13 +13,18 @@ import { QueryProvider } from './query-provider';
 
 /** The routes that need an onboarded account. A route missing from these lists is unprotected. */
 const MAIN_ROUTE_NAMES = [
+    'activity/[workoutId]',
+    'athlete/[userId]',
     'heart-rate-sensor',
+    'notifications',
+    'people',
     'plan-day/[planWorkoutId]',
     'plans/[templateKey]',
     'plans/index',
     'privacy',
     'settings/about',
     'settings/audio-cues',
+    'settings/blocked',
     'settings/index',
     'settings/max-heart-rate',
     'settings/name',
@@ -28,7 +33,13 @@ const MAIN_ROUTE_NAMES = [
     'workout/[workoutId]/edit',
     'workout/[workoutId]/index',
 ];
-const MODAL_ROUTE_NAMES = ['paywall', 'record', 'verse', 'workout/[workoutId]/scripture'];
+const MODAL_ROUTE_NAMES = [
+    'paywall',
+    'photos/[workoutId]',
+    'record',
+    'verse',
+    'workout/[workoutId]/scripture',
+];
 
 function AccountStack(): ReactElement {
     const hasProfile = useSyncState((state) => state.profileStatus === 'loaded');

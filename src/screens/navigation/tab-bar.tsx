@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import Play from 'lucide-react-native/icons/play';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,6 +18,7 @@ import { Text } from '@/components/primitives/text';
 const TABS = {
     index: { icon: House, labelKey: 'tabs.home' },
     plan: { icon: CalendarDays, labelKey: 'tabs.plan' },
+    feed: { icon: Users, labelKey: 'tabs.feed' },
     you: { icon: ChartNoAxesColumn, labelKey: 'tabs.you' },
 } as const;
 
@@ -60,6 +62,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
             >
                 <IconCircle icon={Play} diameter={50} fill="accent" color="onAccent" isFilled />
             </Pressable>
+            <TabButton routeName="feed" {...props} />
             <TabButton routeName="you" {...props} />
         </Row>
     );

@@ -24,6 +24,7 @@ export function TabNavigator(): ReactElement {
         <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="index" />
             <Tabs.Screen name="plan" />
+            <Tabs.Screen name="feed" />
             <Tabs.Screen name="you" />
         </Tabs>
     );

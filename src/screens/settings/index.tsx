@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headphones from 'lucide-react-native/icons/headphones';
@@ -51,6 +52,11 @@ export function SettingsScreen(): ReactElement {
                 <SubscriptionRow />
                 <RestoreRow />
                 <ExportRow />
+                <ListRow
+                    icon={Ban}
+                    label={t('community.block.list')}
+                    onPress={() => router.navigate('/settings/blocked')}
+                />
                 <ListRow
                     icon={Info}
                     label={t('settings.about.title')}

@@ -58,6 +58,9 @@ function WorkoutForm({ workout }: { workout: Workout }): ReactElement {
                 name="notes"
                 label={t('summary.notes')}
                 placeholder={t('summary.addNotes')}
+                hint={
+                    workout.visibility === 'followers' ? t('summary.editor.sharedHint') : undefined
+                }
                 multiline
             />
             <Button label={t('common.save')} onPress={submitForm} />

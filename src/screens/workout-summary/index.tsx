@@ -15,12 +15,12 @@ import { useDeleteWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts
 
 import { Achievements } from './components/achievements';
 import { CoachNoteCard } from './components/coach-note-card';
-import { NotesCard } from './components/notes-card';
 import { SummaryHeading } from './components/summary-heading';
 import { SummaryMenu } from './components/summary-menu';
 import { SummaryRoute } from './components/summary-route';
 import { SyncNotice } from './components/sync-notice';
 import { TrackDetails } from './components/track-details';
+import { WorkoutExtras } from './components/workout-extras';
 
 /** The scroll offset at which the heading has left the screen. */
 const HEADING_HEIGHT = 56;
@@ -67,7 +67,7 @@ function WorkoutSummary({
             )}
             <Achievements workout={workout} />
             <TrackDetails workout={workout} />
-            <NotesCard workout={workout} />
+            <WorkoutExtras workout={workout} />
         </Screen>
     );
 }

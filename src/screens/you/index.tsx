@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,11 @@ export function YouScreen(): ReactElement {
             isTab
             header={
                 <TabHeader title={t('you.title')}>
+                    <IconButton
+                        icon={Users}
+                        label={t('community.people.title')}
+                        onPress={() => router.navigate('/people')}
+                    />
                     <IconButton
                         icon={Settings}
                         label={t('settings.title')}

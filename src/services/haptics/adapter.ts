@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { AppState, Vibration } from 'react-native';
 
 import type { HapticPattern, HapticsService } from '.';
 
@@ -12,6 +13,9 @@ const PLAYERS: Record<HapticPattern, () => Promise<void>> = {
 export function createHapticsAdapter(): HapticsService {
     return {
         playPattern(pattern) {
+            // iOS ignores haptic generators while the app is in the background.
+            if (AppState.currentState === 'background') return Vibration.vibrate();
+
             PLAYERS[pattern]().catch((error: unknown) => {
                 console.warn(`Haptic pattern "${pattern}" failed`, error);
             });

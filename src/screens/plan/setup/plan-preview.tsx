@@ -27,7 +27,8 @@ export function PlanPreview({ input }: { input: PlanInput }): ReactElement {
     const today = useToday();
     const days = generatePlanWorkouts(input);
     const volumes = computeWeeklyVolumes(days);
-    const peak = volumes.reduce((a, b) => (b.distanceM > a.distanceM ? b : a));
+    // The last week contains the goal, which is not training.
+    const peak = volumes.slice(0, -1).reduce((a, b) => (b.distanceM > a.distanceM ? b : a));
     const { weekCount, goalDistanceM } = PLAN_TEMPLATES[input.templateKey];
     const trainingDays = days.filter(({ week }) => week < weekCount);
     const longestM = Math.max(

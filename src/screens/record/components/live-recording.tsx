@@ -31,7 +31,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
     const { t } = useTranslation();
     const [showsRoute, setShowsRoute] = useState(false);
     const { guidance } = recording;
-    const isGuiding = guidance !== null && guidance.segmentIndex < guidance.segments.length;
+    const canSkip = guidance !== null && guidance.segmentIndex < guidance.segments.length;
     const isPaused = recording.status === 'paused';
     const hasLostGps =
         !isPaused && !recording.hasGpsSignal && recording.stats.durationSec > FIRST_FIX_TIMEOUT_SEC;
@@ -53,7 +53,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                     isPaused={isPaused}
                     actions={actions}
                     leftControl={
-                        isGuiding && (
+                        guidance && (
                             <RoundControl
                                 label={t(showsRoute ? 'record.showPace' : 'record.showRoute')}
                                 icon={showsRoute ? Gauge : Route}
@@ -62,7 +62,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                         )
                     }
                     rightControl={
-                        isGuiding && (
+                        canSkip && (
                             <RoundControl
                                 label={t('coaching.live.skip')}
                                 icon={SkipForward}
@@ -81,16 +81,16 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                     sport={recording.type === 'ride' ? 'ride' : 'run'}
                 />
             )}
-            {isGuiding && showsRoute ? (
+            {guidance && showsRoute ? (
                 <LiveRoute />
             ) : (
-                <Column justify="center" style={isGuiding && styles.guidedMetric}>
+                <Column justify="center" style={guidance && styles.guidedMetric}>
                     <MainMetric recording={recording} />
                     {guidance && <PaceGauge guidance={guidance} />}
                 </Column>
             )}
             <MetricGrid recording={recording} />
-            {!isGuiding && <LiveRoute />}
+            {!guidance && <LiveRoute />}
         </Screen>
     );
 }

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconCircle, type IconCircleProps } from '@/components/primitives/icon-circle';
 import { Pressable } from '@/components/primitives/pressable';
-import { Row } from '@/components/primitives/stack';
+import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 
 const MAIN_DIAMETER = 88;
@@ -58,7 +58,7 @@ export function RecordingControls({
     if (!isPaused) {
         return (
             <Row justify="space-evenly">
-                {leftControl}
+                <Column isFlexible>{leftControl}</Column>
                 <RoundControl
                     label={t('record.pause')}
                     icon={Pause}
@@ -68,7 +68,7 @@ export function RecordingControls({
                     isFilled
                     onPress={actions.pauseRecording}
                 />
-                {rightControl}
+                <Column isFlexible>{rightControl}</Column>
             </Row>
         );
     }

@@ -20,6 +20,8 @@ import { useDisplayName } from '@/hooks/use-profile';
 import { useUpdateSettingsMutation, useSettings } from '@/hooks/use-settings';
 import { appearanceSchema } from '@/storage/device-preferences';
 
+import { AvatarRow } from './avatar-row';
+
 export function PreferenceList(): ReactElement {
     const { t } = useTranslation();
     const displayName = useDisplayName();
@@ -30,6 +32,7 @@ export function PreferenceList(): ReactElement {
 
     return (
         <ListGroup>
+            <AvatarRow />
             <ListRow
                 icon={UserRound}
                 label={t('settings.name')}
