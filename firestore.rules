@@ -87,7 +87,7 @@ service cloud.firestore {
 
             function isValidProfile(profile) {
                 return isText(profile.displayName, 1, 40)
-                    && isValidSearchKeys(profile.get('searchKeys', {}))
+                    && isValidSearchKeys(profile.searchKeys)
                     && isValidAvatarUrl(profile.get('avatarUrl', null))
                     && profile.createdAt is number
                     && profile.updatedAt == request.time;

@@ -27,7 +27,18 @@ export const {
     editPlan,
     endPlan,
     requestCoachNote,
-    linkPlanWorkout,
+    acceptFollowRequest,
+    declineFollowRequest,
+    removeFollower,
+    deleteComment,
+    markNotificationsRead,
+    blockUser,
+    unblockUser,
+    reportContent,
+    handleWorkoutWrite,
+    handleFollowWrite,
+    handleReactionWrite,
+    handleCommentWrite,
 } = createFunctions(dependencies);
 
 export const receiveAppStoreNotification = onRequest(async ({ body }, response) => {

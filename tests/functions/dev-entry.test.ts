@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 import { createFakeReceipt } from '../../dev/functions/fake-receipt';
-import { createServerWorkout, readServerDocument } from '../support/server';
+import { createServerWorkout, readServerDocument, writeServerDocument } from '../support/server';
 import { createCaller } from './environment';
 
 const DAY_MS = 86_400_000;
@@ -24,14 +24,14 @@ async function sendFakeReceipt(overrides = {}) {
     return data;
 }
 
-async function waitForLink(planWorkoutPath) {
+async function waitForDocument(path, predicate = (fields) => fields !== null) {
     const deadlineMs = Date.now() + TRIGGER_TIMEOUT_MS;
     while (Date.now() < deadlineMs) {
-        const planWorkout = await readServerDocument(planWorkoutPath);
-        if (planWorkout.workoutId) return planWorkout;
+        const fields = await readServerDocument(path);
+        if (predicate(fields)) return fields;
         await setTimeout(POLL_INTERVAL_MS);
     }
-    throw new Error(`${planWorkoutPath} has no workoutId after ${TRIGGER_TIMEOUT_MS} ms`);
+    throw new Error(`${path} does not satisfy predicate after ${TRIGGER_TIMEOUT_MS} ms`);
 }
 
 beforeEach(async () => {
@@ -83,6 +83,52 @@ test('runs the link trigger when a workout is created', async () => {
         planWorkoutId: 'plan_006',
     });
 
-    const planWorkout = await waitForLink(`users/${userId}/planWorkouts/plan_006`);
+    const planWorkout = await waitForDocument(
+        `users/${userId}/planWorkouts/plan_006`,
+        (fields) => fields.workoutId !== null,
+    );
     expect(planWorkout).toMatchObject({ status: 'done', workoutId });
+});
+
+test('runs the follow trigger when a request is accepted', async () => {
+    const { userId: followerId } = await createCaller();
+    const request = { followerId, requestId: 'request-1' };
+    const workoutId = await createServerWorkout({ userId: caller.userId, visibility: 'followers' });
+    await writeServerDocument(`follows/${followerId}_${caller.userId}`, {
+        ...request,
+        followeeId: caller.userId,
+        status: 'pending',
+        createdAt: NOW_MS,
+    });
+
+    await caller.callFunction('acceptFollowRequest', request);
+
+    const entry = await waitForDocument(`users/${followerId}/feed/${workoutId}`);
+    expect(entry).toMatchObject({ authorId: caller.userId });
+});
+
+test('runs the reaction trigger when a reaction is created', async () => {
+    const { userId } = caller;
+    const workoutId = await createServerWorkout({ userId });
+
+    await writeServerDocument(`workouts/${workoutId}/reactions/${userId}`, { userId, workoutId });
+
+    const workout = await waitForDocument(
+        `workouts/${workoutId}`,
+        (fields) => fields.reactionCount > 0,
+    );
+    expect(workout.reactionCount).toBe(1);
+});
+
+test('runs the comment trigger when a comment is deleted', async () => {
+    const { userId } = caller;
+    const workoutId = await createServerWorkout({ userId });
+    const workoutPath = `workouts/${workoutId}`;
+    await writeServerDocument(`${workoutPath}/comments/comment-1`, { userId, workoutId });
+    await waitForDocument(workoutPath, ({ commentCount }) => commentCount === 1);
+
+    await caller.callFunction('deleteComment', { workoutId, commentId: 'comment-1' });
+
+    const workout = await waitForDocument(workoutPath, ({ commentCount }) => commentCount !== 1);
+    expect(workout.commentCount).toBe(0);
 });

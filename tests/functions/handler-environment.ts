@@ -34,8 +34,16 @@ export const PLAN_INPUT = {
     startDate: '2027-01-04',
 };
 
-async function readDocument(path) {
+export async function readDocument(path) {
     return (await firestore.doc(path).get()).data() ?? null;
+}
+
+/** Calls `writeDocument` and resolves to the event that a trigger on `path` would receive. */
+export async function recordEvent(path, writeDocument) {
+    const ref = firestore.doc(path);
+    const before = await ref.get();
+    await writeDocument(ref);
+    return { data: { before, after: await ref.get() } };
 }
 
 /** A new user with a purchase id and a server clock. The handlers run in the test's process. */

@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid';
 
 import { createWorkout } from '../support/workouts';
-import { createUser, firestore } from './handler-environment';
+import { createUser, recordEvent } from './handler-environment';
 
 const UNLINKED = { status: 'scheduled', workoutId: null };
 const SWAP_TO_MONDAY = {
@@ -27,10 +27,8 @@ async function uploadWorkout(overrides = {}) {
         planWorkoutId: 'plan_006',
         ...overrides,
     });
-    const workoutRef = firestore.doc(`workouts/${workout.id}`);
-    await workoutRef.set(workout);
-    const event = { data: await workoutRef.get() };
-    await user.functions.linkPlanWorkout.run(event);
+    const event = await recordEvent(`workouts/${workout.id}`, (ref) => ref.set(workout));
+    await user.functions.handleWorkoutWrite.run(event);
     return event;
 }
 
@@ -159,7 +157,7 @@ describe('deleteWorkout', () => {
         const event = await uploadWorkout();
         await user.callFunction('deleteWorkout', { workoutId });
 
-        await user.functions.linkPlanWorkout.run(event);
+        await user.functions.handleWorkoutWrite.run(event);
 
         expect(await readLongRun()).toMatchObject(UNLINKED);
     });

@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 
 import { getEmulatorSettings } from '../support/emulators';
 
-/** Loads firestore.rules into a project of the test file's own, which is empty for each test. */
-export function setUpRulesEnvironment() {
+/** Loads firestore.rules into a project of the test file's own, by default empty for each test. */
+export function setUpRulesEnvironment({ shouldClearAfterEach = true } = {}) {
     let environment;
     const firestoreByUserId = new Map();
 
@@ -22,8 +22,20 @@ export function setUpRulesEnvironment() {
             firestore: { host, port: firestorePort, rules },
         });
     });
-    afterEach(() => environment.clearFirestore());
+    if (shouldClearAfterEach) afterEach(() => environment.clearFirestore());
     afterAll(() => environment.cleanup());
+
+    /** Bypasses the rules. A value of `null` deletes the document. */
+    const seedDocuments = (fieldsByPath) =>
+        environment.withSecurityRulesDisabled((context) => {
+            const firestore = context.firestore();
+            const batch = writeBatch(firestore);
+            for (const [documentPath, fields] of Object.entries(fieldsByPath)) {
+                if (fields) batch.set(doc(firestore, documentPath), fields);
+                else batch.delete(doc(firestore, documentPath));
+            }
+            return batch.commit();
+        });
 
     return {
         /** A `userId` of `null` is signed out. */
@@ -36,10 +48,8 @@ export function setUpRulesEnvironment() {
             }
             return firestoreByUserId.get(userId);
         },
-        seedDocument: (documentPath, fields) =>
-            environment.withSecurityRulesDisabled((context) =>
-                setDoc(doc(context.firestore(), documentPath), fields),
-            ),
+        seedDocuments,
+        seedDocument: (documentPath, fields) => seedDocuments({ [documentPath]: fields }),
     };
 }
 
@@ -53,20 +63,3 @@ export async function getOutcome(request) {
         throw error;
     }
 }
-
-/** Tables of a userId and its expected outcome, for documents that belong to `owner`. */
-export const OWNER_ONLY = [
-    ['owner', 'allowed'],
-    ['stranger', 'denied'],
-    [null, 'denied'],
-];
-export const SIGNED_IN_ONLY = [
-    ['owner', 'allowed'],
-    ['stranger', 'allowed'],
-    [null, 'denied'],
-];
-export const SERVER_ONLY = [
-    ['owner', 'denied'],
-    ['stranger', 'denied'],
-    [null, 'denied'],
-];

@@ -3,16 +3,25 @@ import { z } from 'zod';
 import { unitsSchema, visibilitySchema } from './workout';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_PROFILE_QUERY_LIMIT = 50;
 export const DEFAULT_MAX_HR = 190;
 export const MAX_HR_RANGE = { min: 120, max: 230 } as const;
 
+/**
+ * `users/{userId}`. Any signed-in user gets it, and lists with a limit of at most
+ * MAX_PROFILE_QUERY_LIMIT. A write of `displayName` also writes `searchKeys`, from `createSearchKeys`.
+ */
 export const profileSchema = z.object({
     displayName: z.string().min(1).max(MAX_DISPLAY_NAME_LENGTH),
+    /** A MediaStore path from `getAvatarPath`. */
+    avatarUrl: z.string().nullish(),
     /** Epoch milliseconds. */
     createdAt: z.number(),
 });
 
-export const profilePatchSchema = profileSchema.pick({ displayName: true }).partial();
+export const profilePatchSchema = profileSchema
+    .pick({ displayName: true, avatarUrl: true })
+    .partial();
 
 /** Preferences that follow the account to every device. */
 export const settingsSchema = z.object({

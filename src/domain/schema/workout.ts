@@ -55,11 +55,15 @@ export const workoutSchema = z.object({
     bestEffortsSec: z.partialRecord(bestEffortKeySchema, z.int().positive()),
     normalizedRoute: normalizedRouteSchema,
     title: z.string().min(1).max(MAX_TITLE_LENGTH),
+    /** Followers read it as the description of a shared workout. */
     notes: z.string().max(MAX_NOTES_LENGTH),
     visibility: visibilitySchema,
     planWorkoutId: recordIdSchema.nullable(),
     healthSynced: z.boolean(),
     stravaStatus: z.enum(['none', 'pending', 'done', 'failed']),
+    /** Only the server changes the counts. An upload omits them or sets them to 0. */
+    reactionCount: z.int().nonnegative().default(0),
+    commentCount: z.int().nonnegative().default(0),
     /** Epoch milliseconds. */
     createdAt: z.number(),
 });

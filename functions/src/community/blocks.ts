@@ -1,0 +1,39 @@
+import { HttpsError } from 'firebase-functions/https';
+
+import type { BlockedUser, CallableRequest } from '@/domain/schema';
+
+import { createDocument } from '../create-document';
+import type { FunctionDependencies } from '../dependencies';
+import { deleteInteractions } from './interactions';
+import { getBlockedUsersRef, getFollowRef } from './references';
+
+/** A repeated call keeps the block and completes an interrupted deletion of interactions. */
+export async function blockUser(
+    dependencies: FunctionDependencies,
+    blockerId: string,
+    { userId }: CallableRequest<'blockUser'>,
+): Promise<void> {
+    const { firestore, getNowMs } = dependencies;
+    if (userId === blockerId) {
+        throw new HttpsError('invalid-argument', `userId ${userId} must not be the caller's id`);
+    }
+
+    await firestore.runTransaction(async (transaction) => {
+        const block = await transaction.get(getBlockedUsersRef(firestore, blockerId).doc(userId));
+        transaction.delete(getFollowRef(firestore, blockerId, userId));
+        transaction.delete(getFollowRef(firestore, userId, blockerId));
+        if (block.exists) return;
+        const blockedUser: BlockedUser = { userId, createdAt: getNowMs() };
+        transaction.create(block.ref, createDocument(blockedUser));
+    });
+    await deleteInteractions(dependencies, userId, blockerId);
+}
+
+/** Permits new follow requests. It restores nothing that `blockUser` deleted. */
+export async function unblockUser(
+    { firestore }: FunctionDependencies,
+    blockerId: string,
+    { userId }: CallableRequest<'unblockUser'>,
+): Promise<void> {
+    await getBlockedUsersRef(firestore, blockerId).doc(userId).delete();
+}

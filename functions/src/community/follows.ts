@@ -1,0 +1,105 @@
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Change } from 'firebase-functions/firestore';
+
+import { type Follow, followSchema } from '@/domain/schema';
+
+import { createDocument } from '../create-document';
+import type { FunctionDependencies } from '../dependencies';
+import { isAccepted } from './access';
+import { syncFollowerFeed } from './feed';
+import { syncNotification } from './notifications';
+import { getFollowRef, getNotificationsRef } from './references';
+
+type FollowerRequest = Pick<Follow, 'followerId' | 'requestId'>;
+
+/** Calls `writeFollow` only if the stored follow has `requestId` and `status`. */
+function writeMatchingFollow(
+    { firestore }: FunctionDependencies,
+    { followerId, followeeId, requestId, status }: Omit<Follow, 'createdAt'>,
+    writeFollow: (transaction: Transaction, followRef: DocumentReference) => void,
+): Promise<void> {
+    return firestore.runTransaction(async (transaction) => {
+        const follow = await transaction.get(getFollowRef(firestore, followerId, followeeId));
+        if (follow.get('requestId') === requestId && follow.get('status') === status) {
+            writeFollow(transaction, follow.ref);
+        }
+    });
+}
+
+export function acceptFollowRequest(
+    dependencies: FunctionDependencies,
+    followeeId: string,
+    request: FollowerRequest,
+): Promise<void> {
+    return writeMatchingFollow(
+        dependencies,
+        { ...request, followeeId, status: 'pending' },
+        (transaction, ref) => transaction.update(ref, createDocument({ status: 'accepted' })),
+    );
+}
+
+export function declineFollowRequest(
+    dependencies: FunctionDependencies,
+    followeeId: string,
+    request: FollowerRequest,
+): Promise<void> {
+    return writeMatchingFollow(
+        dependencies,
+        { ...request, followeeId, status: 'pending' },
+        (transaction, ref) => transaction.delete(ref),
+    );
+}
+
+export function removeFollower(
+    dependencies: FunctionDependencies,
+    followeeId: string,
+    request: FollowerRequest,
+): Promise<void> {
+    return writeMatchingFollow(
+        dependencies,
+        { ...request, followeeId, status: 'accepted' },
+        (transaction, ref) => transaction.delete(ref),
+    );
+}
+
+function syncFollowNotifications(
+    dependencies: FunctionDependencies,
+    followerId: string,
+    followeeId: string,
+): Promise<void> {
+    const { firestore } = dependencies;
+    return firestore.runTransaction(async (transaction) => {
+        const [follow, requestNotification, acceptanceNotification] = await transaction.getAll(
+            getFollowRef(firestore, followerId, followeeId),
+            getNotificationsRef(firestore, followeeId).doc(`followRequest:${followerId}`),
+            getNotificationsRef(firestore, followerId).doc(`followAccepted:${followeeId}`),
+        );
+        const requestId = follow.get('requestId');
+        const isPending = follow.get('status') === 'pending';
+        syncNotification(
+            dependencies,
+            transaction,
+            requestNotification,
+            isPending ? { type: 'followRequest', actorId: followerId, requestId } : null,
+        );
+        syncNotification(
+            dependencies,
+            transaction,
+            acceptanceNotification,
+            isAccepted(follow) ? { type: 'followAccepted', actorId: followeeId, requestId } : null,
+        );
+    });
+}
+
+export async function handleFollowWrite(
+    dependencies: FunctionDependencies,
+    { before, after }: Change<DocumentSnapshot>,
+): Promise<void> {
+    const { data: follow } = followSchema.safeParse(after.data() ?? before.data());
+    if (!follow) return;
+
+    if (isAccepted(before) !== isAccepted(after)) {
+        await syncFollowerFeed(dependencies.firestore, follow.followerId, follow.followeeId);
+    }
+    await syncFollowNotifications(dependencies, follow.followerId, follow.followeeId);
+}
