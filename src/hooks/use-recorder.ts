@@ -13,17 +13,19 @@ export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => S
     return useStore(useSession().recorder.store, selectSlice);
 }
 
-/** Keeps the displayed time advancing while no fixes arrive. */
+/** Keeps the displayed time and the timed cues advancing while no fixes arrive. */
 export function useRecorderRefresh(): void {
     const { recorder } = useSession();
     const isForeground = useIsForeground();
     const isRunning = useRecorderState(
         ({ countdown, recording }) => countdown !== null || recording?.status === 'recording',
     );
+    const isGuided = useRecorderState(({ recording }) => Boolean(recording?.guidance));
+    const needsRefresh = isRunning && (isForeground || isGuided);
 
     useEffect(() => {
-        if (!isRunning || !isForeground) return;
+        if (!needsRefresh) return;
         const timer = setInterval(() => recorder.refreshState(), REFRESH_INTERVAL_MS);
         return () => clearInterval(timer);
-    }, [recorder, isRunning, isForeground]);
+    }, [recorder, needsRefresh]);
 }

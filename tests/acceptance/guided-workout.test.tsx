@@ -8,11 +8,12 @@ import {
     toggleSwitch,
 } from '../support/actions';
 import { closeApp, launchApp, simulateMovement } from '../support/render-app';
+import { deleteServerDocument } from '../support/server';
 import { startPlan } from '../support/subscription';
 
 const SPLIT_REFERENCE = /\bkilometers? \d/i;
 
-let device, session;
+let device, session, userId;
 
 /** Moves in steps of 1 s, so that cues are spoken before they become stale. */
 async function runAtPace(paceSecPerKm, durationSec) {
@@ -45,6 +46,7 @@ beforeEach(async () => {
     session = planWorkouts.find(
         ({ kind, segments }) => kind === 'intervals' && segments[1].durationSec >= 120,
     );
+    userId = session.userId;
     device.clock.setWallTime(Date.parse(`${session.date}T12:00Z`));
     act(() => device.system.emitForeground());
     await startRecording();
@@ -133,4 +135,16 @@ test('a muted phone plays the scripture only on request', async () => {
             playedAssetIds: [expect.anything()],
         }),
     );
+});
+
+test('a note that fails can be retried until its third attempt', async () => {
+    // Without settings, the server cannot choose the units, so each attempt fails.
+    await deleteServerDocument(`settings/${userId}`);
+    await finishWorkout();
+
+    await pressButton('Retry');
+    await screen.findByText(/reading your splits/);
+    await pressButton('Retry');
+
+    expect(await screen.findByText(/We tried three times/)).toBeOnTheScreen();
 });

@@ -131,7 +131,7 @@ export const community = {
         action: 'Block {{name}}',
         title: 'Block {{name}}?',
         message:
-            'You’ll stop following each other. They can’t ask again, and their comments are hidden. We won’t tell them.',
+            'You’ll stop following each other. They can’t ask again. Their comments on your workouts are deleted, and the rest are hidden. We won’t tell them.',
         confirm: 'Block',
         list: 'Blocked athletes',
         empty: {

@@ -7,7 +7,7 @@ import { MetricCard } from '@/components/layout/metric';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { getHeartRateZone } from '@/domain/track';
-import { computeSpeedMps } from '@/domain/units';
+import { computeSpeedMps, METERS_PER_UNIT } from '@/domain/units';
 import { useHeartRateState } from '@/hooks/use-heart-rate';
 import { useMaxHr, useSettings } from '@/hooks/use-settings';
 import {
@@ -22,14 +22,18 @@ import type { Recording } from '@/recording';
 
 /** The current pace or speed; while paused, the average. */
 export function MainMetric({
-    recording: { type, status, stats, currentSpeedMps },
+    recording: { type, status, stats, currentSpeedMps, guidance },
 }: {
     recording: Recording;
 }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
     const isPaused = status === 'paused';
-    const speedMps = isPaused ? computeSpeedMps(stats.distanceM, stats.movingSec) : currentSpeedMps;
+    // With guidance, this is the pace that the gauge and the alerts use.
+    const liveSpeedMps = guidance?.paceSecPerKm
+        ? METERS_PER_UNIT.km / guidance.paceSecPerKm
+        : currentSpeedMps;
+    const speedMps = isPaused ? computeSpeedMps(stats.distanceM, stats.movingSec) : liveSpeedMps;
     const { value, unit } = describePaceOrSpeed(speedMps, type, units);
     const label = `${t(`workout.${isPaused ? 'average' : 'metric'}.${getSpeedMetric(type)}`)} ${unit}`;
 

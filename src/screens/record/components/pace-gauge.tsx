@@ -33,7 +33,7 @@ export function PaceGauge({
 }: GuidanceProps): ReactElement | null {
     const { t } = useTranslation();
     const segment = segments.at(segmentIndex);
-    if (!segment) return null;
+    if (!segment || segment.effort === 'walk') return null;
 
     const label = t('coaching.live.gaugeLabel', {
         status: paceStatus ? t(`coaching.live.paceStatus.${paceStatus}`) : VALUE_PLACEHOLDER,

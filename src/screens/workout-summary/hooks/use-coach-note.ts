@@ -43,8 +43,8 @@ export function useCoachNote(workoutId: string): CoachNoteView {
 
     function getState(): CoachNoteState {
         if (isReady) return 'ready';
-        if (isQueued || note?.status === 'pending' || (!note && !isMissingOnServer))
-            return isOnline ? 'pending' : 'offline';
+        if (isQueued || note?.status === 'pending') return isOnline ? 'pending' : 'offline';
+        if (!note && !isMissingOnServer && isOnline) return 'pending';
         if (note && note.attemptCount >= MAX_COACH_NOTE_ATTEMPT_COUNT) return 'exhausted';
         if (!isSubscriber) return 'locked';
         return note ? 'failed' : 'unrequested';
