@@ -3,9 +3,11 @@ import type { Services } from '@/services';
 import { FakeAudio } from './fakeAudio';
 import { FakeBilling } from './fakeBilling';
 import { FakeClock } from './fakeClock';
+import { FakeFiles } from './fakeFiles';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeHealth } from './fakeHealth';
 import { FakeHeartRate } from './fakeHeartRate';
+import { FakeImagePicker } from './fakeImagePicker';
 import { FakeKeyValue } from './fakeKeyValue';
 import { FakeLocation } from './fakeLocation';
 import { FakeNetwork } from './fakeNetwork';
@@ -19,9 +21,11 @@ export interface FakeServices extends Services {
     billing: FakeBilling;
     clock: FakeClock;
     dateTimePicker: FakePickerDialog;
+    files: FakeFiles;
     haptics: FakeHaptics;
     health: FakeHealth;
     heartRate: FakeHeartRate;
+    imagePicker: FakeImagePicker;
     keyValue: FakeKeyValue;
     location: FakeLocation;
     network: FakeNetwork;
@@ -39,9 +43,11 @@ export function createFakeServices(): FakeServices {
         billing: new FakeBilling(clock),
         clock,
         dateTimePicker: new FakePickerDialog(),
+        files: new FakeFiles(),
         haptics: new FakeHaptics(),
         health: new FakeHealth(),
         heartRate: new FakeHeartRate(),
+        imagePicker: new FakeImagePicker(),
         keyValue: new FakeKeyValue(),
         location: new FakeLocation(),
         network: new FakeNetwork(),

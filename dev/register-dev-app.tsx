@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { MediaStoreFactory } from '@/api';
 import { registerApp } from '@/register-app';
 import type { Services } from '@/services';
 
@@ -20,10 +21,17 @@ interface DevAppDependencies {
     /** The services that the app receives. */
     services: Services;
     firebase: EmulatorSettings;
+    createMediaStore?: MediaStoreFactory;
 }
 
 /** Registers the app with the dev panel above it, and starts the simulator. */
-export function registerDevApp({ state, fakes, services, firebase }: DevAppDependencies): void {
+export function registerDevApp({
+    state,
+    fakes,
+    services,
+    firebase,
+    createMediaStore,
+}: DevAppDependencies): void {
     const { host, ...ports } = firebase.emulators;
     const offlineSwitch = installOfflineSwitch(
         Object.values(ports).map((port) => `http://${host}:${port}`),
@@ -34,7 +42,7 @@ export function registerDevApp({ state, fakes, services, firebase }: DevAppDepen
         return <DevPanel controls={controls} />;
     }
 
-    const runtime = registerApp({ services, firebase }, Overlay);
+    const runtime = registerApp({ services, firebase, createMediaStore }, Overlay);
     const simulator = new Simulator({
         state,
         services: fakes,

@@ -27,6 +27,21 @@ export const TEST_LOGINS = {
         displayName: 'Sample Lapsed',
         description: 'a lapsed subscription with a frozen plan',
     },
+    hiker: {
+        email: 'hiker@example.com',
+        displayName: 'Sample Hiker',
+        description: 'a friend of the runner who shares photos',
+    },
+    pacer: {
+        email: 'pacer@example.com',
+        displayName: 'Sample Pacer',
+        description: 'a friend of the runner, in kilometres',
+    },
+    walker: {
+        email: 'walker@example.com',
+        displayName: 'Sample Walker',
+        description: 'a pending request to follow the runner',
+    },
 } as const;
 
 export type TestLoginKey = keyof typeof TEST_LOGINS;

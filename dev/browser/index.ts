@@ -2,14 +2,17 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { createAudioAdapter } from '@/services/audio/adapter';
 import { createClockAdapter } from '@/services/clock/adapter';
+import { createImagePickerAdapter } from '@/services/image-picker/adapter';
 import { createKeyValueAdapter } from '@/services/key-value/adapter';
 
 import { openDevState } from '../dev-state';
 import { createEmulatorSettings, DEFAULT_EMULATOR_PORTS } from '../emulator-settings';
 import { FakeAppleAuth } from '../fakeAppleAuth';
 import { fakeDateTimePicker } from '../fakeDateTimePicker';
+import { FakeFiles } from '../fakeFiles';
 import { registerDevApp } from '../register-dev-app';
 import { createSimulatedServices } from '../simulation/simulated-services';
+import { openBrowserFileTable } from './file-table';
 import { browserSharing } from './sharing';
 import { installBrowserWorkarounds } from './workarounds';
 
@@ -30,6 +33,8 @@ registerDevApp({
         appleAuth: new FakeAppleAuth(),
         audio: createAudioAdapter(),
         dateTimePicker: fakeDateTimePicker,
+        files: new FakeFiles(openBrowserFileTable()),
+        imagePicker: createImagePickerAdapter(),
         keyValue,
         sharing: browserSharing,
     },

@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 
 import Constants from 'expo-constants';
 
+import { createFirestoreMediaStore } from '@/api';
 import { createAdapters } from '@/services/adapters';
 
 import { openDevState } from '../dev-state';
@@ -11,6 +12,7 @@ import {
     DEFAULT_EMULATOR_PORTS,
     LOOPBACK_HOST,
 } from '../emulator-settings';
+import { FakeMedia } from '../fakeMedia';
 import { registerDevApp } from '../register-dev-app';
 import { createSimulatedServices } from '../simulation/simulated-services';
 import { createSwitchableServices } from './switchable-services';
@@ -27,4 +29,6 @@ registerDevApp({
     fakes,
     services: createSwitchableServices(adapters, fakes, state.settings),
     firebase: createEmulatorSettings({ host, ...DEFAULT_EMULATOR_PORTS }),
+    createMediaStore: (dependencies) =>
+        new FakeMedia(dependencies.files, createFirestoreMediaStore(dependencies)),
 });

@@ -10,6 +10,8 @@ export interface WorkoutTemplate extends TrackProfile {
     startHour: number;
     /** Used in rotation. Without titles, the workout keeps the app's default title. */
     titles?: string[];
+    /** Applies only with `titles`. */
+    sharingProbability?: number;
 }
 
 /** The long session is on the last day of each plan week. */
@@ -161,10 +163,63 @@ const CYCLIST_TEMPLATES: WorkoutTemplate[] = [
     },
 ];
 
+const HIKER_TEMPLATES: WorkoutTemplate[] = [
+    {
+        type: 'hike',
+        weekday: 3,
+        startHour: 7,
+        distanceM: 6200,
+        speedMps: 1.2,
+        reliefM: 190,
+        hr: null,
+        titles: ['Creek trail', 'Lookout before work'],
+        sharingProbability: 1,
+    },
+    {
+        type: 'hike',
+        weekday: 6,
+        startHour: 9,
+        distanceM: 9800,
+        speedMps: 1.15,
+        reliefM: 380,
+        hr: 121,
+        titles: ['Ridge trail', 'Summit loop'],
+        sharingProbability: 1,
+    },
+];
+
+const PACER_TEMPLATES: WorkoutTemplate[] = [
+    {
+        type: 'run',
+        weekday: 1,
+        startHour: 6,
+        distanceM: 8000,
+        speedMps: 3.5,
+        reliefM: 24,
+        hr: 148,
+        titles: ['Steady eight', 'River path'],
+        sharingProbability: 1,
+    },
+    {
+        type: 'run',
+        weekday: 5,
+        startHour: 6,
+        distanceM: 12_000,
+        speedMps: 3.7,
+        reliefM: 45,
+        hr: 158,
+        titles: ['Friday tempo', 'Sunrise loop'],
+        sharingProbability: 1,
+    },
+];
+
 export const SEED_ACCOUNTS: Record<TestLoginKey, SeedAccount> = {
     runner: { units: 'mi', weekCount: 17, weeklyTemplates: RUNNER_TEMPLATES },
     cyclist: { units: 'km', weekCount: 13, weeklyTemplates: CYCLIST_TEMPLATES },
     beginner: { units: 'mi', weekCount: 0, weeklyTemplates: [] },
+    hiker: { units: 'mi', weekCount: 2, weeklyTemplates: HIKER_TEMPLATES },
+    pacer: { units: 'km', weekCount: 3, weeklyTemplates: PACER_TEMPLATES },
+    walker: { units: 'mi', weekCount: 0, weeklyTemplates: [] },
     subscriber: {
         units: 'mi',
         weekCount: 0,

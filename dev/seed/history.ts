@@ -24,6 +24,7 @@ export interface SeedWorkout {
 const MS_PER_HOUR = 3_600_000;
 const SKIP_PROBABILITY = 0.18;
 const NOTES_PROBABILITY = 0.25;
+const DEFAULT_SHARING_PROBABILITY = 0.5;
 const NOTES = [
     'Heavy legs at the start, much better after twenty minutes.',
     'Cool and still. Could have kept going.',
@@ -49,7 +50,7 @@ function createTrackProfile(
 }
 
 function createPatch(
-    { titles }: WorkoutTemplate,
+    { titles, sharingProbability = DEFAULT_SHARING_PROBABILITY }: WorkoutTemplate,
     ageWeeks: number,
     random: () => number,
 ): WorkoutPatch {
@@ -57,7 +58,7 @@ function createPatch(
     return {
         title: titles[ageWeeks % titles.length],
         notes: random() < NOTES_PROBABILITY ? NOTES[ageWeeks % NOTES.length] : '',
-        visibility: random() < 0.5 ? 'followers' : 'private',
+        visibility: random() < sharingProbability ? 'followers' : 'private',
     };
 }
 

@@ -2,9 +2,10 @@ import { inMemoryPersistence } from 'firebase/auth';
 
 import { ApiError } from '@/api';
 import { createProfile } from '@/crud/profile';
-import { saveWorkout, updateWorkout } from '@/crud/workout';
+import { listLatestWorkouts, saveWorkout, updateWorkout } from '@/crud/workout';
 import { type AccountSession, type AppRuntime, createAppRuntime } from '@/session';
 
+import { disposeRuntime } from '../dispose-runtime';
 import {
     createEmulatorSettings,
     type EmulatorPorts,
@@ -15,9 +16,15 @@ import { createFakeServices } from '../fake-services';
 import { TEST_LOGIN_KEYS, TEST_LOGINS, TEST_PASSWORD, type TestLoginKey } from '../test-logins';
 import { waitForState } from '../wait-for-state';
 import { SEED_ACCOUNTS } from './accounts';
+import { listCommunityDocuments, type SeededAccount, type SeededAccounts } from './community';
+import { listHistoryDocuments, type SeedDocument, uploadDocuments } from './documents';
 import { createHistory } from './history';
 import { createPlanHistory } from './plan-history';
-import { uploadHistory } from './upload-history';
+
+interface NewAccount extends SeededAccount {
+    loginKey: TestLoginKey;
+    documents: SeedDocument[];
+}
 
 /** Resolves when the profile is uploaded, or to `null` if the account exists. */
 async function signUpAccount(
@@ -41,7 +48,11 @@ async function signUpAccount(
     return session;
 }
 
-async function seedAccount(loginKey: TestLoginKey, settings: EmulatorSettings): Promise<void> {
+/** Resolves to `null` if the account exists. */
+async function createAccount(
+    loginKey: TestLoginKey,
+    settings: EmulatorSettings,
+): Promise<NewAccount | null> {
     const services = createFakeServices();
     services.clock.setWallTime(Date.now());
     services.clock.setUtcOffset(0 - new Date().getTimezoneOffset());
@@ -50,9 +61,9 @@ async function seedAccount(loginKey: TestLoginKey, settings: EmulatorSettings): 
 
     try {
         const session = await signUpAccount(runtime, loginKey);
-        if (!session) return;
+        if (!session) return null;
 
-        // Offline, so that the workouts stay in the outbox for uploadHistory.
+        // Offline, so that the workouts stay in the outbox for listHistoryDocuments.
         services.network.setOnline(false);
         const planHistory = createPlanHistory(loginKey, session.userId, services.clock);
         const workouts = planHistory?.workouts ?? createHistory(loginKey, services.clock);
@@ -60,9 +71,16 @@ async function seedAccount(loginKey: TestLoginKey, settings: EmulatorSettings): 
             saveWorkout(session, recording);
             updateWorkout(session, recording.id, patch);
         }
-        await uploadHistory(session, planHistory, settings);
+        return {
+            loginKey,
+            userId: session.userId,
+            sharedWorkouts: listLatestWorkouts(session, workouts.length).filter(
+                ({ visibility }) => visibility === 'followers',
+            ),
+            documents: listHistoryDocuments(session, planHistory),
+        };
     } finally {
-        await runtime.dispose();
+        await disposeRuntime(runtime);
     }
 }
 
@@ -70,5 +88,21 @@ async function seedAccount(loginKey: TestLoginKey, settings: EmulatorSettings): 
 export async function seedEmulators(ports: EmulatorPorts): Promise<void> {
     console.log('Seeding the test logins...');
     const settings = createEmulatorSettings({ host: LOOPBACK_HOST, ...ports });
-    await Promise.all(TEST_LOGIN_KEYS.map((loginKey) => seedAccount(loginKey, settings)));
+    const results = await Promise.all(
+        TEST_LOGIN_KEYS.map((loginKey) => createAccount(loginKey, settings)),
+    );
+    const newAccounts = results.filter((account) => account !== null);
+    const documents = newAccounts.flatMap((account) => account.documents);
+
+    // The community would change accounts that already exist.
+    if (newAccounts.length === TEST_LOGIN_KEYS.length) {
+        const entries = newAccounts.map((account): [TestLoginKey, SeededAccount] => [
+            account.loginKey,
+            account,
+        ]);
+        documents.push(
+            ...listCommunityDocuments(Object.fromEntries(entries) as SeededAccounts, Date.now()),
+        );
+    }
+    await uploadDocuments(documents, settings);
 }

@@ -9,7 +9,7 @@ import type { FirebaseClient } from './firebase-client';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-type TransactionCallback = (transaction: Transaction) => Promise<void>;
+type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
 
 /** Sends the requests of one account, and only while Firebase Auth has that account's user. */
 export class AccountApi {
@@ -43,14 +43,14 @@ export class AccountApi {
      * Every write is a transaction, because the SDK queues a plain write while offline and replays
      * it at an arbitrary later time.
      */
-    async runTransaction(updateDocuments: TransactionCallback): Promise<void> {
+    async runTransaction<Result>(updateDocuments: TransactionCallback<Result>): Promise<Result> {
         try {
-            await this.attemptTransaction(updateDocuments);
+            return await this.attemptTransaction(updateDocuments);
         } catch (error) {
             if (!isRefusal(error)) throw error;
             // Rules run before preconditions, so a document that is created or deleted between
             // the reads and the commit causes a denial. A second attempt reads the new state.
-            await this.attemptTransaction(updateDocuments);
+            return this.attemptTransaction(updateDocuments);
         }
     }
 
@@ -66,11 +66,14 @@ export class AccountApi {
     }
 
     /** The outbox owns retries, so the SDK makes none. */
-    private attemptTransaction(updateDocuments: TransactionCallback): Promise<void> {
-        const updateAsUser: TransactionCallback = async (transaction) => {
-            await updateDocuments(transaction);
+    private attemptTransaction<Result>(
+        updateDocuments: TransactionCallback<Result>,
+    ): Promise<Result> {
+        const updateAsUser: TransactionCallback<Result> = async (transaction) => {
+            const result = await updateDocuments(transaction);
             // The user can change between the reads and the commit.
             this.requireUser();
+            return result;
         };
         return this.sendRequest(() =>
             runTransaction(this.firestore, updateAsUser, { maxAttempts: 1 }),

@@ -1,4 +1,9 @@
-import { type DocumentData, type DocumentSnapshot, serverTimestamp } from 'firebase/firestore';
+import {
+    type DocumentData,
+    type DocumentSnapshot,
+    type QuerySnapshot,
+    serverTimestamp,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 
 import { SCHEMA_VERSION, versionedSchema } from '@/domain/schema';
@@ -16,7 +21,8 @@ export function parseDocument<Value>(
     snapshot: DocumentSnapshot,
     schema: z.ZodType<Value>,
 ): Value | null {
-    const fields = { ...snapshot.data(), id: snapshot.id };
+    // A photo's `id` field differs from its document id.
+    const fields = { id: snapshot.id, ...snapshot.data() };
     try {
         versionedSchema.parse(fields);
         return schema.parse(fields);
@@ -24,4 +30,11 @@ export function parseDocument<Value>(
         console.warn(`Document ${snapshot.ref.path} is invalid`, error);
         return null;
     }
+}
+
+/** Omits the invalid documents. */
+export function parseDocuments<Value>(snapshot: QuerySnapshot, schema: z.ZodType<Value>): Value[] {
+    return snapshot.docs
+        .map((document) => parseDocument(document, schema))
+        .filter((value) => value !== null);
 }

@@ -1,5 +1,6 @@
-import { doc, type DocumentReference } from 'firebase/firestore';
+import { doc, type DocumentData, type DocumentReference } from 'firebase/firestore';
 
+import { createSearchKeys } from '@/domain/community';
 import {
     type Profile,
     type ProfilePatch,
@@ -22,6 +23,11 @@ function getSettingsRef(api: AccountApi): DocumentReference {
     return doc(api.firestore, 'settings', api.userId);
 }
 
+function addSearchKeys(fields: ProfilePatch): DocumentData {
+    if (fields.displayName === undefined) return fields;
+    return { ...fields, searchKeys: createSearchKeys(fields.displayName) };
+}
+
 /** Creates each document only if it is absent, because another device can have created it. */
 export function uploadProfile(
     api: AccountApi,
@@ -34,7 +40,10 @@ export function uploadProfile(
             transaction.get(getSettingsRef(api)),
         ]);
         if (!profileSnapshot.exists()) {
-            transaction.set(getProfileRef(api), addSchemaVersion(addUpdatedAt(profile)));
+            transaction.set(
+                getProfileRef(api),
+                addSchemaVersion(addUpdatedAt(addSearchKeys(profile))),
+            );
         }
         if (!settingsSnapshot.exists()) {
             transaction.set(getSettingsRef(api), addSchemaVersion(addUpdatedAt(settings)));
@@ -44,7 +53,7 @@ export function uploadProfile(
 
 export function patchProfile(api: AccountApi, patch: ProfilePatch): Promise<void> {
     return api.runTransaction(async (transaction) => {
-        transaction.update(getProfileRef(api), addUpdatedAt(patch));
+        transaction.update(getProfileRef(api), addUpdatedAt(addSearchKeys(patch)));
     });
 }
 

@@ -4,9 +4,11 @@ import { createAudioAdapter } from './audio/adapter';
 import { createBillingAdapter } from './billing/adapter';
 import { createClockAdapter } from './clock/adapter';
 import { createDateTimePickerAdapter } from './date-time-picker/adapter';
+import { createFileAdapter } from './files/adapter';
 import { createHapticsAdapter } from './haptics/adapter';
 import { createHealthAdapter } from './health/adapter';
 import { createHeartRateAdapter } from './heart-rate/adapter';
+import { createImagePickerAdapter } from './image-picker/adapter';
 import { createKeyValueAdapter } from './key-value/adapter';
 import { createLocationAdapter } from './location/adapter';
 import { createNetworkAdapter } from './network/adapter';
@@ -22,9 +24,11 @@ export function createAdapters(): Services {
         billing: createBillingAdapter(),
         clock: createClockAdapter(),
         dateTimePicker: createDateTimePickerAdapter(),
+        files: createFileAdapter(),
         haptics: createHapticsAdapter(),
         health: createHealthAdapter(),
         heartRate: createHeartRateAdapter(),
+        imagePicker: createImagePickerAdapter(),
         keyValue: createKeyValueAdapter(),
         location: createLocationAdapter(),
         network: createNetworkAdapter(),

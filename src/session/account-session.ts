@@ -1,4 +1,4 @@
-import { AccountApi, type AuthUser, type FirebaseClient } from '@/api';
+import { AccountApi, type AuthUser, type FirebaseClient, type MediaStoreFactory } from '@/api';
 import type { AccountContext } from '@/crud/account-context';
 import { getPlanWorkout } from '@/crud/plan';
 import { createDefaultSettings, getSettings } from '@/crud/settings';
@@ -22,14 +22,16 @@ interface SessionDependencies {
     client: FirebaseClient;
     deviceStorage: TypedStorage;
     heartRateMonitor: HeartRateMonitor;
+    createMediaStore: MediaStoreFactory;
 }
 
 export function openAccountSession(
     user: AuthUser,
-    { services, client, deviceStorage, heartRateMonitor }: SessionDependencies,
+    { services, client, deviceStorage, heartRateMonitor, createMediaStore }: SessionDependencies,
 ): AccountSession {
     const storage = openAccountStorage(services.keyValue, user.userId);
-    const sync = startAccountSync({ api: new AccountApi(client, user.userId), storage }, services);
+    const api = new AccountApi(client, user.userId);
+    const sync = startAccountSync({ api, storage }, services, createMediaStore);
     const account: AccountContext = { ...user, ...sync.context, services };
     const recorder = new Recorder({
         services,

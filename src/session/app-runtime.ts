@@ -4,8 +4,10 @@ import {
     type AuthApi,
     AuthClient,
     type AuthUser,
+    createFirestoreMediaStore,
     FirebaseClient,
     type FirebaseSettings,
+    type MediaStoreFactory,
 } from '@/api';
 import { HeartRateMonitor, type RecorderState } from '@/recording';
 import type { Services } from '@/services';
@@ -19,6 +21,8 @@ import { startReminders } from './reminders';
 export interface AppDependencies {
     services: Services;
     firebase: FirebaseSettings;
+    /** Called for each session. Defaults to the Firestore adapter. */
+    createMediaStore?: MediaStoreFactory;
 }
 
 export interface AppState {
@@ -42,7 +46,11 @@ export interface AppRuntime {
  * Opens the stored account synchronously, because Firebase Auth can wait for the network before
  * it reports the user. From its first report onward, the session follows Firebase Auth.
  */
-export function createAppRuntime({ services, firebase }: AppDependencies): AppRuntime {
+export function createAppRuntime({
+    services,
+    firebase,
+    createMediaStore = createFirestoreMediaStore,
+}: AppDependencies): AppRuntime {
     const deviceStorage = openDeviceStorage(services.keyValue);
     const client = new FirebaseClient(firebase, services);
     const auth = new AuthClient(client);
@@ -57,6 +65,7 @@ export function createAppRuntime({ services, firebase }: AppDependencies): AppRu
             client,
             deviceStorage,
             heartRateMonitor,
+            createMediaStore,
         });
         store.setState({ session });
     }

@@ -144,3 +144,24 @@ export const coachNoteFormat = defineFormat({
     version: 1,
     schema: coachNoteSchema,
 });
+
+/** The server's value without pending writes, by source key. The source validates `value`. */
+export const sourceSnapshotFormat = defineFormat({
+    name: 'sourceSnapshot',
+    version: 1,
+    schema: z.object({ value: z.unknown(), updatedAtMs: z.number() }),
+});
+
+/** The ids of `sourceSnapshotFormat` that each cached query reads, by query name. */
+export const sourceKeysFormat = defineFormat({
+    name: 'sourceKeys',
+    version: 1,
+    schema: z.record(z.string(), z.array(z.string())),
+});
+
+/** Follow requests that the server refused, and that this device shows as unanswered. */
+export const refusedFollowRequestsFormat = defineFormat({
+    name: 'refusedFollowRequests',
+    version: 1,
+    schema: z.array(z.object({ userId: z.string(), requestId: z.string(), createdAt: z.number() })),
+});

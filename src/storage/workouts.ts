@@ -1,8 +1,19 @@
 import type { CoachNote, Workout } from '@/domain/schema';
 
-import { coachNoteFormat, deletedWorkoutFormat, trackFormat, workoutFormat } from './formats';
+import {
+    coachNoteFormat,
+    deletedWorkoutFormat,
+    sourceSnapshotFormat,
+    trackFormat,
+    workoutFormat,
+} from './formats';
 import type { TypedStorage } from './typed-storage';
 import { addToIndex, removeFromIndex } from './workout-index';
+
+/** The id of `sourceSnapshotFormat` for the photos of one of the account's workouts. */
+export function getOwnPhotosKey(workoutId: string): string {
+    return `ownPhotos/${workoutId}`;
+}
 
 export function isWorkoutDeleted(storage: TypedStorage, workoutId: string): boolean {
     return storage.hasValue(deletedWorkoutFormat, workoutId);
@@ -25,6 +36,7 @@ export function removeWorkout(storage: TypedStorage, workoutId: string): void {
     }
     storage.removeValue(trackFormat, workoutId);
     storage.removeValue(coachNoteFormat, workoutId);
+    storage.removeValue(sourceSnapshotFormat, getOwnPhotosKey(workoutId));
 }
 
 /** A ready note is final, so a late snapshot of its pending state is ignored. */

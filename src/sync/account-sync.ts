@@ -1,5 +1,9 @@
+import type { MediaStoreFactory } from '@/api';
 import type { Services } from '@/services';
+import { SourceCache } from '@/storage/source-cache';
 
+import { openAccountMedia, removeUnusedMedia } from './account-media';
+import { SourceRegistry } from './community/source-registry';
 import { LISTENERS } from './listeners';
 import type { OperationContext } from './operation';
 import { OPERATIONS } from './operations';
@@ -18,18 +22,22 @@ export interface AccountSync {
 /** Runs the outbox and the listeners of one account according to connectivity. */
 export function startAccountSync(
     { api, storage }: Pick<OperationContext, 'api' | 'storage'>,
-    services: Pick<Services, 'billing' | 'network' | 'system'>,
+    services: Pick<Services, 'billing' | 'clock' | 'files' | 'network' | 'system'>,
+    createMediaStore: MediaStoreFactory,
 ): AccountSync {
     const { network, system } = services;
     const syncStore = createSyncStore(storage);
+    const sources = new SourceRegistry(api, new SourceCache(storage), services.clock);
+    const media = openAccountMedia(api, services.files, createMediaStore);
+    const operationContext: OperationContext = { api, storage, services, sources, media };
     const outbox = new Outbox({
-        context: { api, storage, services },
+        context: operationContext,
         operations: OPERATIONS,
         onStateChange: (state) => syncStore.setState(state),
         // New snapshots replace the dismissed edits with the server's values.
         onDismiss: restartListeners,
     });
-    const context: SyncContext = { api, storage, services, outbox, syncStore };
+    const context: SyncContext = { ...operationContext, outbox, syncStore };
     const listeners = LISTENERS.map(
         (subscribe) => new RestartingListener((events) => subscribe(context, events)),
     );
@@ -51,6 +59,7 @@ export function startAccountSync(
 
     const unwatchConnectivity = network.watchConnectivity((isNowOnline) => {
         isOnline = isNowOnline;
+        sources.setOnline(isOnline);
         outbox.setOnline(isOnline);
         updateListeners();
     });
@@ -59,6 +68,7 @@ export function startAccountSync(
         updateListeners();
     });
     const unwatchTransactions = syncStoreTransactions(context);
+    void removeUnusedMedia(context);
 
     return {
         context,
@@ -68,6 +78,7 @@ export function startAccountSync(
             unwatchForeground();
             unwatchTransactions();
             outbox.dispose();
+            sources.dispose();
             isOnline = false;
             stopListeners();
         },

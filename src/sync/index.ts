@@ -1,5 +1,7 @@
 export { type AccountSync, startAccountSync } from './account-sync';
 export * from './operations/coach-note';
+export * from './operations/community';
+export * from './operations/media';
 export * from './operations/plan';
 export * from './operations/profile';
 export * from './operations/subscription';

@@ -2,12 +2,26 @@ import type { z } from 'zod';
 
 import type { AccountApi } from '@/api';
 import type { Services } from '@/services';
+import type { MediaStore } from '@/services/media';
+import type { MediaCache } from '@/storage/media-cache';
+import type { MediaDirectory } from '@/storage/media-directory';
 import type { TypedStorage } from '@/storage/typed-storage';
+
+import type { SourceRegistry } from './community/source-registry';
+
+export interface AccountMedia {
+    store: MediaStore;
+    /** The images that were queued on this device. The system never evicts them. */
+    uploads: MediaDirectory;
+    cache: MediaCache;
+}
 
 export interface OperationContext {
     api: AccountApi;
     storage: TypedStorage;
     services: Pick<Services, 'billing'>;
+    sources: SourceRegistry;
+    media: AccountMedia;
 }
 
 /** The entries for one record and one destination, which are sent in order. */
@@ -17,6 +31,8 @@ export interface OutboxQueue {
     requiresNetwork: boolean;
     /** The workout that is shown as unsynced while the queue has entries. */
     workoutId: string | null;
+    /** One media queue sends at a time, so that slow uploads cannot delay other writes. */
+    isMedia?: boolean;
 }
 
 /** One kind of write that the outbox can send. */

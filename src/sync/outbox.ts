@@ -41,6 +41,7 @@ export class Outbox {
     private readonly inFlightQueueKeys = new Set<string>();
     private readonly failureCountsById = new Map<string, number>();
     private readonly retryTimersById = new Map<string, ReturnType<typeof setTimeout>>();
+    private isSendingMedia = false;
     private isOnline = false;
     private isDisposed = false;
 
@@ -54,12 +55,21 @@ export class Outbox {
         return !this.isDisposed;
     }
 
-    /** The entry is persisted when this returns. Throws for an invalid `payload`. */
-    enqueueEntry<Payload>(operation: Operation<Payload>, payload: Payload): void {
+    /**
+     * The entry is persisted when this returns. Throws for an invalid `payload`. `isSuperseded`
+     * selects earlier payloads of the same operation and queue to remove.
+     */
+    enqueueEntry<Payload>(
+        operation: Operation<Payload>,
+        payload: NoInfer<Payload>,
+        isSuperseded?: (earlierPayload: Payload) => boolean,
+    ): void {
         const validPayload = operation.payloadSchema.parse(payload);
-        const supersededEntries = operation.supersedesQueue
-            ? this.listQueueEntries(operation.getQueue(validPayload))
-            : [];
+        const supersededEntries = this.listQueueEntries(operation.getQueue(validPayload)).filter(
+            (entry) =>
+                operation.supersedesQueue ||
+                (entry.operation === operation && isSuperseded?.(entry.payload as Payload)),
+        );
         this.entries.addEntry(operation, validPayload);
         this.removeEntries(supersededEntries);
         this.publishState();
@@ -155,6 +165,7 @@ export class Outbox {
             (this.isOnline || !queue.requiresNetwork) &&
             !this.retryTimersById.has(id) &&
             !this.inFlightQueueKeys.has(queue.key) &&
+            !(queue.isMedia && this.isSendingMedia) &&
             this.inFlightQueueKeys.size < MAX_CONCURRENT_SEND_COUNT &&
             prerequisiteQueues.every((other) => this.listQueueEntries(other).length === 0)
         );
@@ -162,10 +173,12 @@ export class Outbox {
 
     private startSend(entry: OutboxEntry): void {
         this.inFlightQueueKeys.add(entry.queue.key);
+        if (entry.queue.isMedia) this.isSendingMedia = true;
         void this.sendEntry(entry)
             .catch(() => this.scheduleRetry(entry))
             .finally(() => {
                 this.inFlightQueueKeys.delete(entry.queue.key);
+                if (entry.queue.isMedia) this.isSendingMedia = false;
                 this.processEntries();
             });
     }

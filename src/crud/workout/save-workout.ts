@@ -56,6 +56,8 @@ function createWorkout(
         planWorkoutId,
         healthSynced: false,
         stravaStatus: 'none',
+        reactionCount: 0,
+        commentCount: 0,
         createdAt: account.services.clock.getWallTimeMs(),
     } satisfies Workout);
 }

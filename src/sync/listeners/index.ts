@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/services/subscription';
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
 import { syncEntitlement } from './entitlement';
+import { syncFeedCache } from './feed-cache';
 import { syncPlans } from './plans';
 import { syncProfile, syncSettings } from './profile';
 import { syncDeletedWorkouts, syncWorkouts } from './workouts';
@@ -17,4 +18,5 @@ export const LISTENERS: SyncListener[] = [
     syncDeletedWorkouts,
     syncEntitlement,
     syncPlans,
+    syncFeedCache,
 ];

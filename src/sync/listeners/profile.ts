@@ -3,22 +3,21 @@ import type { Unsubscribe } from '@/services/subscription';
 import { profileFormat, settingsFormat } from '@/storage/formats';
 import type { StoredFormat } from '@/storage/typed-storage';
 
-import type { Operation } from '../operation';
+import { setAvatarOperation } from '../operations/media';
 import { updateProfileOperation, updateSettingsOperation } from '../operations/profile';
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
 import { hasLocalProfile } from '../sync-store';
 
-function createObserver<Value, Patch extends Partial<Value>>(
-    { storage, outbox, syncStore }: SyncContext,
+function createObserver<Value>(
+    { storage, syncStore }: SyncContext,
     { onSynced, onError }: ListenerEvents,
     format: StoredFormat<Value>,
-    patchOperation: Operation<Patch>,
+    listPendingPatches: () => Partial<NoInfer<Value>>[],
 ): DocumentObserver<Value> {
     return {
         onValue(value) {
-            const pendingPatches = outbox.listPayloads(patchOperation);
-            storage.writeValue(format, Object.assign({}, value, ...pendingPatches));
+            storage.writeValue(format, Object.assign({}, value, ...listPendingPatches()));
             if (hasLocalProfile(storage)) syncStore.setState({ profileStatus: 'loaded' });
             onSynced();
         },
@@ -31,11 +30,16 @@ function createObserver<Value, Patch extends Partial<Value>>(
 }
 
 export function syncProfile(context: SyncContext, events: ListenerEvents): Unsubscribe {
-    const observer = createObserver(context, events, profileFormat, updateProfileOperation);
+    const observer = createObserver(context, events, profileFormat, () => [
+        ...context.outbox.listPayloads(updateProfileOperation),
+        ...context.outbox.listPayloads(setAvatarOperation).map(({ avatarUrl }) => ({ avatarUrl })),
+    ]);
     return watchProfile(context.api, observer);
 }
 
 export function syncSettings(context: SyncContext, events: ListenerEvents): Unsubscribe {
-    const observer = createObserver(context, events, settingsFormat, updateSettingsOperation);
+    const observer = createObserver(context, events, settingsFormat, () =>
+        context.outbox.listPayloads(updateSettingsOperation),
+    );
     return watchSettings(context.api, observer);
 }

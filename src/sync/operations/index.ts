@@ -1,5 +1,7 @@
 import type { Operation } from '../operation';
 import { requestCoachNoteOperation } from './coach-note';
+import { communityWriteOperation } from './community';
+import { photoWriteOperation, setAvatarOperation } from './media';
 import { editPlanOperation, endPlanOperation } from './plan';
 import { createProfileOperation, updateProfileOperation, updateSettingsOperation } from './profile';
 import { verifyTransactionOperation } from './subscription';
@@ -17,4 +19,7 @@ export const OPERATIONS: Operation[] = [
     editPlanOperation,
     endPlanOperation,
     requestCoachNoteOperation,
+    communityWriteOperation,
+    photoWriteOperation,
+    setAvatarOperation,
 ];

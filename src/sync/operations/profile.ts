@@ -11,7 +11,7 @@ import {
 import { defineOperation, type OutboxQueue } from '../operation';
 
 /** One entry creates both the profile and the settings, so their patches share its queue. */
-const PROFILE_QUEUE: OutboxQueue = {
+export const PROFILE_QUEUE: OutboxQueue = {
     key: 'firestore/profile',
     requiresNetwork: true,
     workoutId: null,

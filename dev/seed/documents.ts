@@ -19,7 +19,7 @@ import type { PlanHistory } from './plan-history';
 /** The emulator does not apply the rules to requests with this token. */
 const ADMIN_TOKEN = 'owner';
 
-type SeedDocument = [path: string, fields: DocumentData];
+export type SeedDocument = [path: string, fields: DocumentData];
 
 function listWorkoutDocuments(session: AccountSession): SeedDocument[] {
     const documents: SeedDocument[] = [];
@@ -49,24 +49,33 @@ function listPlanDocuments({ entitlement, plan, planWorkouts }: PlanHistory): Se
     ];
 }
 
-/**
- * Writes `planHistory` and the workouts that are waiting in the outbox of `session`, in one batch.
- * The outbox's own transactions would take the emulator about a minute.
- */
-export async function uploadHistory(
+/** The documents of `planHistory` and of the workouts that are waiting in the outbox of `session`. */
+export function listHistoryDocuments(
     session: AccountSession,
     planHistory: PlanHistory | null,
+): SeedDocument[] {
+    return [
+        ...listWorkoutDocuments(session),
+        ...(planHistory ? listPlanDocuments(planHistory) : []),
+    ];
+}
+
+/**
+ * Writes one batch, because the outbox's own transactions would take the emulator minutes. The last
+ * document with a path replaces the earlier ones.
+ */
+export async function uploadDocuments(
+    documents: SeedDocument[],
     { options, emulators }: EmulatorSettings,
 ): Promise<void> {
-    const app = initializeApp(options, `seed-${session.userId}`);
+    const app = initializeApp(options, 'seed');
     const firestore = getFirestore(app);
     connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort, {
         mockUserToken: ADMIN_TOKEN,
     });
 
-    const planDocuments = planHistory ? listPlanDocuments(planHistory) : [];
     const batch = writeBatch(firestore);
-    for (const [path, fields] of [...listWorkoutDocuments(session), ...planDocuments]) {
+    for (const [path, fields] of new Map(documents)) {
         batch.set(doc(firestore, path), addSchemaVersion(fields));
     }
     await batch.commit().finally(() => deleteApp(app));

@@ -1,0 +1,58 @@
+import { doc, getDocFromServer } from 'firebase/firestore';
+
+import { parseMediaPath } from '@/domain/community';
+import { type Media, mediaSchema } from '@/domain/schema';
+import type { FileService } from '@/services/files';
+import type { MediaStore } from '@/services/media';
+import type { MediaCache } from '@/storage/media-cache';
+
+import type { AccountApi } from './account-api';
+import { ApiError } from './api-error';
+import { addSchemaVersion, addUpdatedAt, parseDocument } from './documents';
+import { deleteMatchingDocument } from './write-document';
+
+export interface MediaStoreDependencies {
+    api: AccountApi;
+    files: FileService;
+    cache: MediaCache;
+}
+
+export type MediaStoreFactory = (dependencies: MediaStoreDependencies) => MediaStore;
+
+async function downloadBase64(api: AccountApi, path: string): Promise<string> {
+    const { documentPath, imageId } = parseMediaPath(path);
+    const snapshot = await api.sendRequest(() =>
+        getDocFromServer(doc(api.firestore, documentPath)),
+    );
+    const media = snapshot.exists() ? parseDocument(snapshot, mediaSchema) : null;
+    if (media?.imageId !== imageId) throw new ApiError('refused', `path ${path} has no image`);
+    return media.data;
+}
+
+/** Keeps each image in a Firestore document, so the rules of its workout or profile apply to it. */
+export function createFirestoreMediaStore({
+    api,
+    files,
+    cache,
+}: MediaStoreDependencies): MediaStore {
+    return {
+        async upload(localUri, path) {
+            const { documentPath, imageId } = parseMediaPath(path);
+            const media: Media = { imageId, data: await files.readBase64(localUri) };
+            await api.runTransaction(async (transaction) => {
+                transaction.set(
+                    doc(api.firestore, documentPath),
+                    addSchemaVersion(addUpdatedAt(media)),
+                );
+            });
+            // A full disk must not repeat a completed upload.
+            await Promise.allSettled([cache.storeImage(path, media.data)]);
+        },
+        getUrl: (path) => cache.loadImage(path, () => downloadBase64(api, path)),
+        async remove(path) {
+            const { documentPath, imageId } = parseMediaPath(path);
+            await deleteMatchingDocument(api, doc(api.firestore, documentPath), 'imageId', imageId);
+            await cache.evictImages((cachedPath) => cachedPath === path);
+        },
+    };
+}

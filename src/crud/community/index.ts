@@ -1,0 +1,17 @@
+export type { ReportReason } from '@/domain/schema';
+export type { PeopleList } from '@/sync/community';
+
+export { addComment, createCommentsQuery, deleteComment } from './comments';
+export * from './follows';
+export type { LiveQuery, LiveQueryState } from './live-query';
+export {
+    createNotificationsQuery,
+    createUnreadQuery,
+    markNotificationsRead,
+} from './notifications';
+export { createPeopleQuery, createPersonQuery } from './people-queries';
+export { createReactionsQuery, setReaction } from './reactions';
+export { REPORT_REASONS, reportContent, type ReportTarget } from './report-content';
+export { searchPeople } from './search-people';
+export type * from './types';
+export * from './workout-queries';

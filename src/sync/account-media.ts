@@ -1,0 +1,57 @@
+import type { AccountApi, MediaStoreFactory } from '@/api';
+import type { FileService } from '@/services/files';
+import { workoutFormat } from '@/storage/formats';
+import { MediaCache } from '@/storage/media-cache';
+import { MediaDirectory } from '@/storage/media-directory';
+
+import { listCachedWorkoutIds, parseWorkoutId } from './community/feed-cache';
+import type { AccountMedia } from './operation';
+import { photoWriteOperation, setAvatarOperation } from './operations/media';
+import type { SyncContext } from './sync-context';
+
+export function openAccountMedia(
+    api: AccountApi,
+    files: FileService,
+    createMediaStore: MediaStoreFactory,
+): AccountMedia {
+    const uploads = new MediaDirectory(files.openDirectory('document', `uploads-${api.userId}`));
+    const cache = new MediaCache(
+        new MediaDirectory(files.openDirectory('cache', `media-${api.userId}`)),
+    );
+    return { uploads, cache, store: createMediaStore({ api, files, cache }) };
+}
+
+/**
+ * Removes uploaded files, and the images of other users' workouts whose visibility no listener
+ * watches. It runs when a session opens, because no view holds their URIs then.
+ */
+export async function removeUnusedMedia({
+    storage,
+    outbox,
+    sources,
+    media,
+}: SyncContext): Promise<void> {
+    function isQueued(path: string): boolean {
+        const photos = outbox.listPayloads(photoWriteOperation).map(({ photo }) => photo);
+        return (
+            photos.some((photo) => path === photo.storagePath || path === photo.thumbnailPath) ||
+            outbox.listPayloads(setAvatarOperation).some(({ avatarUrl }) => path === avatarUrl)
+        );
+    }
+
+    const cachedWorkoutIds = listCachedWorkoutIds(sources.cache);
+    function isUnwatched(path: string): boolean {
+        const workoutId = parseWorkoutId(path);
+        if (workoutId === null || cachedWorkoutIds.includes(workoutId)) return false;
+        return !storage.hasValue(workoutFormat, workoutId);
+    }
+
+    try {
+        await Promise.all([
+            media.uploads.removeImages((path) => !isQueued(path)),
+            media.cache.evictImages(isUnwatched),
+        ]);
+    } catch (error) {
+        console.warn('Removing unused media files failed', error);
+    }
+}

@@ -1,0 +1,6 @@
+export { evictSharedWorkout, evictWorkoutsOfAuthor, FEED_CACHE_NAME } from './feed-cache';
+export { listPendingWrites } from './pending-writes';
+export * from './people-sources';
+export type { RemoteSource } from './remote-source';
+export * from './workout-sources';
+export type { CommunityWrite, FollowerWrite, PendingWrite } from './writes';
