@@ -102,6 +102,11 @@ export class DevControls {
         this.updateSettings({ isLocationSimulated });
     }
 
+    /** Stops the fake video recorder at `progress`, from 0 to 1. */
+    holdVideoAt(progress: number): void {
+        this.fakes.video.holdProgress = progress;
+    }
+
     skipTime(durationSec: number): void {
         this.simulator.skipTime(durationSec);
     }

@@ -18,6 +18,7 @@ export const devSettingsSchema = z.strictObject({
         .enum(['undetermined', 'granted', 'denied', 'unavailable'])
         .default('undetermined'),
     notificationPermission: z.enum(['granted', 'denied']).default('granted'),
+    hasPhotoPermission: z.boolean().default(true),
     bluetoothStatus: z.enum(['ready', 'off', 'denied', 'unsupported']).default('ready'),
     gpsSignal: z.enum(['good', 'weak', 'none']).default('good'),
     speedMps: z.number().nonnegative().default(3),

@@ -15,6 +15,7 @@ import { FakeNotifications } from './fakeNotifications';
 import { FakePickerDialog } from './fakePickerDialog';
 import { FakeSharing } from './fakeSharing';
 import { FakeSystem } from './fakeSystem';
+import { FakeVideo } from './fakeVideo';
 
 export interface FakeServices extends Services {
     audio: FakeAudio;
@@ -32,6 +33,7 @@ export interface FakeServices extends Services {
     notifications: FakeNotifications;
     sharing: FakeSharing;
     system: FakeSystem;
+    video: FakeVideo;
 }
 
 /** `appleAuth` is null because FakeAppleAuth imports React Native, which Node cannot load. */
@@ -54,5 +56,6 @@ export function createFakeServices(): FakeServices {
         notifications: new FakeNotifications(),
         sharing: new FakeSharing(),
         system: new FakeSystem(),
+        video: new FakeVideo(),
     };
 }

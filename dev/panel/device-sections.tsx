@@ -66,6 +66,14 @@ export function PermissionsSection(): ReactElement | null {
                         ]}
                     />
                     <SettingChoice
+                        name="hasPhotoPermission"
+                        label="Camera roll"
+                        options={[
+                            [true, 'Granted'],
+                            [false, 'Denied'],
+                        ]}
+                    />
+                    <SettingChoice
                         name="bluetoothStatus"
                         label="Bluetooth"
                         options={[

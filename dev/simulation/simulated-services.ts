@@ -51,6 +51,7 @@ export function createSimulatedServices(state: DevState, baseClock: ClockService
         services.location.permission = settings.locationPermission;
         services.health.permission = settings.healthPermission;
         services.notifications.permission = settings.notificationPermission;
+        services.video.hasLibraryPermission = settings.hasPhotoPermission;
         services.health.stepCount = settings.stepCount;
         services.heartRate.bluetoothStatus = settings.bluetoothStatus;
         services.heartRate.setInRange(

@@ -15,6 +15,7 @@ import { createNetworkAdapter } from './network/adapter';
 import { createNotificationAdapter } from './notifications/adapter';
 import { createSharingAdapter } from './sharing/adapter';
 import { createSystemAdapter } from './system/adapter';
+import { createVideoAdapter } from './video/adapter';
 
 /** Creating an adapter shows no permission prompt. */
 export function createAdapters(): Services {
@@ -35,5 +36,6 @@ export function createAdapters(): Services {
         notifications: createNotificationAdapter(),
         sharing: createSharingAdapter(),
         system: createSystemAdapter(),
+        video: createVideoAdapter(),
     };
 }

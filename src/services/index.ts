@@ -14,6 +14,7 @@ import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { SystemService } from './system';
+import type { VideoService } from './video';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Services {
@@ -34,4 +35,5 @@ export interface Services {
     notifications: NotificationService;
     sharing: SharingService;
     system: SystemService;
+    video: VideoService;
 }

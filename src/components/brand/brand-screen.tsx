@@ -9,7 +9,7 @@ import { ColorsContext } from '@/theme/colors-context';
 
 import { Screen, type ScreenFrameProps } from '../layout/screen';
 
-function BrandGradient(): ReactElement {
+export function BrandGradient(): ReactElement {
     const gradientId = useId();
 
     return (

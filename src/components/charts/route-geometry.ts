@@ -6,6 +6,7 @@ export type Point = [x: number, y: number];
 
 export interface RouteGeometry {
     path: string;
+    lines: Point[][];
     /** The length of the longest line, in points. */
     maxLineLength: number;
     start: Point;
@@ -21,6 +22,10 @@ function computeLineLength(points: Point[]): number {
                 length + Math.hypot(x - points[index][0], y - points[index][1]),
             0,
         );
+}
+
+function createPath(lines: Point[][]): string {
+    return lines.map((points) => line().digits(1)(points)).join('');
 }
 
 function computeExtent(values: number[]): { center: number; span: number } {
@@ -53,13 +58,42 @@ export function fitRoute(
         x.map((_, index) => projectPoint(x[index], y[index])),
     );
     const points = projectedLines.flat();
-    const createPath = line().digits(1);
 
     return {
-        path: projectedLines.map((linePoints) => createPath(linePoints)).join(''),
+        path: createPath(projectedLines),
+        lines: projectedLines,
         maxLineLength: Math.max(...projectedLines.map(computeLineLength)),
         start: points[0],
         end: points[points.length - 1],
         projectPoint,
     };
+}
+
+/** The first `fraction` of the route's length, and the point at which it ends. */
+export function tracePartialRoute(
+    { lines, path, end }: RouteGeometry,
+    fraction: number,
+): Pick<RouteGeometry, 'path' | 'end'> {
+    let remainingLength =
+        fraction * lines.reduce((sum, points) => sum + computeLineLength(points), 0);
+
+    for (const [lineIndex, points] of lines.entries()) {
+        for (let index = 1; index < points.length; index++) {
+            const [[x0, y0], [x1, y1]] = [points[index - 1], points[index]];
+            const stepLength = Math.hypot(x1 - x0, y1 - y0);
+            if (remainingLength < stepLength) {
+                const stepFraction = remainingLength / stepLength;
+                const head: Point = [x0 + (x1 - x0) * stepFraction, y0 + (y1 - y0) * stepFraction];
+                return {
+                    path: createPath([
+                        ...lines.slice(0, lineIndex),
+                        [...points.slice(0, index), head],
+                    ]),
+                    end: head,
+                };
+            }
+            remainingLength -= stepLength;
+        }
+    }
+    return { path, end };
 }

@@ -4,8 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { blockUser, type Person, reportContent, type ReportTarget } from '@/crud/community';
-import { type ReportReason, reportReasonSchema } from '@/domain/schema';
+import { blockUser, type Person, reportContent } from '@/crud/community';
+import { type ReportReason, reportReasonSchema, type ReportTarget } from '@/domain/schema';
 import { useAccountWrite } from '@/hooks/use-account-write';
 import { useSession } from '@/hooks/use-session';
 import { showToast } from '@/stores/toast';

@@ -1,4 +1,3 @@
-export type { ReportReason } from '@/domain/schema';
 export type { PeopleList } from '@/sync/community';
 
 export { addComment, createCommentsQuery, deleteComment } from './comments';
@@ -11,7 +10,7 @@ export {
 } from './notifications';
 export { createPeopleQuery, createPersonQuery } from './people-queries';
 export { createReactionsQuery, setReaction } from './reactions';
-export { REPORT_REASONS, reportContent, type ReportTarget } from './report-content';
+export { reportContent } from './report-content';
 export { searchPeople } from './search-people';
 export type * from './types';
 export * from './workout-queries';

@@ -12,6 +12,7 @@ import { record, sensor } from './record';
 import { settings } from './settings';
 import { subscription } from './subscription';
 import { verse } from './verse';
+import { video } from './video';
 import { summary, workout } from './workout';
 import { you } from './you';
 
@@ -36,6 +37,7 @@ export const en = {
     tabs,
     units,
     verse,
+    video,
     workout,
     you,
 };

@@ -39,6 +39,7 @@ const MODAL_ROUTE_NAMES = [
     'record',
     'verse',
     'workout/[workoutId]/scripture',
+    'workout/[workoutId]/video',
 ];
 
 function AccountStack(): ReactElement {

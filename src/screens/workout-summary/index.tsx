@@ -1,9 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/buttons/button';
 import { WorkoutNotFound } from '@/components/feedback/not-found';
 import { StackHeader } from '@/components/layout/headers';
 import { Screen } from '@/components/layout/screen';
@@ -15,6 +12,7 @@ import { useDeleteWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts
 
 import { Achievements } from './components/achievements';
 import { CoachNoteCard } from './components/coach-note-card';
+import { SummaryActions } from './components/summary-actions';
 import { SummaryHeading } from './components/summary-heading';
 import { SummaryMenu } from './components/summary-menu';
 import { SummaryRoute } from './components/summary-route';
@@ -32,7 +30,6 @@ function WorkoutSummary({
     workout: Workout;
     onDelete(): void;
 }): ReactElement {
-    const { t } = useTranslation();
     const isPlanWorkout = useIsPlanWorkout(workout);
     const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
@@ -44,16 +41,7 @@ function WorkoutSummary({
                     action={<SummaryMenu workout={workout} onDelete={onDelete} />}
                 />
             }
-            footer={
-                isPlanWorkout && (
-                    <Button
-                        label={t('coaching.scripture.play')}
-                        icon={BookOpen}
-                        variant="secondary"
-                        onPress={() => router.navigate(`/workout/${workout.id}/scripture`)}
-                    />
-                )
-            }
+            footer={<SummaryActions workoutId={workout.id} isPlanWorkout={isPlanWorkout} />}
             onScroll={({ nativeEvent }) =>
                 setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_HEIGHT)
             }

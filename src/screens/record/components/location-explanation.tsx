@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/buttons/button';
+import { PermissionActions } from '@/components/feedback/permission-actions';
 import { StateMessage } from '@/components/feedback/state-message';
 import { StackHeader } from '@/components/layout/headers';
 import { Screen } from '@/components/layout/screen';
@@ -27,17 +27,14 @@ export function LocationExplanation({
             hasRecordingBar={false}
             header={<StackHeader title={t('record.title')} backButton="close" />}
             footer={
-                <>
-                    <Button
-                        label={t('common.openSettings')}
-                        onPress={() =>
-                            permission === 'disabled'
-                                ? system.openLocationSettings()
-                                : system.openAppSettings()
-                        }
-                    />
-                    <Button label={t('common.notNow')} variant="secondary" onPress={onDismiss} />
-                </>
+                <PermissionActions
+                    onOpenSettings={() =>
+                        permission === 'disabled'
+                            ? system.openLocationSettings()
+                            : system.openAppSettings()
+                    }
+                    onDismiss={onDismiss}
+                />
             }
         >
             <StateMessage

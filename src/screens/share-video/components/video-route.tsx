@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Path, Svg } from 'react-native-svg';
+
+import { fitRoute, tracePartialRoute } from '@/components/charts/route-geometry';
+import type { NormalizedRoute } from '@/domain/schema';
+import { useColors } from '@/theme/colors-context';
+
+interface VideoRouteProps {
+    lines: NormalizedRoute;
+    size: { width: number; height: number };
+    /** The share of the route that is drawn. */
+    fraction: number;
+}
+
+export function VideoRoute({ lines, size, fraction }: VideoRouteProps): ReactElement {
+    const colors = useColors();
+    const geometry = fitRoute(lines, size, 10);
+    const { path, end } = tracePartialRoute(geometry, fraction);
+
+    return (
+        <Svg {...size}>
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+                <Path d={geometry.path} stroke={colors.text} strokeOpacity={0.22} strokeWidth={3} />
+                <Path d={path} stroke={colors.accent} strokeOpacity={0.18} strokeWidth={12} />
+                <Path d={path} stroke={colors.accent} strokeWidth={4} />
+            </G>
+            <Circle
+                cx={geometry.start[0]}
+                cy={geometry.start[1]}
+                r={6}
+                fill={colors.background}
+                stroke={colors.text}
+                strokeWidth={3}
+            />
+            <Circle cx={end[0]} cy={end[1]} r={6.5} fill={colors.text} />
+        </Svg>
+    );
+}
