@@ -171,7 +171,11 @@ describe("a friend's workout", () => {
     });
 
     test('is reported with its text although a block follows', async () => {
-        reportContent(device.account, { type: 'workout', workoutId }, 'spam');
+        reportContent(
+            device.account,
+            { type: 'workout', workoutId, userId: friend.session.userId },
+            'spam',
+        );
         blockUser(device.account, friend.session.userId);
         const [{ reportId }] = device.account.outbox.listPayloads(communityWriteOperation);
         await device.waitUntilSynced();
