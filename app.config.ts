@@ -16,6 +16,8 @@ const config: ExpoConfig = {
     icon: './assets/images/icon.png',
     ios: {
         bundleIdentifier: APPLICATION_ID,
+        // Signs the watch target.
+        appleTeamId: process.env.APPLE_TEAM_ID,
         supportsTablet: false,
         usesAppleSignIn: true,
         config: { usesNonExemptEncryption: false },
@@ -94,11 +96,22 @@ const config: ExpoConfig = {
                 enableBackgroundPlayback: false,
             },
         ],
+        [
+            'expo-image-picker',
+            {
+                photosPermission:
+                    'Unweary adds the photos you choose to your workouts and profile.',
+                cameraPermission: false,
+                microphonePermission: false,
+            },
+        ],
         '@react-native-community/datetimepicker',
         // Mods run in reverse order, so this one runs after that of expo-notifications.
         './plugins/without-push-entitlement',
         ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#FFC53D' }],
         './plugins/without-background-fetch',
+        '@bacons/apple-targets',
+        './plugins/with-early-watch-embedding',
     ],
 };
 

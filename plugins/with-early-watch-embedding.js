@@ -1,0 +1,39 @@
+const { writeFileSync } = require('node:fs');
+
+const { XcodeProject } = require('@bacons/xcode');
+const { build } = require('@bacons/xcode/json');
+const { IOSConfig, withFinalizedMod } = require('expo/config-plugins');
+
+const EMBED_PHASE_NAME = 'Embed Watch Content';
+
+function moveEmbedPhaseAfterResources(phases) {
+    const embedIndex = phases.findIndex(({ props }) => props.name === EMBED_PHASE_NAME);
+    if (embedIndex === -1) return;
+
+    const [embedPhase] = phases.splice(embedIndex, 1);
+    const resourcesIndex = phases.findIndex(({ props }) => props.isa === 'PBXResourcesBuildPhase');
+    phases.splice(resourcesIndex + 1, 0, embedPhase);
+}
+
+/**
+ * @bacons/apple-targets embeds the watch app after the script phases. Xcode reports a dependency
+ * cycle if one of those reads the app's Info.plist, as that of expo-dev-launcher does. The phase is
+ * created after the `xcodeproj` mods, so only a finalized mod can move it.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withEarlyWatchEmbedding = (config) =>
+    withFinalizedMod(config, [
+        'ios',
+        (modConfig) => {
+            const projectPath = IOSConfig.Paths.getPBXProjectPath(modConfig.modRequest.projectRoot);
+            const project = XcodeProject.open(projectPath);
+            for (const target of project.rootObject.props.targets) {
+                moveEmbedPhaseAfterResources(target.props.buildPhases);
+            }
+            writeFileSync(projectPath, build(project.toJSON()));
+            return modConfig;
+        },
+    ]);
+
+module.exports = withEarlyWatchEmbedding;
