@@ -36,6 +36,10 @@ const config: ExpoConfig = {
             // expo-task-manager delivers locations through a persisted job, which requires it.
             'android.permission.RECEIVE_BOOT_COMPLETED',
             'android.permission.health.READ_STEPS',
+            'android.permission.health.WRITE_DISTANCE',
+            'android.permission.health.WRITE_EXERCISE',
+            'android.permission.health.WRITE_EXERCISE_ROUTE',
+            'android.permission.health.WRITE_HEART_RATE',
         ],
         // The project template declares these, and the app does not use them.
         blockedPermissions: [
@@ -83,7 +87,8 @@ const config: ExpoConfig = {
             {
                 background: false,
                 NSHealthShareUsageDescription: 'Unweary reads your steps to show today’s total.',
-                NSHealthUpdateUsageDescription: false,
+                NSHealthUpdateUsageDescription:
+                    'Unweary adds your workouts to Health if health sync is on.',
             },
         ],
         'react-native-health-connect',
