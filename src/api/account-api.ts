@@ -23,8 +23,11 @@ export class AccountApi {
     }
 
     /** Rejects only with `ApiError`. */
-    sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
-        return this.client.sendRequest(REQUEST_TIMEOUT_MS, async () => {
+    sendRequest<Result>(
+        request: () => Promise<Result>,
+        timeoutMs: number = REQUEST_TIMEOUT_MS,
+    ): Promise<Result> {
+        return this.client.sendRequest(timeoutMs, async () => {
             await this.client.auth.authStateReady();
             // The functions SDK would send the request without a token if the refresh failed.
             await this.requireUser().getIdToken();
@@ -43,14 +46,17 @@ export class AccountApi {
      * Every write is a transaction, because the SDK queues a plain write while offline and replays
      * it at an arbitrary later time.
      */
-    async runTransaction<Result>(updateDocuments: TransactionCallback<Result>): Promise<Result> {
+    async runTransaction<Result>(
+        updateDocuments: TransactionCallback<Result>,
+        timeoutMs: number = REQUEST_TIMEOUT_MS,
+    ): Promise<Result> {
         try {
-            return await this.attemptTransaction(updateDocuments);
+            return await this.attemptTransaction(updateDocuments, timeoutMs);
         } catch (error) {
             if (!isRefusal(error)) throw error;
             // Rules run before preconditions, so a document that is created or deleted between
             // the reads and the commit causes a denial. A second attempt reads the new state.
-            return this.attemptTransaction(updateDocuments);
+            return this.attemptTransaction(updateDocuments, timeoutMs);
         }
     }
 
@@ -68,6 +74,7 @@ export class AccountApi {
     /** The outbox owns retries, so the SDK makes none. */
     private attemptTransaction<Result>(
         updateDocuments: TransactionCallback<Result>,
+        timeoutMs: number,
     ): Promise<Result> {
         const updateAsUser: TransactionCallback<Result> = async (transaction) => {
             const result = await updateDocuments(transaction);
@@ -75,8 +82,9 @@ export class AccountApi {
             this.requireUser();
             return result;
         };
-        return this.sendRequest(() =>
-            runTransaction(this.firestore, updateAsUser, { maxAttempts: 1 }),
+        return this.sendRequest(
+            () => runTransaction(this.firestore, updateAsUser, { maxAttempts: 1 }),
+            timeoutMs,
         );
     }
 
