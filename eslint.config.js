@@ -24,6 +24,24 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
     message: 'A layer cannot import an earlier layer; see docs/architecture.md.',
 }));
 
+/** src/widgets is in the layer of src/services, and also reads the theme's constants. */
+const widgetZones = [
+    {
+        target: './src/widgets',
+        from: './src',
+        except: [
+            './widgets',
+            './services',
+            './locale',
+            './domain',
+            './theme/colors.ts',
+            './theme/typography.ts',
+        ],
+        message: 'Widgets receive their data as arguments; see docs/widgets.md.',
+    },
+    { target: './src/domain', from: './src/widgets' },
+];
+
 const devZone = {
     target: ['./src', './functions/src', './modules', './index.ts'],
     from: ['./dev', './tests'],
@@ -48,7 +66,10 @@ module.exports = defineConfig([
                 { allowExpressions: true },
             ],
             '@typescript-eslint/no-explicit-any': 'error',
-            'import/no-restricted-paths': ['error', { zones: [...layerZones, devZone] }],
+            'import/no-restricted-paths': [
+                'error',
+                { zones: [...layerZones, ...widgetZones, devZone] },
+            ],
         },
     },
     {

@@ -1,0 +1,184 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AccountContext } from '@/crud/account-context';
+import { getActivePlan, PLAN_FORMATS } from '@/crud/plan';
+import { createDefaultSettings, getSettings } from '@/crud/settings';
+import { getEntitlement, hasActiveEntitlement } from '@/crud/subscription';
+import { listLatestWorkouts, listWorkoutSummaries } from '@/crud/workout';
+import {
+    addDays,
+    getLocalDate,
+    getWeekStartDate,
+    type LocalDate,
+    resolveLocalTimeMs,
+} from '@/domain/dates';
+import type { Services } from '@/services';
+import { getToday } from '@/services/clock';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import type { WidgetService } from '@/services/widgets';
+import { entitlementFormat, settingsFormat, workoutFormat } from '@/storage/formats';
+import type { StoredFormat } from '@/storage/typed-storage';
+import {
+    type StepReading,
+    stepReadingSchema,
+    type WidgetAccountData,
+} from '@/widgets/account-data';
+import { WIDGET_KINDS, type WidgetKind, type WidgetTimeline } from '@/widgets/content';
+import { buildTimeline, TIMELINE_DAY_COUNT } from '@/widgets/timeline';
+
+import type { AppState } from './app-runtime';
+
+/** Stored because a background process cannot always read the health store. */
+const stepReadingFormat: StoredFormat<StepReading> = {
+    name: 'stepReading',
+    version: 1,
+    schema: stepReadingSchema,
+};
+
+const INPUT_FORMATS = [
+    workoutFormat,
+    entitlementFormat,
+    settingsFormat,
+    stepReadingFormat,
+    ...PLAN_FORMATS,
+];
+
+interface WidgetDependencies {
+    widgets: WidgetService;
+    services: Pick<Services, 'clock' | 'health' | 'system'>;
+    store: StoreApi<AppState>;
+}
+
+/** The number of stored values that it reads does not depend on the length of the history. */
+export function readWidgetAccountData(
+    account: AccountContext,
+    today: LocalDate,
+): WidgetAccountData {
+    const { units, firstWeekday } = getSettings(account) ?? createDefaultSettings();
+    return {
+        units,
+        firstWeekday,
+        entitlement: getEntitlement(account),
+        isEntitled: hasActiveEntitlement(account),
+        activePlan: getActivePlan(account),
+        recentWorkouts: listWorkoutSummaries(account, {
+            startDate: getWeekStartDate(today, firstWeekday),
+            endDate: addDays(today, TIMELINE_DAY_COUNT),
+        }),
+        latestWorkout: listLatestWorkouts(account, 1).at(0) ?? null,
+        healthStoreName: account.services.health.storeName,
+        stepReading: account.storage.tryReadValue(stepReadingFormat),
+    };
+}
+
+async function readSteps({ clock, health }: WidgetDependencies['services']): Promise<StepReading> {
+    const permission = await health.getStepPermission();
+    if (permission === 'unavailable') return { status: 'unavailable' };
+    if (permission !== 'granted') return { status: 'unauthorized' };
+
+    const readAtMs = clock.getWallTimeMs();
+    const utcOffsetMin = clock.getUtcOffsetMin(readAtMs);
+    const midnightMs = resolveLocalTimeMs(getLocalDate(readAtMs, utcOffsetMin), 0, clock);
+    const stepCount = await health.getStepCount(midnightMs, readAtMs);
+    return { status: 'counted', stepCount, readAtMs, utcOffsetMin };
+}
+
+function serializeWidget(timeline: WidgetTimeline, kind: WidgetKind): string {
+    return JSON.stringify(timeline.map((entry) => [entry.startMs, entry[kind]]));
+}
+
+/**
+ * Publishes the timeline when its inputs change. Listeners only queue the work, so one batch of
+ * writes causes one update, and a failure cannot reach the writer.
+ */
+export function startWidgets({ widgets, services, store }: WidgetDependencies): Unsubscribe {
+    const { clock, system } = services;
+    let lastUpdate = Promise.resolve();
+    let isUpdateQueued = false;
+    let isStopped = false;
+    let cache: { inputJson: string; timeline: WidgetTimeline } | null = null;
+    let publishedTimeline: WidgetTimeline = [];
+
+    function getTimeline(): WidgetTimeline {
+        const { session } = store.getState();
+        const today = getToday(clock);
+        const account = session && readWidgetAccountData(session, today);
+        const inputJson = JSON.stringify([
+            today,
+            clock.getUtcOffsetMin(clock.getWallTimeMs()),
+            account,
+        ]);
+        if (cache?.inputJson !== inputJson) {
+            cache = { inputJson, timeline: buildTimeline({ today, timeZone: clock, account }) };
+        }
+        return cache.timeline;
+    }
+
+    async function publishChanges(): Promise<void> {
+        isUpdateQueued = false;
+        if (isStopped) return;
+        const timeline = getTimeline();
+        if (timeline === publishedTimeline) return;
+
+        // iOS limits the reloads of each widget in the background.
+        const changedKinds = WIDGET_KINDS.filter(
+            (kind) => serializeWidget(timeline, kind) !== serializeWidget(publishedTimeline, kind),
+        );
+        // After a failure the widgets' contents are unknown, so the next update publishes all.
+        publishedTimeline = [];
+        if (changedKinds.length > 0) await widgets.publishTimeline(timeline, changedKinds);
+        publishedTimeline = timeline;
+    }
+
+    function queueUpdate(): void {
+        if (isUpdateQueued) return;
+        isUpdateQueued = true;
+        lastUpdate = lastUpdate
+            .then(publishChanges)
+            .catch((error: unknown) => console.warn('publishTimeline failed', error));
+    }
+
+    async function refreshWidgets(): Promise<void> {
+        // Queued first, so that the other widgets do not wait for the health store.
+        queueUpdate();
+        const { session } = store.getState();
+        if (!session) return;
+        try {
+            const reading = await readSteps(services);
+            if (isStopped || store.getState().session !== session) return;
+            session.storage.writeValue(stepReadingFormat, reading);
+        } catch {
+            // The stored reading remains. HealthKit rejects reads while the phone is locked, and
+            // Health Connect rejects background reads without a separate permission.
+        }
+    }
+
+    function watchInputs(): Unsubscribe | undefined {
+        return store.getState().session?.storage.watchChanges((formatName) => {
+            if (INPUT_FORMATS.some(({ name }) => name === formatName)) queueUpdate();
+        });
+    }
+
+    let unwatchInputs = watchInputs();
+    void refreshWidgets();
+
+    return combineSubscriptions(
+        system.watchForeground(() => void refreshWidgets()),
+        system.watchBackground(() => void refreshWidgets()),
+        widgets.registerBackgroundRefresh(async () => {
+            await refreshWidgets();
+            await lastUpdate;
+            return getTimeline();
+        }),
+        store.subscribe(({ session }, previous) => {
+            if (session === previous.session) return;
+            unwatchInputs?.();
+            unwatchInputs = watchInputs();
+            void refreshWidgets();
+        }),
+        () => {
+            isStopped = true;
+            unwatchInputs?.();
+        },
+    );
+}
