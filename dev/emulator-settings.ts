@@ -6,6 +6,7 @@ export interface EmulatorPorts {
     authPort: number;
     firestorePort: number;
     functionsPort: number;
+    stravaPort: number;
 }
 
 export interface EmulatorAddress extends EmulatorPorts {
@@ -24,6 +25,7 @@ export const DEFAULT_EMULATOR_PORTS: EmulatorPorts = {
     authPort: firebaseConfig.emulators.auth.port,
     firestorePort: firebaseConfig.emulators.firestore.port,
     functionsPort: firebaseConfig.emulators.functions.port,
+    stravaPort: 9310,
 };
 
 export function createEmulatorSettings(emulators: EmulatorAddress): EmulatorSettings {

@@ -1,21 +1,38 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
 import { type CallableFunction, HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { type CallableName, type CallableRequest, callableRequestSchemas } from '@/domain/schema';
 
+import { isDeletedUser } from './account-deletion/marker';
+import type { SecretOptions } from './dependencies';
+
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
-/** Calls `handleRequest` only for a signed-in user and a request that is valid for `name`. */
-export function createCallable<Name extends CallableName>(
+/** Calls `handleRequest` only for a signed-in, undeleted user and a request that is valid for `name`. */
+type CallableFactory = <Name extends CallableName>(
     name: Name,
-    handleRequest: (userId: string, request: CallableRequest<Name>) => Promise<unknown>,
-): Callable {
-    return onCall<unknown>(async ({ auth, data }) => {
-        if (!auth) throw new HttpsError('unauthenticated', `${name} requires an ID token`);
-        const result = callableRequestSchemas[name].safeParse(data);
-        if (!result.success) {
-            throw new HttpsError('invalid-argument', z.prettifyError(result.error));
-        }
-        return handleRequest(auth.uid, result.data as CallableRequest<Name>);
-    });
+    handleRequest: (
+        userId: string,
+        request: CallableRequest<Name>,
+        idToken: DecodedIdToken,
+    ) => Promise<unknown>,
+    options?: SecretOptions,
+) => Callable;
+
+export function createCallableFactory(firestore: Firestore): CallableFactory {
+    return (name, handleRequest, options = {}) =>
+        onCall<unknown>(options, async ({ auth, data }) => {
+            if (!auth) throw new HttpsError('unauthenticated', `${name} requires an ID token`);
+            const result = callableRequestSchemas[name].safeParse(data);
+            if (!result.success) {
+                throw new HttpsError('invalid-argument', z.prettifyError(result.error));
+            }
+            // A client repeats deleteAccount if the first response is lost.
+            if (name !== 'deleteAccount' && (await isDeletedUser(firestore, auth.uid))) {
+                throw new HttpsError('permission-denied', `the caller of ${name} is deleted`);
+            }
+            return handleRequest(auth.uid, result.data as CallableRequest<typeof name>, auth.token);
+        });
 }

@@ -1,5 +1,8 @@
+import { type HttpsFunction, onRequest } from 'firebase-functions/https';
+
 import type { CallableName } from '@/domain/schema';
 
+import { deleteAccount } from './account-deletion/delete-account';
 import { requestCoachNote } from './coach/request-coach-note';
 import { blockUser, unblockUser } from './community/blocks';
 import {
@@ -11,13 +14,21 @@ import {
 import { deleteComment, handleCommentWrite, handleReactionWrite } from './community/interactions';
 import { markNotificationsRead } from './community/notifications';
 import { reportContent } from './community/reports';
-import { type Callable, createCallable } from './create-callable';
+import { type Callable, createCallableFactory } from './create-callable';
 import { createTrigger, type Trigger } from './create-trigger';
-import type { FunctionDependencies } from './dependencies';
+import type { FunctionDependencies, SecretOptions } from './dependencies';
 import { createPlan } from './plans/create-plan';
 import { editPlan } from './plans/edit-plan';
 import { endPlan } from './plans/end-plan';
+import {
+    completeStravaAuthorization,
+    disconnectStrava,
+    startStravaAuthorization,
+} from './strava/authorization';
+import { uploadToStrava } from './strava/request-upload';
+import { handleWebhookRequest } from './strava/webhook';
 import { verifyPurchase } from './subscriptions/verify-purchase';
+import { createTaskFunction, type TaskFunction } from './tasks/create-task-function';
 import { deleteWorkout } from './workouts/delete-workout';
 import { handleWorkoutWrite } from './workouts/handle-workout-write';
 
@@ -26,10 +37,16 @@ interface Functions extends Record<CallableName, Callable> {
     handleFollowWrite: Trigger;
     handleReactionWrite: Trigger;
     handleCommentWrite: Trigger;
+    receiveStravaEvent: HttpsFunction;
+    runTask: TaskFunction;
 }
 
-/** The functions that both entry points export. */
-export function createFunctions(dependencies: FunctionDependencies): Functions {
+/** The functions that both entry points export. `getStravaSettings` requires `stravaOptions`. */
+export function createFunctions(
+    dependencies: FunctionDependencies,
+    stravaOptions: SecretOptions = {},
+): Functions {
+    const createCallable = createCallableFactory(dependencies.firestore);
     return {
         deleteWorkout: createCallable('deleteWorkout', (userId, { workoutId }) =>
             deleteWorkout(dependencies, userId, workoutId),
@@ -73,6 +90,32 @@ export function createFunctions(dependencies: FunctionDependencies): Functions {
         reportContent: createCallable('reportContent', (userId, request) =>
             reportContent(dependencies, userId, request),
         ),
+        startStravaAuthorization: createCallable(
+            'startStravaAuthorization',
+            (userId) => startStravaAuthorization(dependencies, userId),
+            stravaOptions,
+        ),
+        completeStravaAuthorization: createCallable(
+            'completeStravaAuthorization',
+            (userId, request) => completeStravaAuthorization(dependencies, userId, request),
+            stravaOptions,
+        ),
+        disconnectStrava: createCallable(
+            'disconnectStrava',
+            (userId) => disconnectStrava(dependencies, userId),
+            stravaOptions,
+        ),
+        uploadToStrava: createCallable('uploadToStrava', (userId, request) =>
+            uploadToStrava(dependencies, userId, request),
+        ),
+        deleteAccount: createCallable('deleteAccount', (userId, _request, idToken) =>
+            deleteAccount(dependencies, userId, idToken.auth_time),
+        ),
+        receiveStravaEvent: onRequest(stravaOptions, async (request, response) => {
+            const { status, body } = await handleWebhookRequest(dependencies, request);
+            response.status(status).json(body);
+        }),
+        runTask: createTaskFunction(dependencies, stravaOptions),
         handleWorkoutWrite: createTrigger('workouts/{workoutId}', (change) =>
             handleWorkoutWrite(dependencies, change),
         ),

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -10,11 +11,17 @@ import { createNoteWriter } from './coach';
 import { readLanguageModelSettings } from './coach-parameters';
 import { createFunctions } from './create-functions';
 import type { FunctionDependencies } from './dependencies';
+import { readStravaSettings, stravaClientSecret } from './strava/parameters';
 import { expireEntitlements } from './subscriptions/expire-entitlements';
+import { createTaskEnqueuer } from './tasks/enqueue-task';
 
+const app = initializeApp();
 const dependencies: FunctionDependencies = {
-    firestore: getFirestore(initializeApp()),
+    firestore: getFirestore(app),
+    auth: getAuth(app),
     getNowMs: Date.now,
+    enqueueTask: createTaskEnqueuer(app),
+    getStravaSettings: readStravaSettings,
     verifyTransaction: (signedTransaction) =>
         verifyAppStoreTransaction(readAppStoreSettings(), signedTransaction),
     writeCoachNote: (input) => createNoteWriter(readLanguageModelSettings())(input),
@@ -35,11 +42,18 @@ export const {
     blockUser,
     unblockUser,
     reportContent,
+    startStravaAuthorization,
+    completeStravaAuthorization,
+    disconnectStrava,
+    uploadToStrava,
+    deleteAccount,
+    receiveStravaEvent,
+    runTask,
     handleWorkoutWrite,
     handleFollowWrite,
     handleReactionWrite,
     handleCommentWrite,
-} = createFunctions(dependencies);
+} = createFunctions(dependencies, { secrets: [stravaClientSecret] });
 
 export const receiveAppStoreNotification = onRequest(async ({ body }, response) => {
     response.sendStatus(await handleNotification(dependencies, readAppStoreSettings(), body));

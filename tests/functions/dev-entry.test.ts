@@ -1,12 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { createFakeReceipt } from '../../dev/functions/fake-receipt';
-import { createServerWorkout, readServerDocument, writeServerDocument } from '../support/server';
+import { createServerWorkout, writeServerDocument } from '../support/server';
 import { createCaller } from './environment';
+import { waitForDocument } from './wait-for-document';
 
 const DAY_MS = 86_400_000;
-const POLL_INTERVAL_MS = 200;
-const TRIGGER_TIMEOUT_MS = 90_000;
 const NOW_MS = Date.now();
 
 let caller;
@@ -22,16 +19,6 @@ async function sendFakeReceipt(overrides = {}) {
     });
     const { data } = await caller.callFunction('verifyPurchase', { signedTransaction });
     return data;
-}
-
-async function waitForDocument(path, predicate = (fields) => fields !== null) {
-    const deadlineMs = Date.now() + TRIGGER_TIMEOUT_MS;
-    while (Date.now() < deadlineMs) {
-        const fields = await readServerDocument(path);
-        if (predicate(fields)) return fields;
-        await setTimeout(POLL_INTERVAL_MS);
-    }
-    throw new Error(`${path} does not satisfy predicate after ${TRIGGER_TIMEOUT_MS} ms`);
 }
 
 beforeEach(async () => {

@@ -99,6 +99,9 @@ export const ACCESS_TABLE = [
         access: { get: OWNER, create: OWNER, update: OWNER },
     },
     { path: 'accounts/owner', fields: SERVER_DOCUMENT, access: { get: OWNER } },
+    { path: 'stravaTokens/owner', fields: SERVER_DOCUMENT, access: {} },
+    { path: 'stravaStates/owner', fields: SERVER_DOCUMENT, access: {} },
+    { path: 'deletedUsers/marker-1', fields: SERVER_DOCUMENT, access: {} },
     { path: 'purchases/1000', fields: SERVER_DOCUMENT, access: {} },
     { path: 'contentReports/owner_report-1', fields: SERVER_DOCUMENT, access: {} },
     {

@@ -110,6 +110,9 @@ describe('settings/{userId}', () => {
         { maxHr: 119 },
         { maxHr: 231 },
         { maxHr: 180.5 },
+        { stravaAutoSync: 'yes' },
+        { healthSync: null },
+        { stravaLinked: true },
         { routePrivacySeed: -1 },
         { routePrivacySeed: 4_294_967_296 },
         { updatedAt: Timestamp.fromMillis(0) },
@@ -133,6 +136,8 @@ describe('settings/{userId}', () => {
             defaultVisibility: 'followers',
             firstWeekday: 0,
             maxHr: 230,
+            stravaAutoSync: true,
+            healthSync: false,
         });
 
         expect(await getOutcome(updateDoc(getRefAs('owner'), patch))).toBe('allowed');

@@ -44,6 +44,7 @@ describe('workouts/{workoutId}', () => {
         ['normalizedRoute', []],
         ['normalizedRoute', Array(100).fill({ x: [0, 1], y: [0, 1] })],
         ['planWorkoutId', 'p'.repeat(128)],
+        ['stravaActivityId', null],
     ])('allows a %s at the limit of workoutSchema (%#)', async (key, value) => {
         const workout = createWorkoutDocument({ [key]: value });
 
@@ -78,6 +79,8 @@ describe('workouts/{workoutId}', () => {
         ['planWorkoutId', 'plan-1/000'],
         ['healthSynced', 'yes'],
         ['stravaStatus', 'done'],
+        ['stravaStatus', 'pending'],
+        ['stravaActivityId', 1],
         ['createdAt', null],
         ['updatedAt', Timestamp.fromMillis(0)],
         ['schemaVersion', 2],
@@ -114,7 +117,7 @@ describe('workouts/{workoutId}', () => {
     });
 
     test('allows an update of a workout with fields that the server wrote', async () => {
-        await seedWorkout({ stravaStatus: 'done', reactionCount: 3 });
+        await seedWorkout({ stravaStatus: 'done', stravaActivityId: 1, reactionCount: 3 });
         const patch = createPatch({ title: 'Hills' });
 
         expect(await getOutcome(updateDoc(getRefAs('owner'), patch))).toBe('allowed');
@@ -124,6 +127,8 @@ describe('workouts/{workoutId}', () => {
         { userId: 'stranger' },
         { distanceM: 42_195 },
         { stravaStatus: 'done' },
+        { stravaStatus: 'pending' },
+        { stravaActivityId: 1 },
         { reactionCount: 10 },
         { commentCount: 1 },
         { title: '' },

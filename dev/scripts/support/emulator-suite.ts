@@ -3,7 +3,9 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import firebaseConfig from '../../../firebase.dev.json';
+import { createEmulatorEnvironment } from '../../emulator-environment';
 import { type EmulatorAddress, LOOPBACK_HOST, PROJECT_ID } from '../../emulator-settings';
+import { startFakeStrava } from '../../strava/server';
 import { bundleDevFunctions } from './functions-bundle';
 import { findFreePort } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
@@ -73,7 +75,18 @@ async function readDebugLogEnd(instanceDirectory: string): Promise<string> {
     return text.split('\n').slice(-DEBUG_LOG_LINE_COUNT).join('\n');
 }
 
-/** Resolves when the Auth, Firestore and Functions emulators accept requests at `address`. */
+async function startStravaServer({
+    host,
+    stravaPort,
+    functionsPort,
+}: EmulatorAddress): Promise<void> {
+    const functionsUrl = `http://${LOOPBACK_HOST}:${functionsPort}/${PROJECT_ID}/us-central1`;
+    const webhookUrl = `${functionsUrl}/receiveStravaEvent`;
+    const server = await startFakeStrava({ host, port: stravaPort, webhookUrl });
+    registerCleanup(server.close);
+}
+
+/** Resolves when the Firebase emulators and the fake Strava server accept requests at `address`. */
 export async function startEmulators(
     address: EmulatorAddress,
     options: EmulatorOptions = {},
@@ -82,6 +95,7 @@ export async function startEmulators(
 
     console.log('Starting the Firebase emulators...');
     await bundleDevFunctions(options.shouldWatchFunctions ?? false);
+    await startStravaServer(address);
     const configPath = await writeInstanceConfig(address);
     // The CLI writes logs to its working directory and a locator file for PROJECT_ID to TMPDIR.
     const instanceDirectory = createTemporaryDirectory();
@@ -100,6 +114,7 @@ export async function startEmulators(
             // Keeps the terminal's SIGINT from the CLI, which skips its shutdown on a second one.
             detached: true,
             env: {
+                ...createEmulatorEnvironment(address),
                 TMPDIR: instanceDirectory,
                 FUNCTIONS_DISCOVERY_TIMEOUT: '60',
                 METADATA_SERVER_DETECTION: 'none',

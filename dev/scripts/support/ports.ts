@@ -23,6 +23,7 @@ export async function findFreeEmulatorPorts(): Promise<EmulatorPorts> {
         authPort: await findFreePort(),
         firestorePort: await findFreePort(),
         functionsPort: await findFreePort(),
+        stravaPort: await findFreePort(),
     };
 }
 

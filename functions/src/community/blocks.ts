@@ -2,6 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { BlockedUser, CallableRequest } from '@/domain/schema';
 
+import { getDeletionMarkerRef } from '../account-deletion/marker';
 import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteInteractions } from './interactions';
@@ -19,10 +20,13 @@ export async function blockUser(
     }
 
     await firestore.runTransaction(async (transaction) => {
-        const block = await transaction.get(getBlockedUsersRef(firestore, blockerId).doc(userId));
+        const [block, deletionMarker] = await transaction.getAll(
+            getBlockedUsersRef(firestore, blockerId).doc(userId),
+            getDeletionMarkerRef(firestore, userId),
+        );
         transaction.delete(getFollowRef(firestore, blockerId, userId));
         transaction.delete(getFollowRef(firestore, userId, blockerId));
-        if (block.exists) return;
+        if (block.exists || deletionMarker.exists) return;
         const blockedUser: BlockedUser = { userId, createdAt: getNowMs() };
         transaction.create(block.ref, createDocument(blockedUser));
     });

@@ -4,5 +4,6 @@ export * from './entitlement';
 export * from './plan';
 export * from './plan-records';
 export * from './remote';
+export * from './strava';
 export * from './user';
 export * from './workout';

@@ -6,6 +6,7 @@ import { planEditSchema, planIdSchema } from './plan-records';
 import { recordIdSchema } from './workout';
 
 const MAX_SIGNED_TRANSACTION_LENGTH = 32_768;
+const MAX_REDIRECT_URL_LENGTH = 2048;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 /** The `schemaVersion` field of every Firestore document and callable request. */
@@ -57,6 +58,17 @@ export const callableRequestSchemas = {
         target: reportTargetSchema,
         reason: reportReasonSchema,
     }),
+    startStravaAuthorization: versionedSchema,
+    /** Fails with `permission-denied` unless `state` is the caller's latest, unused and unexpired. */
+    completeStravaAuthorization: versionedSchema.extend({
+        redirectUrl: z.url().max(MAX_REDIRECT_URL_LENGTH),
+    }),
+    /** Fails with `unavailable`, and keeps the link, if Strava does not confirm the revocation. */
+    disconnectStrava: versionedSchema,
+    /** Fails with `unavailable` before the workout's upload, and `failed-precondition` if unlinked. */
+    uploadToStrava: versionedSchema.extend({ workoutId: recordIdSchema }),
+    /** Fails with `failed-precondition` unless the caller signed in during the last 5 minutes. */
+    deleteAccount: versionedSchema,
 };
 
 /** A Firestore timestamp. Epoch milliseconds would lose its microseconds. */

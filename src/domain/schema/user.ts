@@ -31,11 +31,17 @@ export const settingsSchema = z.object({
     firstWeekday: z.literal([0, 1, 6]),
     /** `null` until the user enters a value. */
     maxHr: z.int().min(MAX_HR_RANGE.min).max(MAX_HR_RANGE.max).nullable(),
+    stravaAutoSync: z.boolean().default(false),
+    healthSync: z.boolean().default(true),
     /** Secret unsigned 32-bit integer that shifts the hidden circles of `normalizedRoute`. */
     routePrivacySeed: z.uint32(),
 });
 
-export const settingsPatchSchema = settingsSchema.omit({ routePrivacySeed: true }).partial();
+/** Has no defaults, which `partial` would keep and each patch would then write. */
+export const settingsPatchSchema = settingsSchema
+    .omit({ routePrivacySeed: true })
+    .extend({ stravaAutoSync: z.boolean(), healthSync: z.boolean() })
+    .partial();
 
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;

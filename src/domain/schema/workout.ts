@@ -61,6 +61,8 @@ export const workoutSchema = z.object({
     planWorkoutId: recordIdSchema.nullable(),
     healthSynced: z.boolean(),
     stravaStatus: z.enum(['none', 'pending', 'done', 'failed']),
+    /** The server sets it with the `stravaStatus` `done`. */
+    stravaActivityId: z.int().positive().nullish(),
     /** Only the server changes the counts. An upload omits them or sets them to 0. */
     reactionCount: z.int().nonnegative().default(0),
     commentCount: z.int().nonnegative().default(0),
