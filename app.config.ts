@@ -5,6 +5,7 @@ const ICON_BACKGROUND_COLOR = '#0A0A0A';
 
 const LOCATION_USAGE =
     'Unweary uses your location to measure distance and pace and to draw your route while you record a workout.';
+const PHOTOS_USAGE = 'Unweary adds the photos you choose to your workouts and profile.';
 
 const config: ExpoConfig = {
     name: 'Unweary',
@@ -41,10 +42,10 @@ const config: ExpoConfig = {
             'android.permission.health.WRITE_EXERCISE_ROUTE',
             'android.permission.health.WRITE_HEART_RATE',
         ],
-        // The project template declares these, and the app does not use them.
+        // The project template and libraries declare these, and the app does not use them.
         blockedPermissions: [
             'android.permission.READ_EXTERNAL_STORAGE',
-            'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
             'android.permission.SYSTEM_ALERT_WINDOW',
         ],
     },
@@ -104,10 +105,17 @@ const config: ExpoConfig = {
         [
             'expo-image-picker',
             {
-                photosPermission:
-                    'Unweary adds the photos you choose to your workouts and profile.',
+                photosPermission: PHOTOS_USAGE,
                 cameraPermission: false,
                 microphonePermission: false,
+            },
+        ],
+        [
+            'expo-media-library',
+            {
+                photosPermission: PHOTOS_USAGE,
+                savePhotosPermission: 'Unweary saves your workout videos to the camera roll.',
+                granularPermissions: [],
             },
         ],
         '@react-native-community/datetimepicker',

@@ -1,4 +1,4 @@
-// Checks the watch target in the project directory of the first argument, after `expo prebuild`.
+// Checks the watch app and the widgets after `expo prebuild`. The argument is the project directory.
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -7,6 +7,7 @@ import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/x
 import plist from '@expo/plist';
 import { z } from 'zod';
 
+import widgetNames from '../../src/widgets/names.json';
 import { runScript } from './support/script';
 
 const usageDescriptionSchema = z.string().includes('Unweary');
@@ -76,6 +77,23 @@ function checkConfigurations(watchTarget: PBXNativeTarget, iosDirectory: string)
     }
 }
 
+function checkWidgets(project: XcodeProject, projectDirectory: string): void {
+    const readText = (filePath: string): string =>
+        readFileSync(path.join(projectDirectory, filePath), 'utf8');
+    const iosBundle = readText('ios/ExpoWidgetsTarget/index.swift');
+    const androidManifest = readText('android/app/src/main/AndroidManifest.xml');
+
+    findTarget(project, 'ExpoWidgetsTarget');
+    for (const name of Object.values(widgetNames)) {
+        assert(iosBundle.includes(`${name}()`), `The iOS widget bundle lacks ${name}`);
+        assert(androidManifest.includes(`.widget.${name}`), `AndroidManifest.xml lacks ${name}`);
+    }
+    assert(
+        readText('ios/Unweary/Info.plist').includes('NSSupportsLiveActivities'),
+        'Info.plist lacks NSSupportsLiveActivities',
+    );
+}
+
 runScript(async () => {
     const projectDirectory = path.resolve(process.argv[2] ?? '.');
     const iosDirectory = path.join(projectDirectory, 'ios');
@@ -88,8 +106,7 @@ runScript(async () => {
         existsSync(path.join(projectDirectory, 'targets/watch/Assets.xcassets/AppIcon.appiconset')),
         'The watch target has no icon',
     );
-    console.log(
-        'The watch app is embedded with its entitlements, usage texts and background modes',
-    );
+    checkWidgets(project, projectDirectory);
+    console.log('The native projects contain the watch app and the widgets');
     return 0;
 });

@@ -79,3 +79,13 @@ export function useBluetoothStatus(): PermissionState<BluetoothStatus> {
         () => heartRate.requestAccess(),
     );
 }
+
+export function useHealthWritePermission(): PermissionState<HealthPermission> {
+    const { health } = useServices();
+
+    return usePermission(
+        'healthWrite',
+        () => health.getWritePermission(),
+        () => health.requestPermissions().then(() => health.getWritePermission()),
+    );
+}

@@ -1,7 +1,7 @@
 import { getEntitlement } from '@/crud/subscription';
 import { getEntitlementStatus } from '@/domain/plan-state';
 import type { Entitlement } from '@/domain/schema';
-import { entitlementFormat } from '@/storage/formats';
+import { type AccountEntitlement, entitlementFormat } from '@/storage/formats';
 
 import { useClockValue } from './use-clock-value';
 import { useLocalQuery } from './use-local-query';
@@ -11,7 +11,7 @@ import { useSession } from './use-session';
 const OFFLINE_GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** `null` until it has been downloaded to this device. */
-export function useEntitlement(): Entitlement | null {
+export function useEntitlement(): AccountEntitlement | null {
     const session = useSession();
 
     return useLocalQuery({

@@ -39,11 +39,14 @@ export function formatDateRange(
 
 /** "Today 6:05 AM · Run", in the time zone of the recording. */
 export function formatWorkoutCaption(
-    { localDate, startedAt, utcOffsetMin, type }: Workout,
+    { localDate, startedAt, utcOffsetMin, type, source }: Workout,
     today: LocalDate,
 ): string {
     const startTime = `${formatRelativeDate(localDate, today)} ${formatLocalTime(startedAt, utcOffsetMin)}`;
-    return joinDetails([startTime, i18n.t(`workout.type.${type}`)]);
+    const details = [startTime, i18n.t(`workout.type.${type}`)];
+    return joinDetails(
+        source === 'watch' ? [...details, i18n.t('connections.watch.source')] : details,
+    );
 }
 
 /** The time of day for an event of today, otherwise its date. */

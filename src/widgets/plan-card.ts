@@ -1,7 +1,12 @@
 import { countDaysBetween, DAYS_PER_WEEK, formatLocalDate } from '@/domain/dates';
-import { estimateSegment, estimateSession, getMainSegment } from '@/domain/plan';
+import {
+    EFFORT_INTENSITIES,
+    estimateSegment,
+    estimateSession,
+    getMainSegment,
+} from '@/domain/plan';
 import { getStartableSession, type PlanSchedule } from '@/domain/plan-schedule';
-import type { Effort, PlanWorkout, Segment, Units } from '@/domain/schema';
+import type { PlanWorkout, Segment, Units } from '@/domain/schema';
 import { i18n } from '@/locale';
 import { describeTotalDistance, formatMeasurement } from '@/locale/measurements';
 import { formatTargetRange, getSessionTitle, getTemplateName } from '@/locale/plan-sessions';
@@ -17,15 +22,6 @@ import {
     type Message,
 } from './content';
 
-const HEIGHT_FRACTIONS: Record<Effort, number> = {
-    walk: 0.25,
-    recovery: 0.28,
-    easy: 0.42,
-    tempo: 0.75,
-    race: 0.85,
-    interval: 1,
-};
-
 function createPlanMessage(message: Omit<Message, 'path'> & Partial<Message>): CardContent {
     return createMessageCard({
         path: '/plan',
@@ -37,11 +33,11 @@ function createPlanMessage(message: Omit<Message, 'path'> & Partial<Message>): C
 function createSegmentBars(segments: Segment[]): Bar[] {
     const durationsSec = segments.map((segment) => estimateSegment(segment).durationSec);
     const totalSec = durationsSec.reduce((sumSec, durationSec) => sumSec + durationSec, 0);
-    const maxFraction = Math.max(...segments.map(({ effort }) => HEIGHT_FRACTIONS[effort]));
+    const maxFraction = Math.max(...segments.map(({ effort }) => EFFORT_INTENSITIES[effort]));
     return segments.map(({ effort }, index) => ({
         widthFraction: durationsSec[index] / totalSec,
-        heightFraction: HEIGHT_FRACTIONS[effort],
-        isHighlighted: HEIGHT_FRACTIONS[effort] === maxFraction,
+        heightFraction: EFFORT_INTENSITIES[effort],
+        isHighlighted: EFFORT_INTENSITIES[effort] === maxFraction,
     }));
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import verses from '../../assets/verses/verses.json';
 import {
@@ -43,15 +43,21 @@ test('with location denied, Record then Run shows the explanation and records no
     expect(device.location.isUpdating).toBe(false);
 });
 
-test('a deleted workout is removed from Home and its totals', async () => {
+test('a deleted workout is removed from Home, its totals and the widgets', async () => {
     const { device } = await launchSignedIn();
     await recordWorkout(device, WALK_OF_1_2_MILES);
     await pressButton('Back');
     await screen.findByLabelText('This week: 1.2 mi');
+    await waitFor(() =>
+        expect(JSON.stringify(device.widgets.timeline)).toContain('Afternoon walk'),
+    );
     await pressButton(/Afternoon walk/);
 
     await deleteOpenWorkout();
 
     expect(await screen.findByText('No workouts yet')).toBeOnTheScreen();
     expect(screen.getByLabelText('This week: 0 mi')).toBeOnTheScreen();
+    await waitFor(() =>
+        expect(JSON.stringify(device.widgets.timeline)).not.toContain('Afternoon walk'),
+    );
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { drawLandscape } from '../../dev/draw-landscape';
 import { captureScreen, expect, signInAs, test, updateDevSettings } from '../support/browser';
 import { captureState, clickButton, clickTab } from '../support/browser-steps';
 
@@ -48,7 +49,11 @@ test('ride with heart rate and without the verse', async ({ page }) => {
 
 test('hike with a photo and a long title', async ({ page }) => {
     await openLatestWorkout(page, 'Hike');
+    const pendingFileChooser = page.waitForEvent('filechooser');
     await clickButton(page, /^Add photos/);
+    const fileChooser = await pendingFileChooser;
+    const buffer = Buffer.from(drawLandscape(0, 900, 1200).base64, 'base64');
+    await fileChooser.setFiles({ name: 'ridge.jpg', mimeType: 'image/jpeg', buffer });
     await captureState(page, 'summary-photos', 'Uploading');
     await clickButton(page, 'More actions');
     await clickButton(page, 'Edit title and notes');

@@ -54,6 +54,13 @@ export async function captureScreen(page: Page, name: string) {
     await updateDevSettings(page, { isHandleVisible: false });
     for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
+        // The change event arrives with a frame, and React renders the theme after it.
+        await page.evaluate(
+            () =>
+                new Promise((resolve) =>
+                    requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 })),
+                ),
+        );
         await writeSettledScreenshot(
             page,
             path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`),

@@ -2,11 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, type ApiErrorCode } from '@/api';
+import { i18n } from '@/locale';
 
 import { Banner } from './banner';
 
 /** For the other codes, the same request would fail again. */
 const RETRYABLE_CODES: ApiErrorCode[] = ['offline', 'timeout', 'unknown'];
+
+function getErrorCode(error: Error): ApiErrorCode {
+    return error instanceof ApiError ? error.code : 'unknown';
+}
+
+export function getApiErrorMessage(error: Error): string {
+    return i18n.t(`errors.api.${getErrorCode(error)}`);
+}
 
 interface ApiErrorBannerProps {
     error: Error | null;
@@ -17,10 +26,9 @@ export function ApiErrorBanner({ error, onRetry }: ApiErrorBannerProps): ReactEl
     const { t } = useTranslation();
     if (!error) return null;
 
-    const code = error instanceof ApiError ? error.code : 'unknown';
-    const actions = RETRYABLE_CODES.includes(code)
+    const actions = RETRYABLE_CODES.includes(getErrorCode(error))
         ? [{ label: t('common.retry'), onPress: onRetry }]
         : [];
 
-    return <Banner message={t(`errors.api.${code}`)} actions={actions} />;
+    return <Banner message={getApiErrorMessage(error)} actions={actions} />;
 }

@@ -3,21 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { estimateSegment } from '@/domain/plan';
-import type { Effort, Segment } from '@/domain/schema';
+import { EFFORT_INTENSITIES, estimateSegment } from '@/domain/plan';
+import type { Segment } from '@/domain/schema';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/colors-context';
 
 import { Row } from '../primitives/stack';
-
-const HEIGHT_FRACTIONS: Record<Effort, number> = {
-    walk: 0.25,
-    recovery: 0.28,
-    easy: 0.42,
-    tempo: 0.75,
-    race: 0.85,
-    interval: 1,
-};
 
 interface SegmentChartProps {
     segments: Segment[];
@@ -37,7 +28,7 @@ export function SegmentChart({
 }: SegmentChartProps): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
-    const maxFraction = Math.max(...segments.map(({ effort }) => HEIGHT_FRACTIONS[effort]));
+    const maxFraction = Math.max(...segments.map(({ effort }) => EFFORT_INTENSITIES[effort]));
 
     return (
         <Row
@@ -48,7 +39,7 @@ export function SegmentChart({
             align="flex-end"
         >
             {segments.map((segment, index) => {
-                const fraction = HEIGHT_FRACTIONS[segment.effort];
+                const fraction = EFFORT_INTENSITIES[segment.effort];
                 const isHighlighted =
                     highlightedIndex === undefined
                         ? fraction === maxFraction

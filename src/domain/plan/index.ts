@@ -5,7 +5,7 @@ export type { FitnessLevel, FitnessLevelKey } from './fitness';
 export { generatePlanWorkouts } from './generator';
 export { parseDistanceKm, parseRaceTimeSec } from './parsers';
 export { getGoalDate, getStartDateForRace, suggestStartDate } from './plan-dates';
-export { getMainSegment, getRpeRange, getTrainingPaces } from './targets';
+export { EFFORT_INTENSITIES, getMainSegment, getRpeRange, getTrainingPaces } from './targets';
 export type { PaceZone, TrainingPaces } from './targets';
 export { PLAN_TEMPLATES } from './templates';
 export type { PlanTemplate } from './templates/types';

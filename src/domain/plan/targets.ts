@@ -38,6 +38,16 @@ const RPE_RANGES: Record<Effort, { min: number; max: number }> = {
     race: { min: 4, max: 7 },
 };
 
+/** From 0 to 1, for the heights of a segment chart. */
+export const EFFORT_INTENSITIES: Record<Effort, number> = {
+    walk: 0.25,
+    recovery: 0.28,
+    easy: 0.42,
+    tempo: 0.75,
+    race: 0.85,
+    interval: 1,
+};
+
 /** Throws a RangeError if `fitnessInput` lacks `field`. */
 export function requireFitnessValue(fitnessInput: FitnessInput, field: keyof FitnessInput): number {
     const value = fitnessInput[field];

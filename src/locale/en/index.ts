@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { coaching } from './coaching';
 import { common, errors, sync, tabs, units } from './common';
 import { community } from './community';
+import { connections } from './connections';
 import { cues } from './cues';
 import { home } from './home';
 import { legal } from './legal';
@@ -13,6 +14,7 @@ import { settings } from './settings';
 import { subscription } from './subscription';
 import { verse } from './verse';
 import { video } from './video';
+import { widgets } from './widgets';
 import { summary, workout } from './workout';
 import { you } from './you';
 
@@ -21,6 +23,7 @@ export const en = {
     coaching,
     common,
     community,
+    connections,
     cues,
     errors,
     home,
@@ -38,6 +41,7 @@ export const en = {
     units,
     verse,
     video,
+    widgets,
     workout,
     you,
 };

@@ -35,6 +35,14 @@ export const legal = {
                 title: 'Location and steps',
                 text: 'Location is used only to record a workout. Your step count never leaves your phone.',
             },
+            {
+                title: 'Other services',
+                text: 'Workouts go to your phone’s health store, and to Strava, only with your permission. To write a coach note, a workout’s figures may be sent to a language-model provider, without your name or route.',
+            },
+            {
+                title: 'Your choices',
+                text: 'In Settings you can export your workouts, or delete your account and everything in it.',
+            },
             { title: 'No tracking', text: 'Unweary has no ads and no analytics.' },
         ],
     },

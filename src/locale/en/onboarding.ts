@@ -20,7 +20,8 @@ export const onboarding = {
     },
     health: {
         title: 'See your daily steps',
-        message: 'Connect {{storeName}} to see today’s steps on Home. They never leave this phone.',
+        message:
+            'Connect {{storeName}} to see today’s steps on Home and to save your workouts there. Your steps never leave this phone.',
         allow: 'Connect {{storeName}}',
     },
 };

@@ -7,7 +7,7 @@ export const subscription = {
         },
         guidance: {
             title: 'Live audio guidance',
-            description: 'Every segment and pace, in your ear',
+            description: 'On your phone or your Apple Watch',
         },
         coachNotes: {
             title: 'A coach note after each session',

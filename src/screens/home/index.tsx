@@ -14,6 +14,7 @@ import { LatestWorkouts } from './components/latest-workouts';
 import { NotificationsButton } from './components/notifications-button';
 import { PlanCard } from './components/plan-card';
 import { StepsCard } from './components/steps-card';
+import { UnclaimedWorkoutCard } from './components/unclaimed-workout-card';
 import { VerseCard } from './components/verse-card';
 import { WeekStrip } from './components/week-strip';
 import { useCurrentWeek } from './hooks/use-current-week';
@@ -35,6 +36,7 @@ export function TodayScreen(): ReactElement {
         >
             <OfflineBanner />
             <RefusedWritesBanner />
+            <UnclaimedWorkoutCard />
             <WeekStrip days={week.days} />
             <PlanCard />
             <VerseCard key={today} today={today} />

@@ -25,6 +25,7 @@ const MAIN_ROUTE_NAMES = [
     'settings/about',
     'settings/audio-cues',
     'settings/blocked',
+    'settings/delete-account',
     'settings/index',
     'settings/max-heart-rate',
     'settings/name',

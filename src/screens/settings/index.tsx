@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import { useHasReminder } from '@/hooks/use-device-preferences';
 import { useMaxHr } from '@/hooks/use-settings';
 import { describeHeartRate, formatMeasurement } from '@/locale/measurements';
 
+import { ConnectionList } from './components/connection-list';
 import { ExportRow } from './components/export-row';
 import { PreferenceList } from './components/preference-list';
 import { SignOutRow } from './components/sign-out-row';
@@ -48,6 +50,7 @@ export function SettingsScreen(): ReactElement {
                     onPress={() => router.navigate('/settings/reminders')}
                 />
             </ListGroup>
+            <ConnectionList />
             <ListGroup>
                 <SubscriptionRow />
                 <RestoreRow />
@@ -65,6 +68,12 @@ export function SettingsScreen(): ReactElement {
             </ListGroup>
             <ListGroup>
                 <SignOutRow />
+                <ListRow
+                    icon={Trash}
+                    label={t('connections.deletion.title')}
+                    isDestructive
+                    onPress={() => router.navigate('/settings/delete-account')}
+                />
             </ListGroup>
         </Screen>
     );

@@ -12,6 +12,7 @@ import { useDeleteWorkoutMutation, useStoredWorkout } from '@/hooks/use-workouts
 
 import { Achievements } from './components/achievements';
 import { CoachNoteCard } from './components/coach-note-card';
+import { StravaUpload } from './components/strava-upload';
 import { SummaryActions } from './components/summary-actions';
 import { SummaryHeading } from './components/summary-heading';
 import { SummaryMenu } from './components/summary-menu';
@@ -19,6 +20,7 @@ import { SummaryRoute } from './components/summary-route';
 import { SyncNotice } from './components/sync-notice';
 import { TrackDetails } from './components/track-details';
 import { WorkoutExtras } from './components/workout-extras';
+import { usePendingVerse } from './hooks/use-pending-verse';
 
 /** The scroll offset at which the heading has left the screen. */
 const HEADING_HEIGHT = 56;
@@ -32,6 +34,7 @@ function WorkoutSummary({
 }): ReactElement {
     const isPlanWorkout = useIsPlanWorkout(workout);
     const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+    usePendingVerse(workout.id);
 
     return (
         <Screen
@@ -54,6 +57,7 @@ function WorkoutSummary({
                 <CoachNoteCard workoutId={workout.id} />
             )}
             <Achievements workout={workout} />
+            <StravaUpload workout={workout} />
             <TrackDetails workout={workout} />
             <WorkoutExtras workout={workout} />
         </Screen>

@@ -19,13 +19,16 @@ import { VideoText } from './video-text';
 
 function Figure({
     label,
+    weight = 1,
     measurement: { value, unit = '' },
 }: {
     label: string;
+    /** Columns have fixed shares of the row, so that they do not move while the values count up. */
+    weight?: number;
     measurement: Measurement;
 }): ReactElement {
     return (
-        <Column>
+        <Column style={{ flex: weight }}>
             <VideoText variant="number" style={styles.figure}>
                 {value}
             </VideoText>
@@ -54,15 +57,17 @@ export function VideoFigures({
                 {mainFigure.value}
                 <VideoText variant="heading">{mainFigure.unit && ` ${mainFigure.unit}`}</VideoText>
             </VideoText>
-            <Row justify="space-between">
+            <Row>
                 {speedMps !== null && (
                     <>
                         <Figure
                             label={t('workout.metric.time')}
+                            weight={1.5}
                             measurement={describeDuration(workout.movingSec * fraction)}
                         />
                         <Figure
                             label={t(`workout.metric.${getSpeedMetric(workout.type)}`)}
+                            weight={1.2}
                             measurement={describePaceOrSpeed(speedMps, workout.type, units)}
                         />
                         <Figure

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+    launchSignedIn,
+    openSettings,
+    pressButton,
+    recordWorkout,
+    toggleSwitch,
+    waitForUpload,
+} from '../support/actions';
+import {
+    approveStravaAuthorization,
+    failNextStravaUpload,
+    revokeStravaAccess,
+} from '../support/strava';
+
+const RIDE = { type: 'Ride', distanceM: 2000, speedMps: 8 };
+
+let device, runtime, athleteId;
+
+beforeEach(async () => {
+    ({ device, runtime } = await launchSignedIn());
+    device.authBrowser.handleUrl = async (url) => {
+        const approval = await approveStravaAuthorization(url);
+        athleteId = approval.athleteId;
+        return approval.redirectUrl;
+    };
+    await openSettings();
+    await pressButton('Connect');
+    await screen.findByText('Connected');
+});
+
+async function enableAutoSync() {
+    await toggleSwitch('Send workouts to Strava');
+    await screen.findByRole('switch', { name: 'Send workouts to Strava', checked: true });
+    await waitForUpload(runtime);
+    await pressButton('Back');
+}
+
+test('with auto-sync on, a finished ride reaches Strava', async () => {
+    await enableAutoSync();
+
+    await recordWorkout(device, RIDE);
+
+    expect(await screen.findByText('View on Strava')).toBeOnTheScreen();
+});
+
+test('an upload that Strava rejects shows Retry, which sends it again', async () => {
+    await enableAutoSync();
+    await failNextStravaUpload(athleteId);
+    await recordWorkout(device, RIDE);
+    await screen.findByText('Couldn’t send to Strava');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('View on Strava')).toBeOnTheScreen();
+});
+
+test('without auto-sync, a workout is sent by hand', async () => {
+    await pressButton('Back');
+    await recordWorkout(device, RIDE);
+
+    await pressButton('Send to Strava');
+
+    expect(await screen.findByText('View on Strava')).toBeOnTheScreen();
+});
+
+test('Settings offers to reconnect after access is revoked', async () => {
+    await enableAutoSync();
+    await revokeStravaAccess(athleteId);
+    await recordWorkout(device, RIDE);
+    await pressButton('Back');
+
+    await openSettings();
+
+    expect(await screen.findByText('Reconnect')).toBeOnTheScreen();
+});

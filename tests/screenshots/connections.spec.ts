@@ -1,0 +1,24 @@
+import { test } from '../support/browser';
+import { captureState, clickButton, signUp } from '../support/browser-steps';
+
+test('watch, Strava and account deletion', async ({ page }) => {
+    await signUp(page);
+    await page.evaluate(() => unwearyDev.deliverWatchWorkout({ hasUserId: false }));
+    await captureState(page, 'home-watch-workout', 'Add it');
+    await clickButton(page, 'Add it');
+    await page.getByText('Latest').waitFor();
+
+    await page.goto('/settings');
+    const consentPage = page.waitForEvent('popup');
+    await clickButton(page, /^Strava/);
+    await clickButton(await consentPage, 'Authorize');
+    await captureState(page, 'settings-connections', 'Strava gets the full route');
+    await clickButton(page, 'Delete account');
+    await captureState(page, 'settings-delete-account', 'Delete my account');
+
+    await page.goto('/');
+    await clickButton(page, /· Run/);
+    await captureState(page, 'summary-strava-unsent', 'Strava gets the full route');
+    await clickButton(page, /^Send to Strava/);
+    await captureState(page, 'summary-strava-done', 'View on Strava');
+});
