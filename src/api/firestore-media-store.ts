@@ -11,6 +11,9 @@ import { ApiError } from './api-error';
 import { addSchemaVersion, addUpdatedAt, parseDocument } from './documents';
 import { deleteMatchingDocument } from './write-document';
 
+/** The largest image takes this long at about 25 kbit/s. A removal reads the image too. */
+const MEDIA_TIMEOUT_MS = 300_000;
+
 export interface MediaStoreDependencies {
     api: AccountApi;
     files: FileService;
@@ -21,8 +24,9 @@ export type MediaStoreFactory = (dependencies: MediaStoreDependencies) => MediaS
 
 async function downloadBase64(api: AccountApi, path: string): Promise<string> {
     const { documentPath, imageId } = parseMediaPath(path);
-    const snapshot = await api.sendRequest(() =>
-        getDocFromServer(doc(api.firestore, documentPath)),
+    const snapshot = await api.sendRequest(
+        () => getDocFromServer(doc(api.firestore, documentPath)),
+        MEDIA_TIMEOUT_MS,
     );
     const media = snapshot.exists() ? parseDocument(snapshot, mediaSchema) : null;
     if (media?.imageId !== imageId) throw new ApiError('refused', `path ${path} has no image`);
@@ -44,14 +48,15 @@ export function createFirestoreMediaStore({
                     doc(api.firestore, documentPath),
                     addSchemaVersion(addUpdatedAt(media)),
                 );
-            });
+            }, MEDIA_TIMEOUT_MS);
             // A full disk must not repeat a completed upload.
             await Promise.allSettled([cache.storeImage(path, media.data)]);
         },
         getUrl: (path) => cache.loadImage(path, () => downloadBase64(api, path)),
         async remove(path) {
             const { documentPath, imageId } = parseMediaPath(path);
-            await deleteMatchingDocument(api, doc(api.firestore, documentPath), 'imageId', imageId);
+            const reference = doc(api.firestore, documentPath);
+            await deleteMatchingDocument(api, reference, 'imageId', imageId, MEDIA_TIMEOUT_MS);
             await cache.evictImages((cachedPath) => cachedPath === path);
         },
     };

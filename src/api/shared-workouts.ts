@@ -128,14 +128,18 @@ export function watchReactions(
     );
 }
 
-/** Oldest first by the server's clock, so that a wrong device clock cannot reorder a conversation. */
+/** Newest first by the server's clock, so that a wrong device clock cannot reorder a conversation. */
 export function watchComments(
     api: AccountApi,
     workoutId: string,
+    maxCount: number,
     observer: ValueObserver<Comment[]>,
 ): Unsubscribe {
-    const commentQuery = query(getCommentsRef(api, workoutId), orderBy('updatedAt'));
-    return watchQuery(commentQuery, commentSchema, observer);
+    return watchQuery(
+        query(getCommentsRef(api, workoutId), orderBy('updatedAt', 'desc'), limit(maxCount)),
+        commentSchema,
+        observer,
+    );
 }
 
 export function createReaction(api: AccountApi, reaction: Reaction): Promise<void> {

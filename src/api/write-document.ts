@@ -27,9 +27,10 @@ export function deleteMatchingDocument(
     reference: DocumentReference,
     fieldName: string,
     expectedValue: string,
+    timeoutMs?: number,
 ): Promise<void> {
     return api.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(reference);
         if (snapshot.get(fieldName) === expectedValue) transaction.delete(reference);
-    });
+    }, timeoutMs);
 }

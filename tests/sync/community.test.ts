@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitFor } from '@testing-library/react-native';
+
 import {
     acceptFollowRequest,
     addComment,
@@ -8,23 +10,34 @@ import {
     createNotificationsQuery,
     createPeopleQuery,
     createPersonQuery,
+    createPersonWorkoutsQuery,
     createReactionsQuery,
     createSharedWorkoutQuery,
     createUnreadQuery,
     deleteComment,
     markNotificationsRead,
+    removeFollow,
+    removeFollower,
     reportContent,
     requestFollow,
     searchPeople,
     setReaction,
 } from '@/crud/community';
+import { addPhotos, loadMediaUrl } from '@/crud/media';
 import { updateDisplayName } from '@/crud/profile';
+import { updateWorkout } from '@/crud/workout';
 import { communityWriteOperation } from '@/sync';
 
 import { createFriend, establishFollow, shareWorkout, waitForUpload } from '../support/community';
-import { readServerDocument } from '../support/server';
+import {
+    createServerTimestamp,
+    createServerWorkout,
+    deleteServerDocument,
+    readServerDocument,
+    writeServerDocument,
+} from '../support/server';
 import { createSignedInDevice } from './support/device';
-import { getValue, openQuery, waitForValue } from './support/live-queries';
+import { closeQuery, getValue, openQuery, waitForValue } from './support/live-queries';
 
 let device;
 let friend;
@@ -58,6 +71,71 @@ describe('people', () => {
         expect(getValue(followers)).toMatchObject({
             people: [{ displayName: 'Test Friend' }],
             totalCount: 1,
+        });
+    });
+
+    test('a requester without a profile is listed as Athlete', async () => {
+        requestFollow(friend.session, device.account.userId);
+        await waitForUpload(friend.session);
+
+        await deleteServerDocument(`users/${friend.session.userId}`);
+
+        await waitForValue(openQuery(createPeopleQuery(device.account, 'incomingRequests')), {
+            people: [{ id: friend.session.userId, displayName: 'Athlete' }],
+        });
+    });
+
+    test('a follower with an invalid profile can be opened as Athlete', async () => {
+        // parseDocument logs the invalid profile.
+        jest.spyOn(console, 'warn').mockImplementation();
+        await establishFollow(friend.session, device.account);
+
+        await writeServerDocument(`users/${friend.session.userId}`, { displayName: 42 });
+
+        await waitForValue(openQuery(createPersonQuery(device.account, friend.session.userId)), {
+            person: { displayName: 'Athlete' },
+            incomingStatus: 'accepted',
+        });
+    });
+
+    test('an unknown user is not found', async () => {
+        await waitForValue(openQuery(createPersonQuery(device.account, 'unknownUser')), null);
+    });
+
+    describe('a request with a queued acceptance', () => {
+        let followers;
+
+        beforeEach(async () => {
+            const requests = openQuery(createPeopleQuery(device.account, 'incomingRequests'));
+            followers = openQuery(createPeopleQuery(device.account, 'followers'));
+            requestFollow(friend.session, device.account.userId);
+            await waitForValue(requests, { totalCount: 1 });
+            await waitForValue(followers, { totalCount: 0 });
+            // The listeners stay online, so that no restart corrects their values.
+            device.account.outbox.setOnline(false);
+            acceptFollowRequest(device.account, friend.session.userId);
+        });
+
+        test('is deleted without an acceptance if the follower is then removed', async () => {
+            const followPath = `follows/${friend.session.userId}_${device.account.userId}`;
+            const callFunction = jest.spyOn(device.account.api, 'callFunction');
+
+            removeFollower(device.account, friend.session.userId);
+            device.account.outbox.setOnline(true);
+            await device.waitUntilSynced();
+
+            expect(callFunction).not.toHaveBeenCalledWith('acceptFollowRequest', expect.anything());
+            expect(await readServerDocument(followPath)).toBeNull();
+        });
+
+        test('adds no follower if it was cancelled in the meantime', async () => {
+            removeFollow(friend.session, device.account.userId);
+            await waitForUpload(friend.session);
+
+            device.account.outbox.setOnline(true);
+            await device.waitUntilSynced();
+
+            expect(getValue(followers)).toEqual({ people: [], totalCount: 0 });
         });
     });
 
@@ -122,11 +200,11 @@ describe("a friend's workout", () => {
 
     test('shows a comment that is written offline as pending', () => {
         device.setOnline(false);
-        const comments = openQuery(createCommentsQuery(device.account, workoutId));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
 
         addComment(device.account, workoutId, 'Well done');
 
-        expect(getValue(comments)).toMatchObject([{ text: 'Well done', isPending: true }]);
+        expect(getValue(thread).comments).toMatchObject([{ text: 'Well done', isPending: true }]);
         expect(getValue(detail).workout.commentCount).toBe(1);
     });
 
@@ -139,35 +217,95 @@ describe("a friend's workout", () => {
         await device.relaunchApp();
         device.setOnline(true);
 
-        await waitForValue(openQuery(createCommentsQuery(friend.session, workoutId)), [
-            { text: 'First' },
-            { text: 'Second' },
-        ]);
+        await waitForValue(openQuery(createCommentsQuery(friend.session, workoutId)), {
+            comments: [{ text: 'First' }, { text: 'Second' }],
+        });
         await waitForValue(openQuery(createReactionsQuery(friend.session, workoutId)), [
             { displayName: 'Test Athlete' },
         ]);
     });
 
+    test.each([
+        ['comment', () => addComment(device.account, workoutId, 'Well done')],
+        ['reaction', () => setReaction(device.account, workoutId, true)],
+    ])('drops a queued %s after its withdrawal', async (_, enqueueWrite) => {
+        // The SDK logs the refusal.
+        jest.spyOn(console, 'warn').mockImplementation();
+        device.setOnline(false);
+        enqueueWrite();
+        updateWorkout(friend.session, workoutId, { visibility: 'private' });
+        await waitForUpload(friend.session);
+
+        device.setOnline(true);
+        await device.waitForSyncState({ pendingCount: 0 });
+
+        expect(device.syncState.refusedEntries).toEqual([]);
+    });
+
+    test('loads 20 comments a page, from the newest', async () => {
+        const createComment = (_, index) =>
+            writeServerDocument(`workouts/${workoutId}/comments/comment${index}`, {
+                schemaVersion: 1,
+                workoutId,
+                userId: friend.session.userId,
+                text: `Comment ${index}`,
+                createdAt: index,
+                updatedAt: createServerTimestamp(index),
+            });
+        await Promise.all(Array.from({ length: 21 }, createComment));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
+        await waitFor(() => expect(getValue(thread).comments[0].text).toBe('Comment 1'));
+
+        thread.loadMore();
+
+        await waitFor(() => expect(getValue(thread).comments[0].text).toBe('Comment 0'));
+        expect(thread.getState().hasMore).toBe(false);
+    });
+
+    test('is in a list that offers a second page only when the first is complete', async () => {
+        const fields = { userId: friend.session.userId, visibility: 'followers' };
+        await Promise.all(Array.from({ length: 10 }, () => createServerWorkout(fields)));
+        const workouts = openQuery(
+            createPersonWorkoutsQuery(device.account, friend.session.userId),
+        );
+
+        const items = await new Promise((resolve) =>
+            workouts.subscribe(() => workouts.getState().hasMore && resolve(getValue(workouts))),
+        );
+
+        expect(items).toHaveLength(10);
+    });
+
+    test('loses its cached images when its last query closes', async () => {
+        await addPhotos(friend.session, workoutId);
+        await waitForValue(detail, { photos: [{ isUploading: false }] });
+        await loadMediaUrl(device.account, getValue(detail).photos[0].path);
+
+        closeQuery(detail);
+
+        await waitFor(async () => expect(await device.services.files.listPaths()).toEqual([]));
+    });
+
     test('loses a comment that its owner deletes', async () => {
-        const comments = openQuery(createCommentsQuery(device.account, workoutId));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
         addComment(device.account, workoutId, 'Well done');
-        await waitForValue(comments, [{ isPending: false }]);
+        await waitForValue(thread, { comments: [{ isPending: false }] });
 
-        deleteComment(friend.session, workoutId, getValue(comments)[0].id);
+        deleteComment(friend.session, workoutId, getValue(thread).comments[0].id);
 
-        await waitForValue(comments, []);
+        await waitForValue(thread, { comments: [] });
     });
 
     test('hides the comments of a blocked user', async () => {
         const commenter = await createFriend('Test Commenter');
         await establishFollow(commenter.session, friend.session);
-        const comments = openQuery(createCommentsQuery(device.account, workoutId));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
         addComment(commenter.session, workoutId, 'Well done');
-        await waitForValue(comments, [{ text: 'Well done' }]);
+        await waitForValue(thread, { comments: [{ text: 'Well done' }] });
 
         blockUser(device.account, commenter.session.userId);
 
-        expect(getValue(comments)).toEqual([]);
+        expect(getValue(thread).comments).toEqual([]);
     });
 
     test('is reported with its text although a block follows', async () => {

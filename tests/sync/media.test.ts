@@ -138,6 +138,15 @@ test('a failed upload is retried', async () => {
     });
 });
 
+test('an upload has a timeout of 5 minutes', async () => {
+    const sendRequest = jest.spyOn(device.account.api, 'sendRequest');
+
+    await chooseAvatar(device.account);
+    await device.waitUntilSynced();
+
+    expect(sendRequest).toHaveBeenCalledWith(expect.any(Function), 300_000);
+});
+
 describe('an avatar', () => {
     beforeEach(async () => {
         await chooseAvatar(device.account);

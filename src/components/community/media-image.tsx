@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,18 +13,22 @@ interface MediaImageProps {
     fallback?: ReactNode;
 }
 
+export function useMediaUrl(path: string): UseQueryResult<string> {
+    const session = useSession();
+    return useQuery({
+        queryKey: ['mediaUrl', path],
+        queryFn: () => loadMediaUrl(session, path),
+        staleTime: Infinity,
+    });
+}
+
 /** Fills its parent with an image from the media store. */
 export function MediaImage({
     path,
     contentFit = 'cover',
     fallback,
 }: MediaImageProps): ReactElement {
-    const session = useSession();
-    const { data: uri, isError } = useQuery({
-        queryKey: ['mediaUrl', path],
-        queryFn: () => loadMediaUrl(session, path),
-        staleTime: Infinity,
-    });
+    const { data: uri, isError } = useMediaUrl(path);
     if (!uri) return <>{isError && fallback}</>;
 
     // The media store purges withdrawn images from its own disk cache, so there must be no second.

@@ -26,7 +26,7 @@ export function PhotoGrid({
 
     return (
         <Grid columnCount={columnCount} gap={1.5}>
-            {photos.map(({ id, thumbnailPath, isUploading }, index) => (
+            {photos.map(({ id, thumbnailPath, isUploading, isRefused }, index) => (
                 <Pressable
                     key={id}
                     aria-label={t('community.photos.label', {
@@ -34,6 +34,7 @@ export function PhotoGrid({
                         count: photos.length,
                     })}
                     aria-busy={isUploading}
+                    accessibilityHint={isRefused ? t('community.photos.uploadFailed') : undefined}
                     onPress={() => router.navigate(`/photos/${workoutId}?photoId=${id}`)}
                     style={styles.tile(columnCount === 1 ? 1.6 : 1)}
                 >
@@ -41,10 +42,16 @@ export function PhotoGrid({
                         path={thumbnailPath}
                         fallback={<Icon icon={ImageOff} color="textMuted" />}
                     />
-                    {isUploading && (
+                    {(isUploading || isRefused) && (
                         <View style={styles.badge}>
-                            <Text variant="tabLabel" maxFontSizeMultiplier={1.2}>
-                                {t('community.photos.uploading')}
+                            <Text
+                                variant="tabLabel"
+                                color={isRefused ? 'danger' : 'text'}
+                                maxFontSizeMultiplier={1.2}
+                            >
+                                {isRefused
+                                    ? t('community.photos.uploadFailed')
+                                    : t('community.photos.uploading')}
                             </Text>
                         </View>
                     )}
@@ -65,11 +72,12 @@ const styles = StyleSheet.create((theme) => ({
     }),
     badge: {
         position: 'absolute',
+        maxWidth: '90%',
         left: theme.getSpacing(1.5),
         bottom: theme.getSpacing(1.5),
         paddingHorizontal: theme.getSpacing(2),
         paddingVertical: theme.getSpacing(1),
-        borderRadius: theme.radius.pill,
+        borderRadius: theme.radius.medium,
         backgroundColor: theme.colors.background,
     },
 }));

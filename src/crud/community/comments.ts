@@ -1,44 +1,47 @@
 import { nanoid } from 'nanoid';
 
 import { communityWriteOperation } from '@/sync';
-import { getCommentsSource } from '@/sync/community';
+import { COMMENT_PAGE_SIZE, getCommentsSource } from '@/sync/community';
 
 import type { AccountContext } from '../account-context';
-import { createLiveQuery, type LiveQuery } from './live-query';
+import { createLiveQuery, type LiveQuery, type QueryResult } from './live-query';
 import { selectUnblockedPerson } from './select-person';
 import { selectIsUploaded, selectWorkout } from './select-workout';
 import { collectKnownItems, SourceReader } from './source-reader';
-import type { WorkoutComment } from './types';
+import type { CommentThread } from './types';
 
-function selectComments(reader: SourceReader, workoutId: string): WorkoutComment[] | undefined {
+function selectComments(reader: SourceReader, workoutId: string): QueryResult<CommentThread> {
     const workout = selectWorkout(reader, workoutId);
-    if (!workout) return workout === null ? [] : undefined;
+    if (workout === undefined) return { value: undefined };
+    if (workout === null) return { value: { comments: [], isPartial: false } };
 
-    const source = getCommentsSource(workoutId);
-    let comments = selectIsUploaded(reader, workoutId) ? reader.readValue(source) : undefined;
-    if (!comments) {
-        // A queued comment is shown even if the others cannot be loaded.
-        comments = reader.applyPendingWrites(source, []);
-        if (comments.length === 0 && workout.commentCount > 0) return undefined;
-    }
+    const loadedComments = selectIsUploaded(reader, workoutId)
+        ? reader.readPages((pageCount) => getCommentsSource(workoutId, pageCount))
+        : undefined;
+    // A queued comment is shown even if the others cannot be loaded.
+    const knownComments =
+        loadedComments ?? reader.applyPendingWrites(getCommentsSource(workoutId, 1), []);
+    const isPartial = !loadedComments && workout.commentCount > knownComments.length;
+    if (isPartial && knownComments.length === 0) return { value: undefined };
 
     const pendingIds = reader.pendingWrites.flatMap((write) =>
         write.type === 'addComment' ? write.id : [],
     );
-    return collectKnownItems(
-        comments.map(({ id, userId, text, createdAt }) => {
-            const author = selectUnblockedPerson(reader, userId);
-            return author && { id, author, text, createdAt, isPending: pendingIds.includes(id) };
-        }),
-    );
+    const maxCount = reader.pageCount * COMMENT_PAGE_SIZE;
+    const items = knownComments.slice(0, maxCount).map(({ id, userId, text, createdAt }) => {
+        const author = selectUnblockedPerson(reader, userId);
+        return author && { id, author, text, createdAt, isPending: pendingIds.includes(id) };
+    });
+    const comments = collectKnownItems(items.reverse());
+    return { value: comments && { comments, isPartial }, hasMore: knownComments.length > maxCount };
 }
 
-/** Oldest first, without the comments of blocked users. Empty if the workout is not visible. */
+/** Paginates from the newest comment, and omits blocked users. Empty for a hidden workout. */
 export function createCommentsQuery(
     account: AccountContext,
     workoutId: string,
-): LiveQuery<WorkoutComment[]> {
-    return createLiveQuery(account, (reader) => ({ value: selectComments(reader, workoutId) }));
+): LiveQuery<CommentThread> {
+    return createLiveQuery(account, (reader) => selectComments(reader, workoutId));
 }
 
 function getExpectedCount(
@@ -46,11 +49,8 @@ function getExpectedCount(
     workoutId: string,
     countChange: number,
 ): number | null {
-    const reader = new SourceReader(account);
-    const commentCount =
-        reader.peekValue(getCommentsSource(workoutId))?.length ??
-        selectWorkout(reader, workoutId)?.commentCount;
-    return commentCount === undefined ? null : Math.max(0, commentCount + countChange);
+    const workout = selectWorkout(new SourceReader(account), workoutId);
+    return workout ? Math.max(0, workout.commentCount + countChange) : null;
 }
 
 /** Throws unless the trimmed `text` has 1 to MAX_COMMENT_LENGTH characters. */

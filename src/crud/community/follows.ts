@@ -2,6 +2,7 @@ import { nanoid } from 'nanoid';
 
 import { communityWriteOperation } from '@/sync';
 import {
+    type CommunityWrite,
     evictWorkoutsOfAuthor,
     type FollowerWrite,
     getFollowListSource,
@@ -75,6 +76,19 @@ export function declineFollowRequest(account: AccountContext, userId: string): v
 }
 
 export function removeFollower(account: AccountContext, userId: string): void {
+    const { outbox } = account;
+    const isAcceptance = (write: CommunityWrite): write is FollowerWrite =>
+        write.type === 'acceptFollowRequest' && write.userId === userId;
+    const acceptance = outbox.listPayloads(communityWriteOperation).find(isAcceptance);
+    if (acceptance) {
+        // A queued acceptance must not give access, even briefly, so it becomes a decline. The
+        // removal still follows, because the acceptance can have reached the server.
+        outbox.enqueueEntry(
+            communityWriteOperation,
+            { ...acceptance, type: 'declineFollowRequest' },
+            isAcceptance,
+        );
+    }
     enqueueFollowerWrite(account, 'removeFollower', userId);
 }
 

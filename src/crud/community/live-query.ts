@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/query-core';
 
 import { combineSubscriptions, ListenerSet, type Unsubscribe } from '@/services/subscription';
 import { profileFormat, workoutFormat } from '@/storage/formats';
-import { evictSharedWorkout, type RemoteSource } from '@/sync/community';
+import { evictSharedWorkout, evictUnwatchedWorkout, type RemoteSource } from '@/sync/community';
 
 import type { AccountContext } from '../account-context';
 import { SourceReader } from './source-reader';
@@ -69,6 +69,8 @@ class SelectorQuery<Value> implements LiveQuery<Value> {
             this.unwatchLocalChanges?.();
             this.unwatchLocalChanges = null;
             this.watchSources(new Map());
+            // The registry stops the unused listeners in earlier microtasks.
+            void Promise.resolve().then(() => this.evictUnwatchedWorkouts());
         };
     };
 
@@ -139,6 +141,10 @@ class SelectorQuery<Value> implements LiveQuery<Value> {
             if (!visibleWorkoutIds.has(workoutId)) evictSharedWorkout(this.account, workoutId);
         }
         this.visibleWorkoutIds = visibleWorkoutIds;
+    }
+
+    private evictUnwatchedWorkouts(): void {
+        this.visibleWorkoutIds.forEach((id) => evictUnwatchedWorkout(this.account, id));
     }
 
     private watchLocalChanges(): Unsubscribe {

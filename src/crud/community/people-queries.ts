@@ -1,4 +1,4 @@
-import type { Follow } from '@/domain/schema';
+import { type Follow, recordIdSchema } from '@/domain/schema';
 import {
     blockedUsersSource,
     type FollowList,
@@ -13,7 +13,7 @@ import {
 
 import type { AccountContext } from '../account-context';
 import { createLiveQuery, type LiveQuery, type QueryResult } from './live-query';
-import { selectIsBlocked, selectPerson } from './select-person';
+import { selectIsBlocked, selectPerson, selectProfile } from './select-person';
 import { collectKnownItems, type SourceReader } from './source-reader';
 import type { People, PersonDetails, Relation } from './types';
 
@@ -79,8 +79,9 @@ function selectPersonDetails(
     reader: SourceReader,
     userId: string,
 ): PersonDetails | null | undefined {
+    // A link can contain any text, and Firestore throws for an invalid path.
+    if (!recordIdSchema.safeParse(userId).success) return null;
     const person = selectPerson(reader, userId);
-    if (person === null) return null;
     if (userId === reader.account.userId) {
         return person && { person, relation: 'self', incomingStatus: 'none' };
     }
@@ -100,10 +101,12 @@ function selectPersonDetails(
     );
     if (!person || isBlocked === undefined || !outgoingStatus || !incomingStatus) return undefined;
     const relation = isBlocked ? 'blocked' : RELATIONS_BY_STATUS[outgoingStatus];
+    const hasRelation = relation !== 'none' || incomingStatus !== 'none';
+    if (!hasRelation && selectProfile(reader, userId) === null) return null;
     return { person, relation, incomingStatus };
 }
 
-/** The value is `null` if `userId` has no profile. */
+/** The value is `null` if `userId` has neither a profile nor a relation to the account. */
 export function createPersonQuery(
     account: AccountContext,
     userId: string,

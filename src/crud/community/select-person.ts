@@ -1,4 +1,5 @@
-import { type Profile, recordIdSchema } from '@/domain/schema';
+import type { Profile } from '@/domain/schema';
+import { i18n } from '@/locale';
 import { blockedUsersSource, getProfileSource, toBlockedPage } from '@/sync/community';
 
 import { getProfile } from '../profile';
@@ -9,16 +10,19 @@ export function toPerson(id: string, { displayName, avatarUrl }: Profile): Perso
     return { id, displayName, avatarPath: avatarUrl ?? null };
 }
 
-/** Returns `null` if `userId` has no profile, and `undefined` until that is known. */
-export function selectPerson(reader: SourceReader, userId: string): Person | null | undefined {
-    // A link can contain any text, and Firestore throws for an invalid path.
-    if (!recordIdSchema.safeParse(userId).success) return null;
+/** Returns `null` if the profile is absent or invalid, and `undefined` until that is known. */
+export function selectProfile(reader: SourceReader, userId: string): Profile | null | undefined {
     const { account } = reader;
-    const profile =
-        userId === account.userId
-            ? (getProfile(account) ?? undefined)
-            : reader.readValue(getProfileSource(userId));
-    return profile && toPerson(userId, profile);
+    return userId === account.userId
+        ? (getProfile(account) ?? undefined)
+        : reader.readValue(getProfileSource(userId));
+}
+
+/** A user without a profile gets a fallback name, so that they can still be removed or blocked. */
+export function selectPerson(reader: SourceReader, userId: string): Person | undefined {
+    const profile = selectProfile(reader, userId);
+    if (profile !== null) return profile && toPerson(userId, profile);
+    return { id: userId, displayName: i18n.t('community.people.fallbackName'), avatarPath: null };
 }
 
 export function selectIsBlocked(reader: SourceReader, userId: string): boolean | undefined {
@@ -29,7 +33,7 @@ export function selectIsBlocked(reader: SourceReader, userId: string): boolean |
     return page?.members.some((member) => member.userId === userId);
 }
 
-/** As `selectPerson`, but also returns `null` for a user whom the account has blocked. */
+/** As `selectPerson`, but returns `null` for a user whom the account has blocked. */
 export function selectUnblockedPerson(
     reader: SourceReader,
     userId: string,

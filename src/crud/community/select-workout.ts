@@ -7,6 +7,7 @@ import {
     getOwnReactionSource,
     getPhotosSource,
     getWorkoutSource,
+    listRefusedPhotoIds,
 } from '@/sync/community';
 
 import { selectPerson } from './select-person';
@@ -55,7 +56,11 @@ function selectPhotos(reader: SourceReader, { id, userId }: Workout): Photo[] | 
     return selectIsUploaded(reader, id) ? reader.readValue(source) : reader.peekValue(source);
 }
 
-function toWorkoutPhotos({ pendingWrites }: SourceReader, photos: Photo[]): WorkoutPhoto[] {
+function toWorkoutPhotos(
+    { account, pendingWrites }: SourceReader,
+    photos: Photo[],
+): WorkoutPhoto[] {
+    const refusedIds = listRefusedPhotoIds(account);
     return [...photos]
         .sort((first, second) => first.createdAt - second.createdAt)
         .map(({ id, storagePath, thumbnailPath, width, height }) => ({
@@ -64,9 +69,10 @@ function toWorkoutPhotos({ pendingWrites }: SourceReader, photos: Photo[]): Work
             thumbnailPath,
             width,
             height,
-            isUploading: pendingWrites.some(
-                (write) => write.type === 'addPhoto' && write.photo.id === id,
-            ),
+            isRefused: refusedIds.includes(id),
+            isUploading:
+                !refusedIds.includes(id) &&
+                pendingWrites.some((write) => write.type === 'addPhoto' && write.photo.id === id),
         }));
 }
 
@@ -86,7 +92,6 @@ export function selectSharedWorkout(
     if (reaction === undefined && workout.userId === reader.account.userId) {
         reaction = reader.applyPendingWrites(reactionSource, null);
     }
-    if (author === null) return null;
     if (!author || !photos || reaction === undefined) return undefined;
 
     const hasReacted = reaction !== null;

@@ -31,6 +31,8 @@ export interface WorkoutPhoto {
     width: number;
     height: number;
     isUploading: boolean;
+    /** The upload was refused, so the photo is only on this device. */
+    isRefused: boolean;
 }
 
 export interface SharedWorkout {
@@ -52,6 +54,13 @@ export interface WorkoutComment {
     text: string;
     createdAt: number;
     isPending: boolean;
+}
+
+export interface CommentThread {
+    /** Oldest first. */
+    comments: WorkoutComment[];
+    /** `comments` has only the queued comments, because the server's are not loaded. */
+    isPartial: boolean;
 }
 
 export interface CommunityNotification {

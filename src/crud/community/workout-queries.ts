@@ -25,19 +25,27 @@ function selectFeedItem(
     return isFollowing === false ? null : selectSharedWorkout(reader, workoutId);
 }
 
+/** `hasMore` is false while items load: a list that is still short would request the next page. */
+function selectWorkoutPages<Entry>(
+    reader: SourceReader,
+    entries: Entry[],
+    selectItem: (reader: SourceReader, entry: Entry) => SharedWorkout | null | undefined,
+): QueryResult<SharedWorkout[]> {
+    const maxCount = reader.pageCount * WORKOUT_PAGE_SIZE;
+    const items = entries.slice(0, maxCount).map((entry) => selectItem(reader, entry));
+    return {
+        value: collectKnownItems(items),
+        hasMore: entries.length > maxCount && !items.includes(undefined),
+    };
+}
+
 function selectFeed(reader: SourceReader): QueryResult<Feed> {
     const entries = reader.readPages(getFeedSource);
     const snapshot = reader.account.sources.getSnapshot(getFeedSource(reader.pageCount));
     if (!entries || !snapshot) return { value: undefined };
 
-    const maxCount = reader.pageCount * WORKOUT_PAGE_SIZE;
-    const items = collectKnownItems(
-        entries.slice(0, maxCount).map((entry) => selectFeedItem(reader, entry)),
-    );
-    return {
-        value: items && { items, updatedAtMs: snapshot.updatedAtMs },
-        hasMore: entries.length > maxCount,
-    };
+    const { value: items, hasMore } = selectWorkoutPages(reader, entries, selectFeedItem);
+    return { value: items && { items, updatedAtMs: snapshot.updatedAtMs }, hasMore };
 }
 
 /** The shared workouts of the users whom the account follows, newest first. */
@@ -76,9 +84,7 @@ export function createPersonWorkoutsQuery(
     return createLiveQuery(account, (reader) => {
         const workoutIds = selectWorkoutIds(reader, userId);
         if (!workoutIds) return { value: undefined };
-        const maxCount = reader.pageCount * WORKOUT_PAGE_SIZE;
-        const items = workoutIds.slice(0, maxCount).map((id) => selectSharedWorkout(reader, id));
-        return { value: collectKnownItems(items), hasMore: workoutIds.length > maxCount };
+        return selectWorkoutPages(reader, workoutIds, selectSharedWorkout);
     });
 }
 

@@ -35,6 +35,8 @@ export const community = {
         count: '{{count}} of {{max}}',
         label: 'Photo {{number}} of {{count}}',
         uploading: 'Uploading',
+        uploadFailed: 'Couldn’t upload',
+        loadFailed: 'The full-size photo couldn’t be loaded.',
         unavailable: 'Photo unavailable',
         addFailed: 'That photo couldn’t be added. Please try again.',
         remove: {
@@ -47,6 +49,7 @@ export const community = {
     avatar: { label: 'Profile photo', choose: 'Choose a photo', remove: 'Remove photo' },
     people: {
         title: 'People',
+        fallbackName: 'Athlete',
         search: 'Search by name',
         clearSearch: 'Clear search',
         noResults: {

@@ -1,18 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/icon-button';
-import { MediaImage } from '@/components/community/media-image';
 import { NotFound } from '@/components/feedback/not-found';
 import { StackHeader } from '@/components/layout/headers';
 import { ScreenFrame } from '@/components/layout/screen';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
-import { Icon } from '@/components/primitives/icon';
-import { Column } from '@/components/primitives/stack';
 import type { SharedWorkout } from '@/crud/community';
 import { removePhoto } from '@/crud/media';
 import { navigateBack } from '@/hooks/navigation';
@@ -20,6 +16,7 @@ import { useAccountWrite } from '@/hooks/use-account-write';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useSession } from '@/hooks/use-session';
 
+import { FullSizePhoto } from './components/full-size-photo';
 import { SharedWorkoutGate } from './components/shared-workout-gate';
 
 function RemovePhotoButton({
@@ -93,7 +90,7 @@ function PhotoViewer({ item: { workout, photos } }: { item: SharedWorkout }): Re
                 />
             }
         >
-            <View onLayout={onLayout} style={{ flex: 1 }}>
+            <View testID="photo-pager" onLayout={onLayout} style={{ flex: 1 }}>
                 {size && (
                     <FlatList
                         data={photos}
@@ -112,14 +109,9 @@ function PhotoViewer({ item: { workout, photos } }: { item: SharedWorkout }): Re
                         }
                         showsHorizontalScrollIndicator={false}
                         renderItem={({ item: photo }) => (
-                            <Column align="center" justify="center" style={size}>
-                                <MediaImage
-                                    path={photo.thumbnailPath}
-                                    contentFit="contain"
-                                    fallback={<Icon icon={ImageOff} color="textMuted" size={32} />}
-                                />
-                                <MediaImage path={photo.path} contentFit="contain" />
-                            </Column>
+                            <View style={size}>
+                                <FullSizePhoto photo={photo} />
+                            </View>
                         )}
                     />
                 )}

@@ -15,14 +15,18 @@ import { Screen } from '@/components/layout/screen';
 import { Pressable } from '@/components/primitives/pressable';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
-import { createNotificationsQuery, markNotificationsRead } from '@/crud/community';
+import {
+    type CommunityNotification,
+    createNotificationsQuery,
+    markNotificationsRead,
+} from '@/crud/community';
 import { useAccountWrite } from '@/hooks/use-account-write';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useServices } from '@/hooks/use-runtime';
 import { formatEventTime } from '@/locale/dates';
 
 /** Marks `notifications` read, and returns the ids that were unread while this screen was open. */
-function useNewNotificationIds(notifications: { id: string; isRead: boolean }[]): string[] {
+function useNewNotificationIds(notifications: CommunityNotification[]): string[] {
     const markRead = useEffectEvent(useAccountWrite(markNotificationsRead));
     const [newIds, setNewIds] = useState<string[]>([]);
     const addedIds = notifications
@@ -30,9 +34,11 @@ function useNewNotificationIds(notifications: { id: string; isRead: boolean }[])
         .map(({ id }) => id);
     if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
 
+    // A notification that is raised again keeps its id, but has a new createdAt.
+    const newestUnreadAt = notifications.find(({ isRead }) => !isRead)?.createdAt;
     useEffect(() => {
-        if (newIds.length > 0) markRead();
-    }, [newIds]);
+        if (newestUnreadAt !== undefined) markRead();
+    }, [newestUnreadAt]);
 
     return newIds;
 }

@@ -1,7 +1,7 @@
 import type { SourceCache } from '@/storage/source-cache';
 
 import type { OperationContext } from '../operation';
-import { getFeedSource } from './workout-sources';
+import { getFeedSource, getWorkoutSource } from './workout-sources';
 
 export const FEED_CACHE_NAME = 'feed';
 
@@ -17,11 +17,17 @@ export function listCachedWorkoutIds(cache: SourceCache): string[] {
     ];
 }
 
-/** Removes another user's workout, with its images, from this device. */
-export function evictSharedWorkout({ sources, media }: OperationContext, workoutId: string): void {
-    const { cache } = sources;
-    const isOfWorkout = (path: string): boolean => parseWorkoutId(path) === workoutId;
+function evictWorkoutImages({ media }: OperationContext, workoutId: string): void {
+    media.cache
+        .evictImages((path) => parseWorkoutId(path) === workoutId)
+        .catch((error: unknown) => {
+            console.warn(`Evicting the images of workoutId ${workoutId} failed`, error);
+        });
+}
 
+/** Removes another user's workout, with its images, from this device. */
+export function evictSharedWorkout(context: OperationContext, workoutId: string): void {
+    const { cache } = context.sources;
     const { key: feedKey, schema } = getFeedSource(1);
     const feed = cache.readSnapshot(feedKey, schema);
     if (feed) {
@@ -30,11 +36,18 @@ export function evictSharedWorkout({ sources, media }: OperationContext, workout
     }
     cache.setKeys(
         FEED_CACHE_NAME,
-        cache.listKeys(FEED_CACHE_NAME).filter((key) => !isOfWorkout(key)),
+        cache.listKeys(FEED_CACHE_NAME).filter((key) => parseWorkoutId(key) !== workoutId),
     );
-    media.cache.evictImages(isOfWorkout).catch((error: unknown) => {
-        console.warn(`Evicting the images of workoutId ${workoutId} failed`, error);
-    });
+    evictWorkoutImages(context, workoutId);
+}
+
+/** Evicts the images of another user's workout if no listener would report its withdrawal. */
+export function evictUnwatchedWorkout(context: OperationContext, workoutId: string): void {
+    const { sources } = context;
+    const isWatched =
+        sources.isWatched(getWorkoutSource(workoutId)) ||
+        listCachedWorkoutIds(sources.cache).includes(workoutId);
+    if (!isWatched) evictWorkoutImages(context, workoutId);
 }
 
 export function evictWorkoutsOfAuthor(context: OperationContext, userId: string): void {

@@ -32,6 +32,7 @@ import type { RemoteSource } from './remote-source';
 // A paginated source has one extra item, which shows whether another page exists.
 export const WORKOUT_PAGE_SIZE = 10;
 export const REACTION_PAGE_SIZE = 50;
+export const COMMENT_PAGE_SIZE = 20;
 
 const feedEntriesSchema = z.array(feedEntrySchema);
 const workoutIdsSchema = z.array(z.string());
@@ -141,19 +142,20 @@ export function getReactionsSource(workoutId: string, pageCount: number): Remote
     };
 }
 
-export function getCommentsSource(workoutId: string): RemoteSource<Comment[]> {
+export function getCommentsSource(workoutId: string, pageCount: number): RemoteSource<Comment[]> {
     return {
-        key: `workouts/${workoutId}/comments`,
+        key: `workouts/${workoutId}/comments/${pageCount}`,
         schema: commentsSchema,
         refusedValue: [],
-        watchValue: (api, observer) => watchComments(api, workoutId, observer),
+        watchValue: (api, observer) =>
+            watchComments(api, workoutId, pageCount * COMMENT_PAGE_SIZE + 1, observer),
         applyWrite(comments, write) {
             if (write.type === 'deleteComment' && write.workoutId === workoutId) {
                 return comments.filter(({ id }) => id !== write.commentId);
             }
             if (write.type !== 'addComment' || write.workoutId !== workoutId) return comments;
             const isListed = comments.some(({ id }) => id === write.id);
-            return isListed ? comments : [...comments, commentSchema.parse(write)];
+            return isListed ? comments : [commentSchema.parse(write), ...comments];
         },
     };
 }

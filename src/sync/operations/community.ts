@@ -136,6 +136,19 @@ function sendWrite(context: OperationContext, write: CommunityWrite): Promise<un
     }
 }
 
+/** A callable succeeds without a change if its follow request was cancelled or replaced. */
+async function isWriteApplied({ api }: OperationContext, write: CommunityWrite): Promise<boolean> {
+    switch (write.type) {
+        case 'acceptFollowRequest':
+            return (await downloadIncomingFollow(api, write.userId))?.status === 'accepted';
+        case 'declineFollowRequest':
+        case 'removeFollower':
+            return (await downloadIncomingFollow(api, write.userId)) === null;
+        default:
+            return true;
+    }
+}
+
 export const communityWriteOperation = defineOperation({
     type: 'communityWrite',
     payloadSchema: communityWriteSchema,
@@ -144,7 +157,13 @@ export const communityWriteOperation = defineOperation({
     async sendPayload(context, write) {
         if ('workoutId' in write && isWorkoutDeleted(context.storage, write.workoutId)) return;
         const completeWrite = context.sources.beginWrite(listStoredSources(write));
-        await sendWrite(context, write);
-        completeWrite(write);
+        try {
+            await sendWrite(context, write);
+        } catch (error) {
+            // The workout was withdrawn, so the entry is dropped: a retry would be refused too.
+            if (isRefusal(error) && ['addComment', 'setReaction'].includes(write.type)) return;
+            throw error;
+        }
+        if (await isWriteApplied(context, write)) completeWrite(write);
     },
 });

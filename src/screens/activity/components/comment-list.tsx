@@ -20,18 +20,21 @@ import { formatEventTime } from '@/locale/dates';
 export function CommentList({ workout }: { workout: Workout }): ReactElement {
     const { t } = useTranslation();
     const { userId, services } = useSession();
-    const comments = useLiveQuery(createCommentsQuery, workout.id);
+    const thread = useLiveQuery(createCommentsQuery, workout.id);
     const sendDeletion = useAccountWrite(deleteComment);
 
-    if (!comments.value) return <LivePlaceholder result={comments} skeletonHeights={[96]} />;
-    if (comments.value.length === 0)
+    const placeholder = <LivePlaceholder result={thread} skeletonHeights={[96]} />;
+    if (!thread.value) return placeholder;
+    const { comments, isPartial } = thread.value;
+    if (comments.length === 0 && !thread.hasMore)
         return <Text color="textMuted">{t('community.comments.empty')}</Text>;
 
     return (
         <>
-            <ShowMoreButton result={comments} />
+            {isPartial && placeholder}
+            <ShowMoreButton result={thread} />
             <ListGroup>
-                {comments.value.map(({ id, author, text, createdAt, isPending }) => {
+                {comments.map(({ id, author, text, createdAt, isPending }) => {
                     const deleteAction = {
                         label: t('community.comments.delete'),
                         icon: Trash,
