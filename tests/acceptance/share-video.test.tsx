@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedIn, pressButton, recordWorkout } from '../support/actions';
 
@@ -40,6 +40,16 @@ test('Cancel returns to the preview', async () => {
     await pressButton('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Save to camera roll' })).toBeOnTheScreen();
+});
+
+test('offers Retry if the app enters the background while it records', async () => {
+    device.video.holdProgress = 0.5;
+    await pressButton('Save to camera roll');
+    await screen.findByRole('button', { name: 'Cancel' });
+
+    act(() => device.system.emitBackground());
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('Retry saves the video after a failure', async () => {

@@ -80,6 +80,7 @@ function ShareVideo({ workout }: { workout: Workout }): ReactElement {
                         <IconButton
                             icon={Share}
                             label={t('video.share')}
+                            isDisabled={status === 'saving'}
                             onPress={() => startExport('shareSheet')}
                         />
                     }
@@ -89,6 +90,7 @@ function ShareVideo({ workout }: { workout: Workout }): ReactElement {
                 <Button
                     label={t('video.save')}
                     icon={Download}
+                    isLoading={status === 'saving'}
                     onPress={() => startExport('library')}
                 />
             }

@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/use-runtime';
 import { i18n } from '@/locale';
 import { hideToast, showToast } from '@/stores/toast';
 
 type Destination = 'library' | 'shareSheet';
-type ExportStatus = 'idle' | 'recording' | 'denied' | 'failed';
+type ExportStatus = 'idle' | 'recording' | 'saving' | 'denied' | 'failed';
 
 interface VideoExport {
     status: ExportStatus;
     startExport(destination: Destination): Promise<void>;
     retryExport(): Promise<void>;
-    deliverVideo(uri: string): Promise<void>;
+    deliverVideo(uri: string): void;
     reportFailure(): void;
     resetExport(): void;
 }
@@ -20,8 +20,13 @@ export function useVideoExport(): VideoExport {
     const { video } = useServices();
     const [status, setStatus] = useState<ExportStatus>('idle');
     const [destination, setDestination] = useState<Destination>('library');
+    const lastSaveRef = useRef<Promise<void>>(Promise.resolve());
 
-    useEffect(() => () => video.removeTemporaryVideos(), [video]);
+    // The camera roll reads the temporary file until the save has settled.
+    useEffect(
+        () => () => void lastSaveRef.current.then(() => video.removeTemporaryVideos()),
+        [video],
+    );
 
     async function startExport(newDestination: Destination): Promise<void> {
         setDestination(newDestination);
@@ -33,14 +38,23 @@ export function useVideoExport(): VideoExport {
         setStatus(isPermitted ? 'recording' : 'denied');
     }
 
-    async function deliverVideo(uri: string): Promise<void> {
+    function reportFailure(): void {
+        setStatus('failed');
+    }
+
+    async function saveVideo(uri: string): Promise<void> {
+        setStatus('saving');
+        await video.saveToLibrary(uri);
         setStatus('idle');
-        try {
-            if (destination === 'shareSheet') return await video.shareVideo(uri);
-            await video.saveToLibrary(uri);
-            showToast(i18n.t('video.saved'));
-        } catch {
-            setStatus('failed');
+        showToast(i18n.t('video.saved'));
+    }
+
+    function deliverVideo(uri: string): void {
+        if (destination === 'library') {
+            lastSaveRef.current = saveVideo(uri).catch(reportFailure);
+        } else {
+            setStatus('idle');
+            video.shareVideo(uri).catch(reportFailure);
         }
     }
 
@@ -49,7 +63,7 @@ export function useVideoExport(): VideoExport {
         startExport,
         retryExport: () => startExport(destination),
         deliverVideo,
-        reportFailure: () => setStatus('failed'),
+        reportFailure,
         resetExport: () => setStatus('idle'),
     };
 }

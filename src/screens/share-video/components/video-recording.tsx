@@ -7,8 +7,10 @@ import { PillButton } from '@/components/buttons/pill-button';
 import { ProgressBar } from '@/components/feedback/progress-bar';
 import { ScreenFrame } from '@/components/layout/screen';
 import { Column, Row } from '@/components/primitives/stack';
+import { loadMediaUrl } from '@/crud/media';
 import { useAndroidBackHandler } from '@/hooks/navigation';
 import { useServices } from '@/hooks/use-runtime';
+import { useSession } from '@/hooks/use-session';
 import type { VideoCapture } from '@/services/video';
 
 import { VIDEO_DURATION_SEC, type VideoContent } from '../video-content';
@@ -35,7 +37,9 @@ export function VideoRecording({
     onCancel,
 }: VideoRecordingProps): ReactElement {
     const { t } = useTranslation();
-    const { video } = useServices();
+    const { system, video } = useServices();
+    const session = useSession();
+    const { backgroundPath } = content;
     const { width, height } = useWindowDimensions();
     const { insets } = useUnistyles().rt;
     const captureRef = useRef<VideoCapture>(null);
@@ -59,18 +63,28 @@ export function VideoRecording({
             });
         }
 
-        const timer = setTimeout(async () => {
-            const uri = await captureRef.current
-                ?.recordVideo({ ...FORMAT, frameCount: FRAME_COUNT, signal, renderFrame })
-                .catch(() => undefined);
-            if (!signal.aborted) reportResult(uri);
-        }, START_DELAY_MS);
+        async function recordVideo(): Promise<string | undefined> {
+            if (backgroundPath !== null) await loadMediaUrl(session, backgroundPath);
+            await new Promise((resolve) => setTimeout(resolve, START_DELAY_MS));
+            const options = { ...FORMAT, frameCount: FRAME_COUNT, signal, renderFrame };
+            return captureRef.current?.recordVideo(options);
+        }
+
+        function finishRecording(uri?: string): void {
+            if (signal.aborted) return;
+            controller.abort();
+            reportResult(uri);
+        }
+
+        recordVideo().then(finishRecording, () => finishRecording());
+        // In the background, Android's PixelCopy has no window surface and iOS stops the encoder.
+        const unwatchBackground = system.watchBackground(() => finishRecording());
 
         return () => {
-            clearTimeout(timer);
+            unwatchBackground();
             controller.abort();
         };
-    }, []);
+    }, [backgroundPath, session, system]);
 
     return (
         <ScreenFrame hasRecordingBar={false}>
