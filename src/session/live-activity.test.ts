@@ -127,6 +127,20 @@ test.each([
     expect(jest.getTimerCount()).toBe(0);
 });
 
+test('repeats a failed end in the foreground', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    await recordRun(5);
+    liveActivity.error = new Error('endActivity failed');
+    device.recorder.discardRecording();
+    await flushPromises();
+    liveActivity.error = null;
+
+    device.services.system.emitForeground();
+    await flushPromises();
+
+    expect(liveActivity.content).toBeNull();
+});
+
 test('ends at the launch after a crash that interrupted the recording', async () => {
     await recordRun(70);
     stopLiveActivity();

@@ -5,6 +5,7 @@ import type { RecorderState } from '@/recording';
 import type { Services } from '@/services';
 import type { LiveActivityService } from '@/services/live-activity';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { TaskRunner } from '@/services/task-runner';
 import { createActivityContent, type RecordingSnapshot } from '@/widgets/activity-content';
 
 import type { AppState } from './app-runtime';
@@ -66,16 +67,14 @@ export function startLiveActivity({
     if (!liveActivity) return () => {};
 
     const service = liveActivity;
+    const runner = new TaskRunner('publishSnapshot');
     let snapshot: RecordingSnapshot | null = null;
-    let lastUpdate = Promise.resolve();
     let lastUpdateMs = 0;
-    let isUpdateQueued = false;
     let hasRequestedStart = false;
     let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
     let unwatchRecorder: Unsubscribe | undefined;
 
     async function publishSnapshot(): Promise<void> {
-        isUpdateQueued = false;
         clearTimeout(heartbeatTimer);
         const { session } = store.getState();
         if (!snapshot || !session) {
@@ -94,11 +93,7 @@ export function startLiveActivity({
 
     function queueUpdate(): void {
         lastUpdateMs = clock.getMonotonicTimeMs();
-        if (isUpdateQueued) return;
-        isUpdateQueued = true;
-        lastUpdate = lastUpdate
-            .then(publishSnapshot)
-            .catch((error: unknown) => console.warn('Live Activity update failed', error));
+        void runner.queueRun(publishSnapshot);
     }
 
     function handleRecorderState(state: RecorderState): void {
@@ -121,16 +116,16 @@ export function startLiveActivity({
         queueUpdate();
     }
 
-    /** A start fails in the background, and iOS ends an activity after 8 hours. */
-    function retryStart(): void {
+    /** Repeats a failed start or end, and replaces an activity that iOS ended after 8 hours. */
+    function reconcileActivity(): void {
         hasRequestedStart = false;
-        if (snapshot) queueUpdate();
+        queueUpdate();
     }
 
     watchRecorder();
 
     return combineSubscriptions(
-        system.watchForeground(retryStart),
+        system.watchForeground(reconcileActivity),
         store.subscribe(({ session }, previous) => {
             if (session !== previous.session) watchRecorder();
         }),

@@ -15,6 +15,7 @@ import {
 import type { Services } from '@/services';
 import { getToday } from '@/services/clock';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { TaskRunner } from '@/services/task-runner';
 import type { WidgetService } from '@/services/widgets';
 import { entitlementFormat, settingsFormat, workoutFormat } from '@/storage/formats';
 import type { StoredFormat } from '@/storage/typed-storage';
@@ -93,8 +94,7 @@ function serializeWidget(timeline: WidgetTimeline, kind: WidgetKind): string {
  */
 export function startWidgets({ widgets, services, store }: WidgetDependencies): Unsubscribe {
     const { clock, system } = services;
-    let lastUpdate = Promise.resolve();
-    let isUpdateQueued = false;
+    const runner = new TaskRunner('publishTimeline');
     let isStopped = false;
     let cache: { inputJson: string; timeline: WidgetTimeline } | null = null;
     let publishedTimeline: WidgetTimeline = [];
@@ -115,7 +115,6 @@ export function startWidgets({ widgets, services, store }: WidgetDependencies): 
     }
 
     async function publishChanges(): Promise<void> {
-        isUpdateQueued = false;
         if (isStopped) return;
         const timeline = getTimeline();
         if (timeline === publishedTimeline) return;
@@ -131,11 +130,7 @@ export function startWidgets({ widgets, services, store }: WidgetDependencies): 
     }
 
     function queueUpdate(): void {
-        if (isUpdateQueued) return;
-        isUpdateQueued = true;
-        lastUpdate = lastUpdate
-            .then(publishChanges)
-            .catch((error: unknown) => console.warn('publishTimeline failed', error));
+        void runner.queueRun(publishChanges);
     }
 
     async function refreshWidgets(): Promise<void> {
@@ -167,7 +162,7 @@ export function startWidgets({ widgets, services, store }: WidgetDependencies): 
         system.watchBackground(() => void refreshWidgets()),
         widgets.registerBackgroundRefresh(async () => {
             await refreshWidgets();
-            await lastUpdate;
+            await runner.queueRun(publishChanges);
             return getTimeline();
         }),
         store.subscribe(({ session }, previous) => {
