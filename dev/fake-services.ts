@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 
 import { FakeAudio } from './fakeAudio';
+import { FakeAuthBrowser } from './fakeAuthBrowser';
 import { FakeBilling } from './fakeBilling';
 import { FakeClock } from './fakeClock';
 import { FakeFiles } from './fakeFiles';
@@ -16,9 +17,11 @@ import { FakePickerDialog } from './fakePickerDialog';
 import { FakeSharing } from './fakeSharing';
 import { FakeSystem } from './fakeSystem';
 import { FakeVideo } from './fakeVideo';
+import { FakeWatch } from './fakeWatch';
 
 export interface FakeServices extends Services {
     audio: FakeAudio;
+    authBrowser: FakeAuthBrowser;
     billing: FakeBilling;
     clock: FakeClock;
     dateTimePicker: FakePickerDialog;
@@ -34,6 +37,7 @@ export interface FakeServices extends Services {
     sharing: FakeSharing;
     system: FakeSystem;
     video: FakeVideo;
+    watch: FakeWatch;
 }
 
 /** `appleAuth` is null because FakeAppleAuth imports React Native, which Node cannot load. */
@@ -42,6 +46,7 @@ export function createFakeServices(): FakeServices {
     return {
         appleAuth: null,
         audio: new FakeAudio(),
+        authBrowser: new FakeAuthBrowser(),
         billing: new FakeBilling(clock),
         clock,
         dateTimePicker: new FakePickerDialog(),
@@ -57,5 +62,6 @@ export function createFakeServices(): FakeServices {
         sharing: new FakeSharing(),
         system: new FakeSystem(),
         video: new FakeVideo(),
+        watch: new FakeWatch(clock),
     };
 }

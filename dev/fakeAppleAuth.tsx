@@ -50,7 +50,8 @@ export class FakeAppleAuth implements AppleAuthService {
             email_verified: true,
             nonce: await computeSha256Hex(rawNonce),
         });
-        return { identityToken, rawNonce, fullName: this.fullName };
+        const authorizationCode = crypto.randomUUID();
+        return { identityToken, rawNonce, authorizationCode, fullName: this.fullName };
     }
 }
 

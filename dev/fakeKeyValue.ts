@@ -19,6 +19,7 @@ export class FakeKeyValue implements KeyValueService {
                 values.delete(key);
             },
             getAllKeys: () => [...values.keys()],
+            clearAll: () => values.clear(),
         };
     }
 }

@@ -12,6 +12,7 @@ import { fakeDateTimePicker } from '../fakeDateTimePicker';
 import { FakeFiles } from '../fakeFiles';
 import { registerDevApp } from '../register-dev-app';
 import { createSimulatedServices } from '../simulation/simulated-services';
+import { popupAuthBrowser } from './auth-popup';
 import { openBrowserFileTable } from './file-table';
 import { browserSharing } from './sharing';
 import { installBrowserWorkarounds } from './workarounds';
@@ -32,6 +33,7 @@ registerDevApp({
         ...fakes,
         appleAuth: new FakeAppleAuth(),
         audio: createAudioAdapter(),
+        authBrowser: popupAuthBrowser,
         dateTimePicker: fakeDateTimePicker,
         files: new FakeFiles(openBrowserFileTable()),
         imagePicker: createImagePickerAdapter(),

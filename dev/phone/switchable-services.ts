@@ -3,8 +3,10 @@ import type { LocationService } from '@/services/location';
 import type { NetworkService } from '@/services/network';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 import type { SystemService } from '@/services/system';
+import type { WatchService } from '@/services/watch';
 
 import type { DevState } from '../dev-state';
+import type { FakeServices } from '../fake-services';
 
 function createSwitchableLocation(
     adapter: LocationService,
@@ -56,10 +58,27 @@ function combineSystems(adapter: SystemService, fake: SystemService): SystemServ
     };
 }
 
+/** Adds the workouts that the panel delivers to those of a real watch. */
+function combineWatches(adapter: WatchService, fake: WatchService): WatchService {
+    const getSource = (fileName: string): WatchService =>
+        fake.listReceivedFiles().includes(fileName) ? fake : adapter;
+    return {
+        ...adapter,
+        listReceivedFiles: () => [...adapter.listReceivedFiles(), ...fake.listReceivedFiles()],
+        readReceivedFile: (fileName) => getSource(fileName).readReceivedFile(fileName),
+        removeReceivedFile: (fileName) => getSource(fileName).removeReceivedFile(fileName),
+        watchReceivedFiles: (listener) =>
+            combineSubscriptions(
+                adapter.watchReceivedFiles(listener),
+                fake.watchReceivedFiles(listener),
+            ),
+    };
+}
+
 /** Returns `adapters`, with billing, clock, location and connectivity under the panel's control. */
 export function createSwitchableServices(
     adapters: Services,
-    fakes: Services,
+    fakes: FakeServices,
     settings: DevState['settings'],
 ): Services {
     const isSimulated = (): boolean => settings.getState().isLocationSimulated;
@@ -70,5 +89,6 @@ export function createSwitchableServices(
         location: createSwitchableLocation(adapters.location, fakes.location, isSimulated),
         network: combineNetworks(adapters.network, fakes.network),
         system: combineSystems(adapters.system, fakes.system),
+        watch: adapters.watch ? combineWatches(adapters.watch, fakes.watch) : fakes.watch,
     };
 }

@@ -54,6 +54,7 @@ async function createAccount(
     settings: EmulatorSettings,
 ): Promise<NewAccount | null> {
     const services = createFakeServices();
+    services.health.writePermission = 'unavailable';
     services.clock.setWallTime(Date.now());
     services.clock.setUtcOffset(0 - new Date().getTimezoneOffset());
     const firebase = { ...settings, authPersistence: inMemoryPersistence };

@@ -50,6 +50,7 @@ export function createSimulatedServices(state: DevState, baseClock: ClockService
     watchStore(state.settings, (settings) => {
         services.location.permission = settings.locationPermission;
         services.health.permission = settings.healthPermission;
+        services.health.writePermission = settings.healthPermission;
         services.notifications.permission = settings.notificationPermission;
         services.video.hasLibraryPermission = settings.hasPhotoPermission;
         services.health.stepCount = settings.stepCount;

@@ -1,6 +1,7 @@
 import type { Services } from '.';
 import { createAppleAuthAdapter } from './apple-auth/adapter';
 import { createAudioAdapter } from './audio/adapter';
+import { createAuthBrowserAdapter } from './auth-browser/adapter';
 import { createBillingAdapter } from './billing/adapter';
 import { createClockAdapter } from './clock/adapter';
 import { createDateTimePickerAdapter } from './date-time-picker/adapter';
@@ -16,12 +17,14 @@ import { createNotificationAdapter } from './notifications/adapter';
 import { createSharingAdapter } from './sharing/adapter';
 import { createSystemAdapter } from './system/adapter';
 import { createVideoAdapter } from './video/adapter';
+import { createWatchAdapter } from './watch/adapter';
 
 /** Creating an adapter shows no permission prompt. */
 export function createAdapters(): Services {
     return {
         appleAuth: createAppleAuthAdapter(),
         audio: createAudioAdapter(),
+        authBrowser: createAuthBrowserAdapter(),
         billing: createBillingAdapter(),
         clock: createClockAdapter(),
         dateTimePicker: createDateTimePickerAdapter(),
@@ -37,5 +40,6 @@ export function createAdapters(): Services {
         sharing: createSharingAdapter(),
         system: createSystemAdapter(),
         video: createVideoAdapter(),
+        watch: createWatchAdapter(),
     };
 }

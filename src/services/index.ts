@@ -1,5 +1,6 @@
 import type { AppleAuthService } from './apple-auth';
 import type { AudioService } from './audio';
+import type { AuthBrowserService } from './auth-browser';
 import type { BillingService } from './billing';
 import type { ClockService } from './clock';
 import type { DateTimePickerService } from './date-time-picker';
@@ -15,12 +16,14 @@ import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { SystemService } from './system';
 import type { VideoService } from './video';
+import type { WatchService } from './watch';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Services {
     /** `null` on platforms without Sign in with Apple. */
     appleAuth: AppleAuthService | null;
     audio: AudioService;
+    authBrowser: AuthBrowserService;
     billing: BillingService;
     clock: ClockService;
     dateTimePicker: DateTimePickerService;
@@ -36,4 +39,6 @@ export interface Services {
     sharing: SharingService;
     system: SystemService;
     video: VideoService;
+    /** `null` on Android. */
+    watch: WatchService | null;
 }

@@ -29,14 +29,19 @@ function isCancellation(error: unknown): boolean {
 async function requestCredential(): Promise<AppleCredential | null> {
     const rawNonce = randomUUID();
     try {
-        const { identityToken, fullName } = await signInAsync({
+        const { identityToken, authorizationCode, fullName } = await signInAsync({
             requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
             nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
         });
         if (identityToken === null) throw new Error('signInAsync returned no identityToken');
 
         const nameParts = [fullName?.givenName, fullName?.familyName].filter(Boolean);
-        return { identityToken, rawNonce, fullName: nameParts.join(' ') || null };
+        return {
+            identityToken,
+            rawNonce,
+            authorizationCode,
+            fullName: nameParts.join(' ') || null,
+        };
     } catch (error) {
         if (isCancellation(error)) return null;
         throw error;

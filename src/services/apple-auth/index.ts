@@ -4,6 +4,8 @@ export interface AppleCredential {
     identityToken: string;
     /** The value whose SHA-256 digest is the `nonce` claim of `identityToken`. */
     rawNonce: string;
+    /** Lets Firebase Auth revoke the app's authorisation. */
+    authorizationCode: string | null;
     /** Apple sends the name only at the first authorisation. */
     fullName: string | null;
 }

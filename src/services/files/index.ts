@@ -26,3 +26,8 @@ export interface FileService {
 export function getDecodedSizeBytes(base64: string): number {
     return Math.floor((base64.length * 3) / 4);
 }
+
+export async function removeAllFiles(directory: FileDirectory): Promise<void> {
+    const files = await directory.listFiles();
+    await Promise.all(files.map(({ name }) => directory.removeFile(name)));
+}

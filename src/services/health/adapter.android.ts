@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import {
     aggregateRecord,
     getGrantedPermissions,
@@ -9,6 +10,15 @@ import {
 } from 'react-native-health-connect';
 
 import type { HealthPermission, HealthService } from '.';
+import {
+    deleteWorkout,
+    listWritableTypes,
+    writeWorkout,
+    WRITTEN_RECORD_TYPES,
+} from './health-connect-workouts';
+
+const STORE_PAGE_URL =
+    'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
 /** Resolves to false if Health Connect is not installed or needs an update. */
 async function initializeClient(): Promise<boolean> {
@@ -20,6 +30,10 @@ async function canReadSteps(): Promise<boolean> {
     return permissions.some(
         ({ accessType, recordType }) => accessType === 'read' && recordType === 'Steps',
     );
+}
+
+async function canWriteWorkouts(): Promise<boolean> {
+    return (await listWritableTypes()).includes('ExerciseSession');
 }
 
 async function getStepCount(startMs: number, endMs: number): Promise<number> {
@@ -41,30 +55,41 @@ async function getStepCount(startMs: number, endMs: number): Promise<number> {
 async function openSettings(): Promise<void> {
     // Without Health Connect no activity handles the intent, and the native call throws.
     if (await initializeClient()) openHealthConnectSettings();
+    else await openURL(STORE_PAGE_URL);
 }
 
 export function createHealthAdapter(): HealthService {
     // Health Connect lists only granted permissions, so a refusal is known only after a request.
     let hasRequested = false;
 
-    async function getStepPermission(): Promise<HealthPermission> {
+    async function getPermission(isGranted: () => Promise<boolean>): Promise<HealthPermission> {
         if (!(await initializeClient())) return 'unavailable';
-        if (await canReadSteps()) return 'granted';
+        if (await isGranted()) return 'granted';
         return hasRequested ? 'denied' : 'undetermined';
     }
 
     async function requestPermissions(): Promise<HealthPermission> {
         if (!(await initializeClient())) return 'unavailable';
-        await requestPermission([{ accessType: 'read', recordType: 'Steps' }]);
+        await requestPermission([
+            { accessType: 'read', recordType: 'Steps' },
+            { accessType: 'write', recordType: 'ExerciseRoute' },
+            ...WRITTEN_RECORD_TYPES.map((recordType) => ({
+                accessType: 'write' as const,
+                recordType,
+            })),
+        ]);
         hasRequested = true;
-        return getStepPermission();
+        return getPermission(canReadSteps);
     }
 
     return {
         storeName: 'healthConnect',
-        getStepPermission,
+        getStepPermission: () => getPermission(canReadSteps),
+        getWritePermission: () => getPermission(canWriteWorkouts),
         requestPermissions,
         getStepCount,
+        writeWorkout,
+        deleteWorkout,
         openSettings,
     };
 }

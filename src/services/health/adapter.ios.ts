@@ -1,5 +1,7 @@
 import {
     AuthorizationRequestStatus,
+    AuthorizationStatus,
+    authorizationStatusFor,
     getRequestStatusForAuthorization,
     isHealthDataAvailable,
     queryStatisticsForQuantity,
@@ -8,6 +10,7 @@ import {
 import { openURL } from 'expo-linking';
 
 import type { HealthPermission, HealthService } from '.';
+import { deleteWorkout, WORKOUT_TYPE, writeWorkout, WRITTEN_TYPES } from './healthkit-workouts';
 
 const STEP_COUNT_TYPE = 'HKQuantityTypeIdentifierStepCount';
 const HEALTH_APP_URL = 'x-apple-health://';
@@ -19,8 +22,17 @@ async function getStepPermission(): Promise<HealthPermission> {
     return status === AuthorizationRequestStatus.unnecessary ? 'granted' : 'undetermined';
 }
 
+async function getWritePermission(): Promise<HealthPermission> {
+    if (!isHealthDataAvailable()) return 'unavailable';
+
+    const status = authorizationStatusFor(WORKOUT_TYPE);
+    if (status === AuthorizationStatus.notDetermined) return 'undetermined';
+    return status === AuthorizationStatus.sharingAuthorized ? 'granted' : 'denied';
+}
+
 async function requestPermissions(): Promise<HealthPermission> {
-    if (isHealthDataAvailable()) await requestAuthorization({ toRead: [STEP_COUNT_TYPE] });
+    if (!isHealthDataAvailable()) return 'unavailable';
+    await requestAuthorization({ toRead: [STEP_COUNT_TYPE], toShare: WRITTEN_TYPES });
     return getStepPermission();
 }
 
@@ -41,8 +53,11 @@ export function createHealthAdapter(): HealthService {
     return {
         storeName: 'appleHealth',
         getStepPermission,
+        getWritePermission,
         requestPermissions,
         getStepCount,
+        writeWorkout,
+        deleteWorkout,
         openSettings,
     };
 }

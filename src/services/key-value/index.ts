@@ -4,6 +4,7 @@ export interface KeyValueStore {
     set(key: string, value: string): void;
     remove(key: string): void;
     getAllKeys(): string[];
+    clearAll(): void;
 }
 
 export interface KeyValueService {

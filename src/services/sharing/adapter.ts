@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { SharingService } from '.';
+import { SHARED_FILE_DIRECTORY_NAME, type SharingService } from '.';
 
 export function createSharingAdapter(): SharingService {
     return {
@@ -11,7 +11,7 @@ export function createSharingAdapter(): SharingService {
         },
         async shareFile({ name, mimeType, writeContents }) {
             // The receiving app can read a file after the sheet closes, so the next share removes it.
-            const directory = new Directory(Paths.cache, 'shared-files');
+            const directory = new Directory(Paths.cache, SHARED_FILE_DIRECTORY_NAME);
             if (directory.exists) directory.delete();
 
             const file = new File(directory, name);

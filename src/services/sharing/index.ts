@@ -1,3 +1,6 @@
+/** The subdirectory of the cache directory that holds the last shared file. */
+export const SHARED_FILE_DIRECTORY_NAME = 'shared-files';
+
 export interface SharedFile {
     name: string;
     mimeType: string;

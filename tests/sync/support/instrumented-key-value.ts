@@ -26,6 +26,10 @@ export class InstrumentedKeyValue extends FakeKeyValue {
                 this.accessLog.push('scan');
                 return store.getAllKeys();
             },
+            clearAll: () => {
+                this.recordWrite('clear');
+                store.clearAll();
+            },
         };
     }
 

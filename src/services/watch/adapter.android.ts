@@ -1,0 +1,4 @@
+/** An Apple Watch pairs only with an iPhone. */
+export function createWatchAdapter(): null {
+    return null;
+}
