@@ -1,5 +1,7 @@
 import { hasActiveEntitlement } from '@/crud/subscription';
+import { createWatchAccount } from '@/crud/watch';
 import { encodeTrack } from '@/domain/track';
+import { getToday } from '@/services/clock';
 import type { AppRuntime } from '@/session';
 import { updateDevicePreferences } from '@/storage/device-preferences';
 
@@ -7,14 +9,24 @@ import { type DevSettings, devSettingsSchema, type DevState, watchStore } from '
 import { disposeRuntime } from './dispose-runtime';
 import type { EmulatorPorts } from './emulator-settings';
 import type { FakeServices } from './fake-services';
+import { generateSessionTrack } from './seed/generate-session-track';
 import type { Simulator } from './simulation/simulator';
 import { parseTrackFile } from './simulation/track-file';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLoginKey } from './test-logins';
+
+const WATCH_TRACK_SEED = 7;
 
 declare global {
     var unwearyDev: DevControls;
     /** Set by a browser test, before the app loads, if its emulators are not on the default ports. */
     var unwearyEmulatorPorts: EmulatorPorts | undefined;
+}
+
+export interface WatchDeliveryOptions {
+    /** If false, the watch recorded it without an account. Defaults to true. */
+    hasUserId?: boolean;
+    /** If true, it follows today's plan workout. */
+    isPlanWorkout?: boolean;
 }
 
 /** The actions of the dev panel. Browser tests call them through `globalThis.unwearyDev`. */
@@ -74,6 +86,25 @@ export class DevControls {
             throw new Error('Sign in as a subscriber first.');
         }
         this.fakes.billing.lapseSubscription(expiresAtMs);
+    }
+
+    /** Returns the id of the workout. */
+    deliverWatchWorkout({ hasUserId = true, isPlanWorkout }: WatchDeliveryOptions = {}): string {
+        const { session } = this.runtime.store.getState();
+        if (!session) throw new Error('Sign in first.');
+        const { watch, clock } = this.fakes;
+        const userId = hasUserId ? session.userId : null;
+        if (!isPlanWorkout) return watch.deliverWorkout({ userId });
+
+        const { planWorkouts } = createWatchAccount(session);
+        const planWorkout = planWorkouts.find(({ date }) => date === getToday(clock));
+        if (!planWorkout) throw new Error('This account has no plan workout left today.');
+        return watch.deliverWorkout({
+            userId,
+            planWorkoutId: planWorkout.id,
+            type: planWorkout.sport,
+            track: generateSessionTrack(planWorkout.segments, WATCH_TRACK_SEED),
+        });
     }
 
     /** Makes the fake heart-rate sensor reachable, and pairs it. */

@@ -14,6 +14,7 @@ import { BillingSection } from './billing-section';
 import { ControlsContext } from './controls-context';
 import { HeartRateSection, PermissionsSection } from './device-sections';
 import { LocationSections } from './location-sections';
+import { WatchSection } from './watch-section';
 
 function PanelContent({ onClose }: { onClose(): void }): ReactElement {
     return (
@@ -30,6 +31,7 @@ function PanelContent({ onClose }: { onClose(): void }): ReactElement {
                     <LocationSections />
                     <HeartRateSection />
                     <PermissionsSection />
+                    <WatchSection onDeliver={onClose} />
                     <BillingSection />
                 </View>
             </ScrollView>

@@ -33,6 +33,7 @@ const CODE_BY_FIREBASE_CODE: Record<string, ApiErrorCode | undefined> = {
     'auth/account-exists-with-different-credential': 'emailInUse',
     'auth/invalid-credential': 'invalidCredentials',
     'auth/missing-password': 'invalidCredentials',
+    'auth/user-mismatch': 'invalidCredentials',
     'auth/user-not-found': 'invalidCredentials',
     'auth/wrong-password': 'invalidCredentials',
     'auth/invalid-email': 'invalidEmail',

@@ -1,8 +1,12 @@
 import {
     type Auth,
+    type AuthCredential,
     createUserWithEmailAndPassword,
+    EmailAuthProvider,
     OAuthProvider,
     onAuthStateChanged,
+    onIdTokenChanged,
+    reauthenticateWithCredential,
     sendPasswordResetEmail,
     signInWithCredential,
     signInWithEmailAndPassword,
@@ -13,10 +17,11 @@ import {
 import type { AppleCredential } from '@/services/apple-auth';
 import type { Unsubscribe } from '@/services/subscription';
 
+import { ApiError } from './api-error';
+import { APPLE_PROVIDER_ID, type AuthTokens, isUserDeleted, revokeAppleToken } from './auth-rest';
 import type { FirebaseClient } from './firebase-client';
 
 const AUTH_TIMEOUT_MS = 15_000;
-const APPLE_PROVIDER_ID = 'apple.com';
 
 /** Each method rejects with `ApiError`. A sign-in can still succeed after a `timeout`. */
 export interface AuthApi {
@@ -31,6 +36,15 @@ export interface AuthUser {
     email: string | null;
     /** The name from Sign in with Apple. */
     suggestedDisplayName: string | null;
+    isAppleUser?: boolean;
+}
+
+function createAppleCredential({ identityToken, rawNonce }: AppleCredential): AuthCredential {
+    return new OAuthProvider(APPLE_PROVIDER_ID).credential({ idToken: identityToken, rawNonce });
+}
+
+async function getTokens(user: User): Promise<AuthTokens> {
+    return { userId: user.uid, idToken: await user.getIdToken(), refreshToken: user.refreshToken };
 }
 
 export class AuthClient implements AuthApi {
@@ -47,11 +61,10 @@ export class AuthClient implements AuthApi {
         return this.sendRequest((auth) => signInWithEmailAndPassword(auth, email, password));
     }
 
-    signInWithApple({ identityToken, rawNonce, fullName }: AppleCredential): Promise<void> {
-        this.appleFullName = fullName ?? this.appleFullName;
-        const provider = new OAuthProvider(APPLE_PROVIDER_ID);
+    signInWithApple(credential: AppleCredential): Promise<void> {
+        this.appleFullName = credential.fullName ?? this.appleFullName;
         return this.sendRequest((auth) =>
-            signInWithCredential(auth, provider.credential({ idToken: identityToken, rawNonce })),
+            signInWithCredential(auth, createAppleCredential(credential)),
         );
     }
 
@@ -61,6 +74,30 @@ export class AuthClient implements AuthApi {
             sendPasswordResetEmail(auth, email).catch((error: { code?: string }) => {
                 if (error.code !== 'auth/user-not-found') throw error;
             }),
+        );
+    }
+
+    reauthenticateWithPassword(password: string): Promise<AuthTokens> {
+        return this.reauthenticateUser(({ email }) =>
+            EmailAuthProvider.credential(email ?? '', password),
+        );
+    }
+
+    /** Rejects with `invalidCredentials` for another Apple ID. */
+    reauthenticateWithApple(credential: AppleCredential): Promise<AuthTokens> {
+        return this.reauthenticateUser(() => createAppleCredential(credential));
+    }
+
+    revokeAppleToken({ idToken }: AuthTokens, authorizationCode: string): Promise<void> {
+        return this.sendRequest(() =>
+            revokeAppleToken(this.client.settings, idToken, authorizationCode),
+        );
+    }
+
+    /** Does not need a signed-in user. */
+    isUserDeleted(tokens: AuthTokens): Promise<boolean> {
+        return this.client.sendRequest(AUTH_TIMEOUT_MS, () =>
+            isUserDeleted(this.client.settings, tokens),
         );
     }
 
@@ -76,10 +113,38 @@ export class AuthClient implements AuthApi {
         );
     }
 
+    /** Reports the tokens at launch, at sign-in and after each refresh. */
+    watchTokens(listener: (tokens: AuthTokens) => void): Unsubscribe {
+        async function reportTokens(user: User): Promise<void> {
+            // An expired token cannot be refreshed offline. The next refresh is reported instead.
+            const tokens = await getTokens(user).catch(() => null);
+            if (tokens) listener(tokens);
+        }
+
+        return onIdTokenChanged(this.client.auth, (user) => {
+            if (!user) return;
+            reportTokens(user).catch((error: unknown) =>
+                console.warn('reportTokens failed', error),
+            );
+        });
+    }
+
+    private reauthenticateUser(
+        createCredential: (user: User) => AuthCredential,
+    ): Promise<AuthTokens> {
+        return this.client.sendRequest(AUTH_TIMEOUT_MS, async () => {
+            await this.client.auth.authStateReady();
+            const user = this.client.auth.currentUser;
+            if (!user) throw new ApiError('unknown', 'Firebase Auth has no currentUser');
+            await reauthenticateWithCredential(user, createCredential(user));
+            return getTokens(user);
+        });
+    }
+
     private toAuthUser({ uid, email, displayName, providerData }: User): AuthUser {
         const isAppleUser = providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID);
         const suggestedDisplayName = isAppleUser ? (this.appleFullName ?? displayName) : null;
-        return { userId: uid, email, suggestedDisplayName };
+        return { userId: uid, email, suggestedDisplayName, isAppleUser };
     }
 
     private sendRequest(request: (auth: Auth) => Promise<unknown>): Promise<void> {

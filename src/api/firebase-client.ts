@@ -56,7 +56,10 @@ export class FirebaseClient {
     private readonly unwatchConnectivity: Unsubscribe;
     private isOnline = true;
 
-    constructor(settings: FirebaseSettings, services: Pick<Services, 'keyValue' | 'network'>) {
+    constructor(
+        readonly settings: FirebaseSettings,
+        services: Pick<Services, 'keyValue' | 'network'>,
+    ) {
         this.app = initializeApp(settings.options, findUnusedAppName());
         this.auth = initializeAuth(this.app, {
             persistence:

@@ -1,6 +1,7 @@
 export { AccountApi } from './account-api';
-export { ApiError, type ApiErrorCode, isRefusal } from './api-error';
+export { ApiError, type ApiErrorCode, isRefusal, toApiError } from './api-error';
 export { type AuthApi, AuthClient, type AuthUser } from './auth';
+export type { AuthTokens } from './auth-rest';
 export * from './coach-notes';
 export { FirebaseClient, type FirebaseSettings } from './firebase-client';
 export * from './firestore-media-store';
@@ -9,6 +10,7 @@ export * from './photos';
 export * from './plans';
 export * from './profile';
 export * from './shared-workouts';
+export * from './strava';
 export * from './subscription';
 export type { ChangeObserver } from './watch-changes';
 export type { DocumentObserver } from './watch-document';

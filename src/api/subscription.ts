@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { type Entitlement, entitlementSchema } from '@/domain/schema';
 import type { Unsubscribe } from '@/services/subscription';
+import { type AccountEntitlement, accountEntitlementSchema } from '@/storage/formats';
 
 import type { AccountApi } from './account-api';
 import { type DocumentObserver, watchDocument } from './watch-document';
@@ -27,7 +28,8 @@ export async function verifyPurchase(
 
 export function watchEntitlement(
     api: AccountApi,
-    observer: DocumentObserver<Entitlement>,
+    observer: DocumentObserver<AccountEntitlement>,
 ): Unsubscribe {
-    return watchDocument(doc(api.firestore, 'accounts', api.userId), entitlementSchema, observer);
+    const reference = doc(api.firestore, 'accounts', api.userId);
+    return watchDocument(reference, accountEntitlementSchema, observer);
 }

@@ -17,6 +17,7 @@ import { type ChangeObserver, watchChanges } from './watch-changes';
 
 const trackDocumentSchema = z.object({ encodedTrack: z.string() });
 const tombstoneSchema = workoutSchema.pick({ id: true });
+const stravaStateSchema = workoutSchema.pick({ stravaStatus: true, stravaActivityId: true });
 
 export interface WorkoutUpload {
     workout: Workout;
@@ -63,6 +64,24 @@ export function patchWorkout(
         const snapshot = await transaction.get(getWorkoutRef(api, workoutId));
         if (snapshot.exists()) transaction.update(snapshot.ref, addUpdatedAt(patch));
     });
+}
+
+/** Does nothing if the workout is absent, or was uploaded with `healthSynced` already true. */
+export function markHealthSynced(api: AccountApi, workoutId: string): Promise<void> {
+    return api.runTransaction(async (transaction) => {
+        const snapshot = await transaction.get(getWorkoutRef(api, workoutId));
+        if (snapshot.get('healthSynced') !== false) return;
+        transaction.update(snapshot.ref, addUpdatedAt({ healthSynced: true }));
+    });
+}
+
+/** Resolves to `null` if the workout is absent or invalid. */
+export async function downloadStravaState(
+    api: AccountApi,
+    workoutId: string,
+): Promise<z.infer<typeof stravaStateSchema> | null> {
+    const snapshot = await api.sendRequest(() => getDocFromServer(getWorkoutRef(api, workoutId)));
+    return snapshot.exists() ? parseDocument(snapshot, stravaStateSchema) : null;
 }
 
 export async function downloadEncodedTrack(api: AccountApi, workoutId: string): Promise<string> {

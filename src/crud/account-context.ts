@@ -1,6 +1,12 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { AuthUser } from '@/api';
 import type { Services } from '@/services';
+import type { TaskRunner } from '@/services/task-runner';
+import type { TypedStorage } from '@/storage/typed-storage';
 import type { SyncContext } from '@/sync';
+
+import type { WatchState } from './watch/watch-store';
 
 /**
  * The first argument of every read and write. A write enqueues its outbox entry before it changes
@@ -8,4 +14,7 @@ import type { SyncContext } from '@/sync';
  */
 export interface AccountContext extends AuthUser, SyncContext {
     services: Services;
+    deviceStorage: TypedStorage;
+    healthRunner: TaskRunner;
+    watchStore: StoreApi<WatchState>;
 }

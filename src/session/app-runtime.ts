@@ -15,8 +15,16 @@ import type { Unsubscribe } from '@/services/subscription';
 import { activeAccountFormat } from '@/storage/formats';
 import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
 
+import {
+    deleteAccount,
+    type DeletionOutcome,
+    getSignInMethod,
+    type SignInMethod,
+} from './account-deletion';
 import { type AccountSession, openAccountSession } from './account-session';
+import { releaseTokens, startDeletionMonitor } from './deletion-monitor';
 import { startReminders } from './reminders';
+import { startWatchContext } from './watch-context';
 
 export interface AppDependencies {
     services: Services;
@@ -39,6 +47,13 @@ export interface AppRuntime {
     store: StoreApi<AppState>;
     /** Closes the session at once. Unsynced data stays stored until the account's next sign-in. */
     signOut(): Promise<void>;
+    /** How `deleteAccount` reauthenticates. `null` while signed out. */
+    getSignInMethod(): SignInMethod | null;
+    /**
+     * Reauthenticates, deletes the account on the server, signs out and removes the account's local
+     * data. Rejects with `ApiError`, and removes nothing, unless the server confirms the deletion.
+     */
+    deleteAccount(password?: string): Promise<DeletionOutcome>;
     dispose(): Promise<void>;
 }
 
@@ -56,6 +71,7 @@ export function createAppRuntime({
     const auth = new AuthClient(client);
     const heartRateMonitor = new HeartRateMonitor({ services, deviceStorage });
     const store = createStore<AppState>(() => ({ session: null, isOnline: true }));
+    const deletionDependencies = { services, deviceStorage, auth, store, signOut };
     let hasAuthReported = false;
     let cancelDeferredClose: Unsubscribe | undefined;
 
@@ -77,6 +93,13 @@ export function createAppRuntime({
         deviceStorage.removeValue(activeAccountFormat);
         session.dispose();
         store.setState({ session: null });
+    }
+
+    async function signOut(): Promise<void> {
+        const { session } = store.getState();
+        closeSession();
+        if (session) releaseTokens(deletionDependencies, session.userId);
+        await auth.signOut();
     }
 
     /** Revoked credentials must not stop GPS during a workout. Requests fail in the meantime. */
@@ -115,6 +138,9 @@ export function createAppRuntime({
         store.setState({ isOnline }),
     );
     const stopReminders = startReminders({ services, deviceStorage, store });
+    const stopDeletionMonitor = startDeletionMonitor(deletionDependencies);
+    const stopWatchContext =
+        services.watch && startWatchContext({ services, deviceStorage, store }, services.watch);
 
     return {
         services,
@@ -122,12 +148,16 @@ export function createAppRuntime({
         auth,
         heartRateMonitor,
         store,
-        async signOut() {
-            closeSession();
-            await auth.signOut();
+        signOut,
+        getSignInMethod() {
+            const { session } = store.getState();
+            return session && getSignInMethod(session);
         },
+        deleteAccount: (password) => deleteAccount(deletionDependencies, password),
         async dispose() {
             stopReminders();
+            stopDeletionMonitor();
+            stopWatchContext?.();
             unwatchUser();
             unwatchConnectivity();
             store.getState().session?.dispose();

@@ -1,3 +1,4 @@
+export type { DeletionOutcome, SignInMethod } from './account-deletion';
 export type { AccountSession } from './account-session';
 export {
     type AppDependencies,

@@ -9,6 +9,7 @@ import {
     planWorkoutSchema,
     profileSchema,
     settingsSchema,
+    stravaConnectionSchema,
     workoutSchema,
     workoutSummarySchema,
 } from '@/domain/schema';
@@ -28,6 +29,7 @@ export const activeAccountFormat = defineFormat({
         userId: z.string().min(1),
         email: z.string().nullable(),
         suggestedDisplayName: z.string().nullable(),
+        isAppleUser: z.boolean().optional(),
     }),
 });
 
@@ -101,10 +103,15 @@ export const initialDownloadFormat = defineFormat({
     schema: z.literal(true),
 });
 
+/** `accounts/{userId}`: the subscription and the Strava link. */
+export const accountEntitlementSchema = entitlementSchema.extend(stravaConnectionSchema.shape);
+
+export type AccountEntitlement = z.infer<typeof accountEntitlementSchema>;
+
 export const entitlementFormat = defineFormat({
     name: 'entitlement',
     version: 1,
-    schema: entitlementSchema,
+    schema: accountEntitlementSchema,
 });
 
 /** The server's record, without pending edits, by plan id. */
@@ -164,4 +171,18 @@ export const refusedFollowRequestsFormat = defineFormat({
     name: 'refusedFollowRequests',
     version: 1,
     schema: z.array(z.object({ userId: z.string(), requestId: z.string(), createdAt: z.number() })),
+});
+
+/** The workouts whose health record this device has yet to write or delete. */
+export const healthBacklogFormat = defineFormat({
+    name: 'healthBacklog',
+    version: 1,
+    schema: z.array(workoutSchema.pick({ id: true, startedAt: true })),
+});
+
+/** Present until the verse of a plan workout from the watch has been played, by workout id. */
+export const pendingVerseFormat = defineFormat({
+    name: 'pendingVerse',
+    version: 1,
+    schema: z.literal(true),
 });

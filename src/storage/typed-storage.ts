@@ -39,6 +39,7 @@ function parseStoredValue<Value>(format: StoredFormat<Value>, json: string): Val
 /** Stores versioned JSON under `<format name>/<id>` and validates it on each read. */
 export class TypedStorage {
     private readonly listeners = new ListenerSet<[formatName: string]>();
+    private isDestroyed = false;
 
     constructor(private readonly store: KeyValueStore) {}
 
@@ -70,6 +71,7 @@ export class TypedStorage {
     }
 
     writeValue<Value>(format: StoredFormat<Value>, value: Value, id: string = SINGLETON_ID): void {
+        if (this.isDestroyed) return;
         this.store.set(`${format.name}/${id}`, JSON.stringify({ version: format.version, value }));
         this.listeners.notifyListeners(format.name);
     }
@@ -77,6 +79,12 @@ export class TypedStorage {
     removeValue(format: StoredFormat<unknown>, id: string = SINGLETON_ID): void {
         this.store.remove(`${format.name}/${id}`);
         this.listeners.notifyListeners(format.name);
+    }
+
+    /** Removes every value without notifying listeners. This instance ignores later writes. */
+    destroyStore(): void {
+        this.isDestroyed = true;
+        this.store.clearAll();
     }
 
     /** Scans every key of the store, so the cost grows with the account's history. */

@@ -3,10 +3,12 @@ import type { CoachNote, Workout } from '@/domain/schema';
 import {
     coachNoteFormat,
     deletedWorkoutFormat,
+    pendingVerseFormat,
     sourceSnapshotFormat,
     trackFormat,
     workoutFormat,
 } from './formats';
+import { addToHealthBacklog } from './health-backlog';
 import type { TypedStorage } from './typed-storage';
 import { addToIndex, removeFromIndex } from './workout-index';
 
@@ -30,12 +32,14 @@ export function storeWorkouts(storage: TypedStorage, workouts: Workout[]): void 
 export function removeWorkout(storage: TypedStorage, workoutId: string): void {
     storage.writeValue(deletedWorkoutFormat, true, workoutId);
     if (storage.hasValue(workoutFormat, workoutId)) {
-        const localDate = storage.tryReadValue(workoutFormat, workoutId)?.localDate;
-        removeFromIndex(storage, workoutId, localDate);
+        const workout = storage.tryReadValue(workoutFormat, workoutId);
+        if (workout) addToHealthBacklog(storage, workout);
+        removeFromIndex(storage, workoutId, workout?.localDate);
         storage.removeValue(workoutFormat, workoutId);
     }
     storage.removeValue(trackFormat, workoutId);
     storage.removeValue(coachNoteFormat, workoutId);
+    storage.removeValue(pendingVerseFormat, workoutId);
     storage.removeValue(sourceSnapshotFormat, getOwnPhotosKey(workoutId));
 }
 

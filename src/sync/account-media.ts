@@ -1,5 +1,5 @@
 import type { AccountApi, MediaStoreFactory } from '@/api';
-import type { FileService } from '@/services/files';
+import { type FileDirectory, type FileService, removeAllFiles } from '@/services/files';
 import { workoutFormat } from '@/storage/formats';
 import { MediaCache } from '@/storage/media-cache';
 import { MediaDirectory } from '@/storage/media-directory';
@@ -9,15 +9,26 @@ import type { AccountMedia } from './operation';
 import { photoWriteOperation, setAvatarOperation } from './operations/media';
 import type { SyncContext } from './sync-context';
 
+function openUploadDirectory(files: FileService, userId: string): FileDirectory {
+    return files.openDirectory('document', `uploads-${userId}`);
+}
+
+function openCacheDirectory(files: FileService, userId: string): FileDirectory {
+    return files.openDirectory('cache', `media-${userId}`);
+}
+
+export async function removeAccountMedia(files: FileService, userId: string): Promise<void> {
+    await removeAllFiles(openUploadDirectory(files, userId));
+    await removeAllFiles(openCacheDirectory(files, userId));
+}
+
 export function openAccountMedia(
     api: AccountApi,
     files: FileService,
     createMediaStore: MediaStoreFactory,
 ): AccountMedia {
-    const uploads = new MediaDirectory(files.openDirectory('document', `uploads-${api.userId}`));
-    const cache = new MediaCache(
-        new MediaDirectory(files.openDirectory('cache', `media-${api.userId}`)),
-    );
+    const uploads = new MediaDirectory(openUploadDirectory(files, api.userId));
+    const cache = new MediaCache(new MediaDirectory(openCacheDirectory(files, api.userId)));
     return { uploads, cache, store: createMediaStore({ api, files, cache }) };
 }
 

@@ -1,9 +1,12 @@
+export { removeAccountMedia } from './account-media';
 export { type AccountSync, startAccountSync } from './account-sync';
 export * from './operations/coach-note';
 export * from './operations/community';
+export * from './operations/health';
 export * from './operations/media';
 export * from './operations/plan';
 export * from './operations/profile';
+export * from './operations/strava';
 export * from './operations/subscription';
 export * from './operations/workout';
 export type { Outbox } from './outbox';

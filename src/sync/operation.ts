@@ -33,6 +33,8 @@ export interface OutboxQueue {
     workoutId: string | null;
     /** One media queue sends at a time, so that slow uploads cannot delay other writes. */
     isMedia?: boolean;
+    /** Its entries are not changes by the user, so `pendingCount` omits them. */
+    isUncounted?: boolean;
 }
 
 /** One kind of write that the outbox can send. */

@@ -17,7 +17,9 @@ export interface OutboxOptions {
 }
 
 function getOutboxState(entries: OutboxEntry[]): OutboxState {
-    const pendingEntries = entries.filter(({ isRefused }) => !isRefused);
+    const pendingEntries = entries.filter(
+        ({ isRefused, queue }) => !isRefused && !queue.isUncounted,
+    );
     const workoutIds = pendingEntries.flatMap(({ queue }) => queue.workoutId ?? []);
     return {
         pendingWorkoutIds: [...new Set(workoutIds)],

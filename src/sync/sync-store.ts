@@ -20,13 +20,15 @@ export interface RefusedEntry {
 export interface OutboxState {
     /** The workouts of the entries in `pendingCount`. */
     pendingWorkoutIds: string[];
-    /** The number of outbox entries that are not refused. */
+    /** The number of outbox entries that are neither refused nor in an uncounted queue. */
     pendingCount: number;
     refusedEntries: RefusedEntry[];
 }
 
 export interface SyncState extends OutboxState {
     profileStatus: ProfileStatus;
+    /** The server lacks a profile that this device has, as after the account's deletion. */
+    isProfileRemoved: boolean;
     /** The first download of workouts on this device is complete. */
     hasLoadedWorkouts: boolean;
     /** The first download of the entitlement and the plans on this device is complete. */
@@ -43,6 +45,7 @@ export function hasLocalProfile(storage: TypedStorage): boolean {
 export function createSyncStore(storage: TypedStorage): StoreApi<SyncState> {
     return createStore<SyncState>(() => ({
         profileStatus: hasLocalProfile(storage) ? 'loaded' : 'loading',
+        isProfileRemoved: false,
         hasLoadedWorkouts: storage.hasValue(initialDownloadFormat),
         hasLoadedPlans: storage.hasValue(initialPlanDownloadFormat),
         pendingWorkoutIds: [],

@@ -66,6 +66,8 @@ describe('a subscription', () => {
         await device.waitForSyncState({ hasLoadedPlans: true });
 
         expect(getEntitlement(device.account)).toEqual({
+            stravaLinked: false,
+            stravaRevoked: false,
             isSubscriber: false,
             subscriptionExpiresAt: null,
         });

@@ -17,6 +17,8 @@ test('a new profile is private, starts the week on Monday and has a random seed'
         defaultVisibility: 'private',
         firstWeekday: 1,
         maxHr: null,
+        stravaAutoSync: false,
+        healthSync: true,
     });
     expect(routePrivacySeed).not.toBe(getSettings(otherDevice.account).routePrivacySeed);
 });
@@ -85,7 +87,9 @@ describe('with two devices', () => {
     test('a new displayName reaches the second device', async () => {
         updateDisplayName(firstDevice.account, 'Renamed 🏃');
 
-        await waitFor(() => expect(getProfile(secondDevice.account).displayName).toBe('Renamed 🏃'));
+        await waitFor(() =>
+            expect(getProfile(secondDevice.account).displayName).toBe('Renamed 🏃'),
+        );
     });
 
     test('edits of different settings are merged', async () => {

@@ -141,15 +141,15 @@ test('retries a failed upload at once when the app returns to the foreground', a
 });
 
 describe('the end of the process during saveWorkout', () => {
-    test('can occur at 6 writes', () => {
+    test('can occur at 7 writes', () => {
         device.services.keyValue.accessLog = [];
 
         saveWorkout(device.account, recording);
 
-        expect(device.services.keyValue.listAccesses('set')).toHaveLength(6);
+        expect(device.services.keyValue.listAccesses('set')).toHaveLength(7);
     });
 
-    describe.each([0, 1, 2, 3, 4, 5])('after %i writes', (writeCount) => {
+    describe.each([0, 1, 2, 3, 4, 5, 6])('after %i writes', (writeCount) => {
         async function expectOneCompleteWorkout() {
             await device.waitUntilSynced();
             expect(listWorkoutSummaries(device.account)).toMatchObject([{ id: recording.id }]);

@@ -7,6 +7,8 @@ export function createDefaultSettings(): Settings {
         defaultVisibility: 'private',
         firstWeekday: 1,
         maxHr: null,
+        stravaAutoSync: false,
+        healthSync: true,
         routePrivacySeed,
     };
 }

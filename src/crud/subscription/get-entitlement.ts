@@ -1,11 +1,10 @@
 import { getEntitlementStatus } from '@/domain/plan-state';
-import type { Entitlement } from '@/domain/schema';
-import { entitlementFormat } from '@/storage/formats';
+import { type AccountEntitlement, entitlementFormat } from '@/storage/formats';
 
 import type { AccountContext } from '../account-context';
 
 /** Returns `null` until the entitlement is downloaded. */
-export function getEntitlement({ storage }: AccountContext): Entitlement | null {
+export function getEntitlement({ storage }: AccountContext): AccountEntitlement | null {
     return storage.tryReadValue(entitlementFormat);
 }
 

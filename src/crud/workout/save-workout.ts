@@ -12,6 +12,7 @@ import {
 import { getSessionTitle } from '@/locale/plan-sessions';
 import { getDefaultWorkoutTitle } from '@/locale/workout-title';
 import { trackFormat, workoutFormat } from '@/storage/formats';
+import { addToHealthBacklog } from '@/storage/health-backlog';
 import { addToIndex } from '@/storage/workout-index';
 import { isWorkoutDeleted, storeWorkouts } from '@/storage/workouts';
 import { createWorkoutOperation } from '@/sync';
@@ -27,11 +28,13 @@ export interface FinishedRecording extends Pick<
     'id' | 'type' | 'source' | 'startedAt' | 'utcOffsetMin' | 'planWorkoutId'
 > {
     track: Track;
+    /** True if the watch has written the workout to the health store. */
+    healthSynced?: boolean;
 }
 
 function createWorkout(
     account: AccountContext,
-    { id, type, source, startedAt, utcOffsetMin, planWorkoutId }: FinishedRecording,
+    { id, type, source, startedAt, utcOffsetMin, planWorkoutId, healthSynced }: FinishedRecording,
     analysis: TrackAnalysis,
 ): Workout {
     // Missing settings must not prevent a save.
@@ -54,7 +57,7 @@ function createWorkout(
         notes: '',
         visibility: settings.defaultVisibility,
         planWorkoutId,
-        healthSynced: false,
+        healthSynced: healthSynced ?? false,
         stravaStatus: 'none',
         reactionCount: 0,
         commentCount: 0,
@@ -69,7 +72,8 @@ export function hasSavedWorkout({ storage }: AccountContext, workoutId: string):
 
 /**
  * Idempotent by `recording.id`, and a repeated call completes an interrupted one. The order of the
- * writes is track, outbox, workout, index, so a stored workout can lack only its index item.
+ * writes is track, outbox, health backlog, workout, index, so a stored workout can lack only its
+ * index item.
  */
 export function saveWorkout(account: AccountContext, recording: FinishedRecording): void {
     const { storage, outbox } = account;
@@ -91,5 +95,6 @@ export function saveWorkout(account: AccountContext, recording: FinishedRecordin
     if (workout.planWorkoutId !== null && isLongEnoughForCoachNote(workout)) {
         requestCoachNote(account, workout.id);
     }
+    if (!workout.healthSynced) addToHealthBacklog(storage, workout);
     storeWorkouts(storage, [workout]);
 }

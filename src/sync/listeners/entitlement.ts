@@ -1,12 +1,10 @@
 import { watchEntitlement } from '@/api';
-import type { Entitlement } from '@/domain/schema';
 import type { Unsubscribe } from '@/services/subscription';
+import { FREE_ENTITLEMENT } from '@/storage/entitlement';
 import { entitlementFormat } from '@/storage/formats';
 
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
-
-const FREE_ENTITLEMENT: Entitlement = { isSubscriber: false, subscriptionExpiresAt: null };
 
 export function syncEntitlement(
     { api, storage }: SyncContext,

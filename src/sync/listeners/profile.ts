@@ -4,13 +4,17 @@ import { profileFormat, settingsFormat } from '@/storage/formats';
 import type { StoredFormat } from '@/storage/typed-storage';
 
 import { setAvatarOperation } from '../operations/media';
-import { updateProfileOperation, updateSettingsOperation } from '../operations/profile';
+import {
+    createProfileOperation,
+    updateProfileOperation,
+    updateSettingsOperation,
+} from '../operations/profile';
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
 import { hasLocalProfile } from '../sync-store';
 
 function createObserver<Value>(
-    { storage, syncStore }: SyncContext,
+    { storage, syncStore, outbox }: SyncContext,
     { onSynced, onError }: ListenerEvents,
     format: StoredFormat<Value>,
     listPendingPatches: () => Partial<NoInfer<Value>>[],
@@ -18,11 +22,17 @@ function createObserver<Value>(
     return {
         onValue(value) {
             storage.writeValue(format, Object.assign({}, value, ...listPendingPatches()));
-            if (hasLocalProfile(storage)) syncStore.setState({ profileStatus: 'loaded' });
+            if (hasLocalProfile(storage)) {
+                syncStore.setState({ profileStatus: 'loaded', isProfileRemoved: false });
+            }
             onSynced();
         },
         onMissing() {
-            if (!hasLocalProfile(storage)) syncStore.setState({ profileStatus: 'missing' });
+            if (!hasLocalProfile(storage)) {
+                syncStore.setState({ profileStatus: 'missing' });
+            } else if (outbox.listPayloads(createProfileOperation).length === 0) {
+                syncStore.setState({ isProfileRemoved: true });
+            }
             onSynced();
         },
         onError,

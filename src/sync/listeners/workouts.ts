@@ -5,13 +5,19 @@ import { initialDownloadFormat } from '@/storage/formats';
 import { removeWorkout, storeWorkouts } from '@/storage/workouts';
 
 import { readCursor, writeCursor } from '../cursors';
+import { markHealthSyncedOperation } from '../operations/health';
 import { getWorkoutQueue, updateWorkoutOperation } from '../operations/workout';
 import type { Outbox } from '../outbox';
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';
 
 function applyPendingPatches(outbox: Outbox, workouts: Workout[]): Workout[] {
-    const pendingUpdates = outbox.listPayloads(updateWorkoutOperation);
+    const pendingUpdates = [
+        ...outbox.listPayloads(updateWorkoutOperation),
+        ...outbox
+            .listPayloads(markHealthSyncedOperation)
+            .map(({ workoutId }) => ({ workoutId, patch: { healthSynced: true } })),
+    ];
     return workouts.map((workout) =>
         pendingUpdates
             .filter(({ workoutId }) => workoutId === workout.id)

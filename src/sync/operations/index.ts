@@ -1,9 +1,11 @@
 import type { Operation } from '../operation';
 import { requestCoachNoteOperation } from './coach-note';
 import { communityWriteOperation } from './community';
+import { markHealthSyncedOperation } from './health';
 import { photoWriteOperation, setAvatarOperation } from './media';
 import { editPlanOperation, endPlanOperation } from './plan';
 import { createProfileOperation, updateProfileOperation, updateSettingsOperation } from './profile';
+import { uploadToStravaOperation } from './strava';
 import { verifyTransactionOperation } from './subscription';
 import { createWorkoutOperation, deleteWorkoutOperation, updateWorkoutOperation } from './workout';
 
@@ -22,4 +24,6 @@ export const OPERATIONS: Operation[] = [
     communityWriteOperation,
     photoWriteOperation,
     setAvatarOperation,
+    markHealthSyncedOperation,
+    uploadToStravaOperation,
 ];

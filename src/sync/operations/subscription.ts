@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isRefusal, verifyPurchase } from '@/api';
 import type { Entitlement } from '@/domain/schema';
 import type { StoreTransaction } from '@/services/billing';
-import { entitlementFormat } from '@/storage/formats';
+import { patchEntitlement } from '@/storage/entitlement';
 
 import { defineOperation, type OperationContext, type OutboxQueue } from '../operation';
 
@@ -25,7 +25,7 @@ export async function verifyTransaction(
     const entitlement = await verifyPurchase(api, transaction.signedTransaction);
     if (!entitlement) return null;
 
-    storage.writeValue(entitlementFormat, entitlement);
+    patchEntitlement(storage, entitlement);
     await services.billing.finishTransaction(transaction.id);
     return entitlement;
 }

@@ -27,6 +27,8 @@ export class Device {
     services = { ...createFakeServices(), keyValue: new InstrumentedKeyValue() };
 
     constructor() {
+        // A health write would add a request that `waitUntilSynced` does not wait for.
+        this.services.health.writePermission = 'denied';
         devices.push(this);
         this.launchApp();
     }

@@ -1,0 +1,1 @@
+export { writeHealthBacklog } from './write-health-backlog';
