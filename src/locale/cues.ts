@@ -1,6 +1,6 @@
 import { type Cue, getTargetPaceSecPerKm } from '@/domain/guidance';
 import { getRpeRange } from '@/domain/plan';
-import type { Units, WorkoutType } from '@/domain/schema';
+import { getSport, type Units, type WorkoutType } from '@/domain/schema';
 import type { Segment } from '@/domain/schema/plan';
 import { METERS_PER_UNIT, SECONDS_PER_HOUR } from '@/domain/units';
 
@@ -83,7 +83,7 @@ function formatSegmentStart(
     { type, segments, units }: CueContext,
 ): string {
     const segment = segments[cue.segmentIndex];
-    const name = getSegmentName(segments, cue.segmentIndex, type === 'ride' ? 'ride' : 'run');
+    const name = getSegmentName(segments, cue.segmentIndex, getSport(type));
     const length = formatSpokenLength(cue, segment, units);
     if (segment.effort === 'walk') return i18n.t('cues.segment.walk', { name, length });
 

@@ -6,7 +6,7 @@ import type { Services } from '@/services';
 import type { LiveActivityService } from '@/services/live-activity';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 import { TaskRunner } from '@/services/task-runner';
-import { createActivityContent, type RecordingSnapshot } from '@/widgets/activity-content';
+import { createActivityContent, type ActivitySnapshot } from '@/widgets/activity-content';
 
 import type { AppState } from './app-runtime';
 
@@ -27,7 +27,7 @@ interface LiveActivityDependencies {
 function createSnapshot(
     { recording, countdown }: RecorderState,
     timeMs: number,
-): RecordingSnapshot | null {
+): ActivitySnapshot | null {
     if (recording) {
         const { status } = recording;
         return status === 'interrupted' ? null : { ...recording, status, timeMs };
@@ -45,8 +45,8 @@ function createSnapshot(
 }
 
 function hasStateChanged(
-    previous: RecordingSnapshot | null,
-    next: RecordingSnapshot | null,
+    previous: ActivitySnapshot | null,
+    next: ActivitySnapshot | null,
 ): boolean {
     return (
         previous?.status !== next?.status ||
@@ -68,7 +68,7 @@ export function startLiveActivity({
 
     const service = liveActivity;
     const runner = new TaskRunner('publishSnapshot');
-    let snapshot: RecordingSnapshot | null = null;
+    let snapshot: ActivitySnapshot | null = null;
     let lastUpdateMs = 0;
     let hasRequestedStart = false;
     let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;

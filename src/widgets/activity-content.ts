@@ -1,7 +1,6 @@
-import type { GuidanceState } from '@/domain/guidance';
-import type { Units, WorkoutType } from '@/domain/schema';
+import { getDisplayedSpeedMps, type GuidanceState } from '@/domain/guidance';
+import { getSport, type Units, type WorkoutType } from '@/domain/schema';
 import type { WorkoutStats } from '@/domain/track';
-import { computeSpeedMps, METERS_PER_UNIT } from '@/domain/units';
 import { i18n } from '@/locale';
 import {
     describeDistance,
@@ -15,7 +14,7 @@ import { formatTargetRange, getSegmentName } from '@/locale/plan-sessions';
 import type { LabeledMeasurement, WidgetIcon } from './content';
 
 /** The state of a recording at `timeMs`. */
-export interface RecordingSnapshot {
+export interface ActivitySnapshot {
     /** Epoch milliseconds. */
     timeMs: number;
     type: WorkoutType;
@@ -48,14 +47,14 @@ export interface ActivityContent {
     segment?: ActivitySegment;
 }
 
-function getStatusText({ status, hasGpsSignal, type }: RecordingSnapshot): string {
+function getStatusText({ status, hasGpsSignal, type }: ActivitySnapshot): string {
     if (status === 'starting') return i18n.t('widgets.activity.starting');
     if (status === 'paused') return i18n.t('record.status.paused');
     return hasGpsSignal ? i18n.t(`workout.type.${type}`) : i18n.t('widgets.activity.noGpsSignal');
 }
 
 function createSegment(
-    { guidance, type, status, timeMs }: RecordingSnapshot,
+    { guidance, type, status, timeMs }: ActivitySnapshot,
     units: Units,
 ): ActivitySegment | undefined {
     if (!guidance) return undefined;
@@ -69,7 +68,7 @@ function createSegment(
             remaining: '',
         };
     }
-    const sport = type === 'ride' ? 'ride' : 'run';
+    const sport = getSport(type);
     const isCountingDown = status === 'recording' && remainingSec !== null;
     return {
         name: getSegmentName(segments, segmentIndex, sport),
@@ -86,13 +85,10 @@ function createSegment(
 }
 
 /** The speed is that of the Record screen: the current one, or the average while paused. */
-export function createActivityContent(snapshot: RecordingSnapshot, units: Units): ActivityContent {
-    const { timeMs, type, status, stats, currentSpeedMps, guidance } = snapshot;
+export function createActivityContent(snapshot: ActivitySnapshot, units: Units): ActivityContent {
+    const { timeMs, type, status, stats } = snapshot;
     const isPaused = status === 'paused';
-    const liveSpeedMps = guidance?.paceSecPerKm
-        ? METERS_PER_UNIT.km / guidance.paceSecPerKm
-        : currentSpeedMps;
-    const speedMps = isPaused ? computeSpeedMps(stats.distanceM, stats.movingSec) : liveSpeedMps;
+    const speedMps = getDisplayedSpeedMps(snapshot, isPaused);
 
     return {
         icon: isPaused ? 'paused' : type,

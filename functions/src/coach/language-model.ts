@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { Sport } from '@/domain/schema/plan';
 
 import type { SessionType } from './analysis/session-outline';
-import { MAX_NOTE_LENGTH, validateNote } from './note-rules';
+import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
+import { validateNote } from './note-rules';
 import type { Statement } from './wording/statements';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -13,7 +14,7 @@ const SYSTEM_PROMPT = [
     'Write a note to the athlete from the JSON findings about one workout.',
     'Say what went well, where they drifted (only if a finding has the category "deviation"),',
     'and what to focus on next, following "advice". Findings are in order of priority.',
-    `Write one paragraph of plain American English, at most ${MAX_NOTE_LENGTH} characters.`,
+    `Write one paragraph of plain American English, at most ${MAX_COACH_NOTE_LENGTH} characters.`,
     'Cite at least one split by its name and number, as the findings do.',
     'Copy numbers and units exactly. Do not calculate, round or add any number.',
     'Mention heart rate only if a finding does. Never shame, and give no medical advice.',

@@ -1,4 +1,4 @@
-export const MAX_NOTE_LENGTH = 600;
+import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
 
 const SPLIT_CITATION_PATTERN = /\b(?:mile|kilometer)s? \d/i;
 const HEART_RATE_PATTERN = /\b(?:heart\w*|pulse|hr|beats|cardiac)\b|bpm/i;
@@ -52,9 +52,9 @@ function extractNumbers(text: string): string[] {
 
 /** Throws a RangeError that names the first rule that `note` violates. */
 export function validateNote(note: string, findingsText: string, hasHeartRate: boolean): void {
-    if (note.length > MAX_NOTE_LENGTH) {
+    if (note.length > MAX_COACH_NOTE_LENGTH) {
         throw new RangeError(
-            `note.length must be at most ${MAX_NOTE_LENGTH}, received ${note.length}`,
+            `note.length must be at most ${MAX_COACH_NOTE_LENGTH}, received ${note.length}`,
         );
     }
     if (!hasSplitCitation(note)) throw new RangeError('note must cite a split number');

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { WorkoutType } from './workout';
+
 export const RECENT_5K_RANGE_SEC = { min: 13 * 60, max: 60 * 60 } as const;
 export const LONGEST_RIDE_RANGE_KM = { min: 5, max: 300 } as const;
 export const DAYS_PER_WEEK_RANGE = { min: 3, max: 6 } as const;
@@ -88,3 +90,8 @@ export type Segment = z.infer<typeof segmentSchema>;
 export type Effort = Segment['effort'];
 export type SessionFocus = z.infer<typeof sessionFocusSchema>;
 export type PlanDay = z.infer<typeof planDaySchema>;
+
+/** Walks and hikes are measured like runs. */
+export function getSport(type: WorkoutType): Sport {
+    return type === 'ride' ? 'ride' : 'run';
+}

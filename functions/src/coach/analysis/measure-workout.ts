@@ -1,4 +1,4 @@
-import type { Split, Units } from '@/domain/schema';
+import { getSport, type Split, type Units } from '@/domain/schema';
 import type { PlanDay } from '@/domain/schema/plan';
 import { analyzeTrack, computeSplits, type WorkoutStats } from '@/domain/track';
 import { METERS_PER_UNIT } from '@/domain/units';
@@ -80,7 +80,7 @@ export function measureWorkout(input: CoachInput): MeasuredWorkout {
     const { samples, stats } = analysis;
     if (stats.distanceM === 0) throw new RangeError('track must have at least 1 split');
 
-    const source: SpanSource = { samples, sport: type === 'ride' ? 'ride' : 'run' };
+    const source: SpanSource = { samples, sport: getSport(type) };
     const segments = measureSegments(source, input, stats);
     const splits = measureFullSplits(source, computeSplits(analysis, units));
     const hasRepeats = outline.mainIndexes.length > 1;

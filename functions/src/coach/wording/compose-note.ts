@@ -1,5 +1,6 @@
 import type { FindingType } from '../analysis/finding';
-import { hasSplitCitation, MAX_NOTE_LENGTH } from '../note-rules';
+import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
+import { hasSplitCitation } from '../note-rules';
 import type { Statement } from './statements';
 import { selectVariant } from './templates';
 
@@ -73,7 +74,7 @@ export function composeNote(statements: Statement[], advice: string, seed: strin
         : selectSecondStrength(statements, [opening, citation], seed);
 
     const note = joinSentences([opening, secondStrength, citation, deviation, context], advice);
-    return note.length <= MAX_NOTE_LENGTH
+    return note.length <= MAX_COACH_NOTE_LENGTH
         ? note
         : joinSentences([opening, citation, deviation], advice);
 }

@@ -6,8 +6,8 @@ import { Grid } from '@/components/layout/grid';
 import { MetricCard } from '@/components/layout/metric';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { getDisplayedSpeedMps } from '@/domain/guidance';
 import { getHeartRateZone } from '@/domain/track';
-import { computeSpeedMps, METERS_PER_UNIT } from '@/domain/units';
 import { useHeartRateState } from '@/hooks/use-heart-rate';
 import { useMaxHr, useSettings } from '@/hooks/use-settings';
 import {
@@ -21,19 +21,12 @@ import {
 import type { Recording } from '@/recording';
 
 /** The current pace or speed; while paused, the average. */
-export function MainMetric({
-    recording: { type, status, stats, currentSpeedMps, guidance },
-}: {
-    recording: Recording;
-}): ReactElement {
+export function MainMetric({ recording }: { recording: Recording }): ReactElement {
+    const { type, status } = recording;
     const { t } = useTranslation();
     const { units } = useSettings();
     const isPaused = status === 'paused';
-    // With guidance, this is the pace that the gauge and the alerts use.
-    const liveSpeedMps = guidance?.paceSecPerKm
-        ? METERS_PER_UNIT.km / guidance.paceSecPerKm
-        : currentSpeedMps;
-    const speedMps = isPaused ? computeSpeedMps(stats.distanceM, stats.movingSec) : liveSpeedMps;
+    const speedMps = getDisplayedSpeedMps(recording, isPaused);
     const { value, unit } = describePaceOrSpeed(speedMps, type, units);
     const label = `${t(`workout.${isPaused ? 'average' : 'metric'}.${getSpeedMetric(type)}`)} ${unit}`;
 

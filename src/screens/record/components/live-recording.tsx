@@ -10,6 +10,7 @@ import { Banner } from '@/components/feedback/banner';
 import { StackHeader } from '@/components/layout/headers';
 import { Screen } from '@/components/layout/screen';
 import { Column } from '@/components/primitives/stack';
+import { getSport } from '@/domain/schema';
 import type { Recording } from '@/recording';
 
 import { AudioCuesButton } from './audio-cues-button';
@@ -75,12 +76,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
         >
             {recording.hasStorageError && <Banner message={t('record.storageError')} />}
             {hasLostGps && <Banner icon={LocateOff} message={t('record.gps.lost')} />}
-            {guidance && (
-                <SegmentCard
-                    guidance={guidance}
-                    sport={recording.type === 'ride' ? 'ride' : 'run'}
-                />
-            )}
+            {guidance && <SegmentCard guidance={guidance} sport={getSport(recording.type)} />}
             {guidance && showsRoute ? (
                 <LiveRoute />
             ) : (

@@ -54,7 +54,10 @@ export function WorkoutExtras({ workout }: { workout: Workout }): ReactElement {
         <>
             <PhotoGrid workoutId={workout.id} photos={photos} />
             <ListGroup>
-                <AddPhotosRow workoutId={workout.id} photoCount={photos.length} />
+                <AddPhotosRow
+                    workoutId={workout.id}
+                    photoCount={Math.min(photos.length, MAX_PHOTO_COUNT)}
+                />
                 <ListRow
                     icon={Pencil}
                     label={workout.notes || t('summary.addNotes')}
