@@ -123,6 +123,7 @@ const config: ExpoConfig = {
         './plugins/without-push-entitlement',
         ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#FFC53D' }],
         './plugins/without-background-fetch',
+        './plugins/with-widgets',
         '@bacons/apple-targets',
         './plugins/with-early-watch-embedding',
     ],

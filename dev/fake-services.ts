@@ -10,6 +10,7 @@ import { FakeHealth } from './fakeHealth';
 import { FakeHeartRate } from './fakeHeartRate';
 import { FakeImagePicker } from './fakeImagePicker';
 import { FakeKeyValue } from './fakeKeyValue';
+import { FakeLiveActivity } from './fakeLiveActivity';
 import { FakeLocation } from './fakeLocation';
 import { FakeNetwork } from './fakeNetwork';
 import { FakeNotifications } from './fakeNotifications';
@@ -18,6 +19,7 @@ import { FakeSharing } from './fakeSharing';
 import { FakeSystem } from './fakeSystem';
 import { FakeVideo } from './fakeVideo';
 import { FakeWatch } from './fakeWatch';
+import { FakeWidgets } from './fakeWidgets';
 
 export interface FakeServices extends Services {
     audio: FakeAudio;
@@ -31,6 +33,7 @@ export interface FakeServices extends Services {
     heartRate: FakeHeartRate;
     imagePicker: FakeImagePicker;
     keyValue: FakeKeyValue;
+    liveActivity: FakeLiveActivity;
     location: FakeLocation;
     network: FakeNetwork;
     notifications: FakeNotifications;
@@ -38,6 +41,7 @@ export interface FakeServices extends Services {
     system: FakeSystem;
     video: FakeVideo;
     watch: FakeWatch;
+    widgets: FakeWidgets;
 }
 
 /** `appleAuth` is null because FakeAppleAuth imports React Native, which Node cannot load. */
@@ -56,6 +60,7 @@ export function createFakeServices(): FakeServices {
         heartRate: new FakeHeartRate(),
         imagePicker: new FakeImagePicker(),
         keyValue: new FakeKeyValue(),
+        liveActivity: new FakeLiveActivity(),
         location: new FakeLocation(),
         network: new FakeNetwork(),
         notifications: new FakeNotifications(),
@@ -63,5 +68,6 @@ export function createFakeServices(): FakeServices {
         system: new FakeSystem(),
         video: new FakeVideo(),
         watch: new FakeWatch(clock),
+        widgets: new FakeWidgets(),
     };
 }

@@ -28,6 +28,7 @@ export class FakeWatch implements WatchService {
     private transferCount = 0;
     private readonly installationListeners = new ListenerSet();
     private readonly fileListeners = new ListenerSet();
+    private readonly sendErrorListeners = new ListenerSet();
 
     constructor(private readonly clock: ClockService) {}
 
@@ -56,6 +57,10 @@ export class FakeWatch implements WatchService {
         this.installationListeners.notifyListeners();
     }
 
+    emitSendError(): void {
+        this.sendErrorListeners.notifyListeners();
+    }
+
     async isAppInstalled(): Promise<boolean> {
         return this.isInstalled;
     }
@@ -75,6 +80,10 @@ export class FakeWatch implements WatchService {
 
     async sendVerseAudio(_audioFile: string, { verseAudio }: WatchPayload): Promise<void> {
         this.sentAudioFiles.push(watchVerseAudioSchema.parse(JSON.parse(verseAudio)).audioFile);
+    }
+
+    watchSendErrors(listener: () => void): Unsubscribe {
+        return this.sendErrorListeners.addListener(listener);
     }
 
     listReceivedFiles(): string[] {

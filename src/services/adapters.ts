@@ -11,6 +11,7 @@ import { createHealthAdapter } from './health/adapter';
 import { createHeartRateAdapter } from './heart-rate/adapter';
 import { createImagePickerAdapter } from './image-picker/adapter';
 import { createKeyValueAdapter } from './key-value/adapter';
+import { createLiveActivityAdapter } from './live-activity/adapter';
 import { createLocationAdapter } from './location/adapter';
 import { createNetworkAdapter } from './network/adapter';
 import { createNotificationAdapter } from './notifications/adapter';
@@ -18,6 +19,7 @@ import { createSharingAdapter } from './sharing/adapter';
 import { createSystemAdapter } from './system/adapter';
 import { createVideoAdapter } from './video/adapter';
 import { createWatchAdapter } from './watch/adapter';
+import { createWidgetAdapter } from './widgets/adapter';
 
 /** Creating an adapter shows no permission prompt. */
 export function createAdapters(): Services {
@@ -34,6 +36,7 @@ export function createAdapters(): Services {
         heartRate: createHeartRateAdapter(),
         imagePicker: createImagePickerAdapter(),
         keyValue: createKeyValueAdapter(),
+        liveActivity: createLiveActivityAdapter(),
         location: createLocationAdapter(),
         network: createNetworkAdapter(),
         notifications: createNotificationAdapter(),
@@ -41,5 +44,6 @@ export function createAdapters(): Services {
         system: createSystemAdapter(),
         video: createVideoAdapter(),
         watch: createWatchAdapter(),
+        widgets: createWidgetAdapter(),
     };
 }

@@ -10,6 +10,7 @@ import type { HealthService } from './health';
 import type { HeartRateService } from './heart-rate';
 import type { ImagePickerService } from './image-picker';
 import type { KeyValueService } from './key-value';
+import type { LiveActivityService } from './live-activity';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
@@ -17,6 +18,7 @@ import type { SharingService } from './sharing';
 import type { SystemService } from './system';
 import type { VideoService } from './video';
 import type { WatchService } from './watch';
+import type { WidgetService } from './widgets';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Services {
@@ -33,6 +35,8 @@ export interface Services {
     heartRate: HeartRateService;
     imagePicker: ImagePickerService;
     keyValue: KeyValueService;
+    /** `null` on Android. */
+    liveActivity: LiveActivityService | null;
     location: LocationService;
     network: NetworkService;
     notifications: NotificationService;
@@ -41,4 +45,5 @@ export interface Services {
     video: VideoService;
     /** `null` on Android. */
     watch: WatchService | null;
+    widgets: WidgetService;
 }

@@ -23,8 +23,10 @@ import {
 } from './account-deletion';
 import { type AccountSession, openAccountSession } from './account-session';
 import { releaseTokens, startDeletionMonitor } from './deletion-monitor';
+import { startLiveActivity } from './live-activity';
 import { startReminders } from './reminders';
 import { startWatchContext } from './watch-context';
+import { startWidgets } from './widgets';
 
 export interface AppDependencies {
     services: Services;
@@ -141,6 +143,12 @@ export function createAppRuntime({
     const stopDeletionMonitor = startDeletionMonitor(deletionDependencies);
     const stopWatchContext =
         services.watch && startWatchContext({ services, deviceStorage, store }, services.watch);
+    const stopWidgets = startWidgets({ widgets: services.widgets, services, store });
+    const stopLiveActivity = startLiveActivity({
+        liveActivity: services.liveActivity,
+        services,
+        store,
+    });
 
     return {
         services,
@@ -158,6 +166,8 @@ export function createAppRuntime({
             stopReminders();
             stopDeletionMonitor();
             stopWatchContext?.();
+            stopWidgets();
+            stopLiveActivity();
             unwatchUser();
             unwatchConnectivity();
             store.getState().session?.dispose();

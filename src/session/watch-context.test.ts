@@ -61,6 +61,16 @@ test('advances the dates in the foreground', async () => {
     expect(watch.account.verses[0].date).toBe('2027-01-13');
 });
 
+test('repeats a failed context update in the foreground', async () => {
+    watch.account = null;
+    watch.emitSendError();
+
+    phone.services.system.emitForeground();
+    await flushPromises();
+
+    expect(watch.account.userId).toBe(USER_ID);
+});
+
 test('clears the account at sign-out', async () => {
     phone.closeSession();
     await flushPromises();
@@ -99,6 +109,15 @@ describe('with a plan of 3 days a week', () => {
         await launchApp();
 
         expect(watch.sentAudioFiles).toHaveLength(6);
+    });
+
+    test('repeats the audio transfers in the foreground after one fails', async () => {
+        watch.emitSendError();
+
+        phone.services.system.emitForeground();
+        await flushPromises();
+
+        expect(watch.sentAudioFiles).toHaveLength(12);
     });
 
     test('sends everything again to a reinstalled watch app', async () => {

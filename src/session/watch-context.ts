@@ -59,8 +59,8 @@ export function startWatchContext(
     let sentContext: string | null = null;
     let isStopped = false;
 
-    /** A watch app that is installed again has no context and no files. */
-    function handleMissingApp(): void {
+    /** Makes the next update send everything, as a reinstalled app or a failed transfer needs. */
+    function resetSentState(): void {
         if (sentContext !== null) deviceStorage.removeValue(watchVerseAudioFormat);
         sentContext = null;
     }
@@ -68,7 +68,7 @@ export function startWatchContext(
     async function sendChanges(): Promise<void> {
         const isAppInstalled = await watch.isAppInstalled();
         if (isStopped) return;
-        if (!isAppInstalled) return handleMissingApp();
+        if (!isAppInstalled) return resetSentState();
 
         const { session } = store.getState();
         const account = session && createWatchAccount(session);
@@ -91,6 +91,7 @@ export function startWatchContext(
 
     return combineSubscriptions(
         watch.watchInstallation(queueUpdate),
+        watch.watchSendErrors(resetSentState),
         services.system.watchForeground(queueUpdate),
         deviceStorage.watchChanges(handleStorageChange),
         store.subscribe(({ session }, previous) => {

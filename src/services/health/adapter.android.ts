@@ -72,6 +72,8 @@ export function createHealthAdapter(): HealthService {
         if (!(await initializeClient())) return 'unavailable';
         await requestPermission([
             { accessType: 'read', recordType: 'Steps' },
+            // The steps widget reads while the app is in the background.
+            { accessType: 'read', recordType: 'BackgroundAccessPermission' },
             { accessType: 'write', recordType: 'ExerciseRoute' },
             ...WRITTEN_RECORD_TYPES.map((recordType) => ({
                 accessType: 'write' as const,

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { type ReactElement, useImperativeHandle } from 'react';
@@ -17,6 +18,8 @@ function removeTemporaryVideos(): void {
 
 function CaptureView({ ref, children }: CaptureViewProps): ReactElement {
     const recorder = useViewRecorder();
+    // Auto-lock would move the app to the background, which aborts the export.
+    useKeepAwake();
 
     useImperativeHandle(ref, () => ({
         async recordVideo({ widthPx, heightPx, framesPerSecond, frameCount, signal, renderFrame }) {

@@ -26,6 +26,15 @@ function watchInstallation(listener: () => void): Unsubscribe {
     );
 }
 
+function watchSendErrors(listener: () => void): Unsubscribe {
+    return combineSubscriptions(
+        watchEvents.addListener('application-context-error', listener),
+        watchEvents.addListener('file', ({ error }) => {
+            if (error) listener();
+        }),
+    );
+}
+
 async function sendVerseAudio(audioFile: string, metadata: WatchPayload): Promise<void> {
     const { localUri } = await Asset.fromModule(VERSE_AUDIO_ASSETS[audioFile]).downloadAsync();
     if (localUri === null) throw new Error(`audioFile ${audioFile} has no localUri`);
@@ -40,6 +49,7 @@ export function createWatchAdapter(): WatchService {
         sendContext: updateApplicationContext,
         sendAcknowledgement: transferUserInfo,
         sendVerseAudio,
+        watchSendErrors,
         listReceivedFiles: () => (directory.exists ? directory.list().map(({ name }) => name) : []),
         readReceivedFile: (fileName) => new File(directory, fileName).textSync(),
         removeReceivedFile(fileName) {

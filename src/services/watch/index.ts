@@ -14,6 +14,8 @@ export interface WatchService {
     sendAcknowledgement(payload: WatchPayload): void;
     /** `audioFile` is a `Verse.audioFile`. Resolves when the transfer is queued. */
     sendVerseAudio(audioFile: string, metadata: WatchPayload): Promise<void>;
+    /** Calls `listener` when a context update or an audio transfer fails. */
+    watchSendErrors(listener: () => void): Unsubscribe;
     /** The names of the received files, which persist until they are removed. */
     listReceivedFiles(): string[];
     readReceivedFile(fileName: string): string;
