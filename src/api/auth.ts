@@ -18,7 +18,13 @@ import type { AppleCredential } from '@/services/apple-auth';
 import type { Unsubscribe } from '@/services/subscription';
 
 import { ApiError } from './api-error';
-import { APPLE_PROVIDER_ID, type AuthTokens, isUserDeleted, revokeAppleToken } from './auth-rest';
+import {
+    APPLE_PROVIDER_ID,
+    type AuthTokens,
+    isUserDeleted,
+    parseBundleId,
+    revokeAppleToken,
+} from './auth-rest';
 import type { FirebaseClient } from './firebase-client';
 
 const AUTH_TIMEOUT_MS = 15_000;
@@ -88,9 +94,14 @@ export class AuthClient implements AuthApi {
         return this.reauthenticateUser(() => createAppleCredential(credential));
     }
 
-    revokeAppleToken({ idToken }: AuthTokens, authorizationCode: string): Promise<void> {
-        return this.sendRequest(() =>
-            revokeAppleToken(this.client.settings, idToken, authorizationCode),
+    async revokeAppleToken(
+        { idToken }: AuthTokens,
+        { authorizationCode, identityToken }: AppleCredential,
+    ): Promise<void> {
+        if (authorizationCode === null) return;
+        const bundleId = parseBundleId(identityToken);
+        await this.sendRequest(() =>
+            revokeAppleToken(this.client.settings, idToken, authorizationCode, bundleId),
         );
     }
 

@@ -23,9 +23,7 @@ async function prepareDeletion(
     const credential = await services.appleAuth?.requestCredential();
     if (!credential) return null;
     const tokens = await auth.reauthenticateWithApple(credential);
-    if (credential.authorizationCode !== null) {
-        await auth.revokeAppleToken(tokens, credential.authorizationCode);
-    }
+    await auth.revokeAppleToken(tokens, credential);
     return tokens;
 }
 

@@ -11,6 +11,9 @@ import { removeAccountMedia } from '@/sync';
 
 import type { AppState } from './app-runtime';
 
+/** expo-image-picker and expo-image-manipulator leave a copy of each photo in the cache. */
+const CACHE_DIRECTORY_NAMES = [SHARED_FILE_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator'];
+
 export interface DeletionDependencies {
     services: Services;
     deviceStorage: TypedStorage;
@@ -38,7 +41,9 @@ export async function removeLocalAccount(
     }
 
     await removeAccountMedia(services.files, userId);
-    await removeAllFiles(services.files.openDirectory('cache', SHARED_FILE_DIRECTORY_NAME));
+    for (const directoryName of CACHE_DIRECTORY_NAMES) {
+        await removeAllFiles(services.files.openDirectory('cache', directoryName));
+    }
     services.video.removeTemporaryVideos();
     if (services.watch) await removeAccountWatchFiles(services.watch, userId);
     removeTokens(deviceStorage, userId);

@@ -40,6 +40,11 @@ function interceptDeletionCall(handleCall) {
     });
 }
 
+function createUnsignedJwt(claims) {
+    const encodeSegment = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
+    return `${encodeSegment({ alg: 'none', typ: 'JWT' })}.${encodeSegment(claims)}.`;
+}
+
 describe('an account with a password', () => {
     beforeEach(async () => {
         const recording = createRecording();
@@ -57,6 +62,16 @@ describe('an account with a password', () => {
 
         await waitForRemoval(device);
         await expect(device.signIn(email)).rejects.toMatchObject({ code: 'invalidCredentials' });
+    });
+
+    test('is deleted with the cached copies of its photos', async () => {
+        const { files } = device.services;
+        await files.openDirectory('cache', 'ImagePicker').writeFile('original.jpg', 'AAAA');
+        await files.openDirectory('cache', 'ImageManipulator').writeFile('resized.jpg', 'AAAA');
+
+        await device.runtime.deleteAccount(PASSWORD);
+
+        expect(await files.listPaths()).toEqual([]);
     });
 
     test('is removed from the watch, while the file of another account stays', async () => {
@@ -190,6 +205,23 @@ describe('an Apple account', () => {
             expect.stringContaining('accounts:revokeToken'),
             expect.anything(),
         );
+    });
+
+    test('has its token revoked for the bundle id in the aud claim', async () => {
+        const credential = await appleAuth.requestCredential();
+        const claims = { ...JSON.parse(credential.identityToken), aud: 'com.example.app' };
+        const identityToken = createUnsignedJwt(claims);
+        jest.spyOn(appleAuth, 'requestCredential').mockResolvedValue({
+            ...credential,
+            identityToken,
+        });
+        jest.spyOn(console, 'warn').mockImplementation();
+        jest.spyOn(globalThis, 'fetch');
+
+        await device.runtime.deleteAccount();
+
+        const [, { headers }] = fetch.mock.calls.find(([url]) => url.includes('revokeToken'));
+        expect(headers['X-Ios-Bundle-Identifier']).toBe('com.example.app');
     });
 
     test('is kept if the user cancels the prompt', async () => {
