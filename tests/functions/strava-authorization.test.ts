@@ -26,7 +26,7 @@ describe('authorization', () => {
             client_id: '1000',
             redirect_uri: 'unweary://localhost/strava',
             response_type: 'code',
-            approval_prompt: 'auto',
+            approval_prompt: 'force',
             scope: 'activity:write',
             state: expect.stringMatching(/^[\w-]{43}$/),
         });

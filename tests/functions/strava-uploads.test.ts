@@ -1,3 +1,6 @@
+import { encodeTrack } from '@/domain/track';
+
+import { createTrack } from '../support/tracks';
 import { createUser, firestore } from './handler-environment';
 import {
     linkStrava,
@@ -82,6 +85,18 @@ describe('file', () => {
             expect.stringContaining('<gpxtpx:hr>140</gpxtpx:hr>'),
             expect.stringContaining('<gpxtpx:hr>150</gpxtpx:hr>'),
         ]);
+    });
+
+    test('omits a position jump', async () => {
+        const track = createTrack([{ durationSec: 20, speedMps: 3 }]);
+        track.points[10].lat += 0.01;
+        await firestore
+            .doc(`workouts/${workoutId}/tracks/raw`)
+            .set({ encodedTrack: encodeTrack(track) });
+
+        await runUpload(user, workoutId);
+
+        expect(athlete.activities[0].gpx.match(/<trkpt/g)).toHaveLength(track.points.length - 1);
     });
 
     test('omits the notes', async () => {

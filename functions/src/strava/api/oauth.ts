@@ -55,7 +55,8 @@ export function createAuthorizationUrl(settings: StravaSettings, state: string):
         client_id: settings.clientId,
         redirect_uri: STRAVA_REDIRECT_URI,
         response_type: 'code',
-        approval_prompt: 'auto',
+        // 'auto' can skip the page for an athlete who has authorized without UPLOAD_SCOPE.
+        approval_prompt: 'force',
         scope: UPLOAD_SCOPE,
         state,
     });

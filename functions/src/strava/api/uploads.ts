@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { createGpx } from '@/domain/gpx';
 import type { Workout, WorkoutType } from '@/domain/schema';
 import type { Track } from '@/domain/track';
+import { Odometer } from '@/domain/track/odometer';
+import { OutlierFilter } from '@/domain/track/outlier-filter';
 
 import { sendRequest, type StravaSettings } from './request';
 
@@ -37,6 +39,12 @@ function convertUpload(upload: z.infer<typeof uploadResponseSchema>): UploadResu
     return { status: 'failed', message: upload.error };
 }
 
+/** Strava computes the distance from the points, so a rejected fix would lengthen the activity. */
+function removeRejectedFixes(track: Track, type: WorkoutType): Track {
+    const outlierFilter = new OutlierFilter(type, new Odometer());
+    return { ...track, points: track.points.filter((point) => outlierFilter.addFix(point)) };
+}
+
 export async function createUpload(
     settings: StravaSettings,
     accessToken: string,
@@ -44,7 +52,7 @@ export async function createUpload(
     track: Track,
 ): Promise<UploadResult> {
     // notes can be private, and the API cannot set the visibility of an activity.
-    const gpx = createGpx({ ...workout, notes: '' }, track);
+    const gpx = createGpx({ ...workout, notes: '' }, removeRejectedFixes(track, workout.type));
     const body = new FormData();
     body.append('file', new Blob([gzipSync(gpx)]), `${workout.id}.gpx.gz`);
     body.append('data_type', 'gpx.gz');
