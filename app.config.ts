@@ -42,12 +42,6 @@ const config: ExpoConfig = {
             'android.permission.health.WRITE_EXERCISE_ROUTE',
             'android.permission.health.WRITE_HEART_RATE',
         ],
-        // The project template and libraries declare these, and the app does not use them.
-        blockedPermissions: [
-            'android.permission.READ_EXTERNAL_STORAGE',
-            'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
-            'android.permission.SYSTEM_ALERT_WINDOW',
-        ],
     },
     plugins: [
         ['expo-router', { root: './src/routes' }],
@@ -68,7 +62,8 @@ const config: ExpoConfig = {
                 locationWhenInUsePermission: LOCATION_USAGE,
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                // The library links Core Motion, so the App Store rejects a build without this text.
+                motionUsagePermission: 'Unweary does not read your motion activity.',
                 isIosBackgroundLocationEnabled: true,
                 isAndroidBackgroundLocationEnabled: false,
                 isAndroidForegroundServiceEnabled: true,
@@ -93,6 +88,7 @@ const config: ExpoConfig = {
             },
         ],
         'react-native-health-connect',
+        './plugins/with-health-privacy-link',
         [
             'expo-audio',
             {
@@ -123,6 +119,8 @@ const config: ExpoConfig = {
         './plugins/without-push-entitlement',
         ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#FFC53D' }],
         './plugins/without-background-fetch',
+        './plugins/without-unused-permissions',
+        './plugins/with-privacy-manifest',
         './plugins/with-widgets',
         '@bacons/apple-targets',
         './plugins/with-early-watch-embedding',

@@ -1,4 +1,4 @@
-// Checks the watch app and the widgets after `expo prebuild`. The argument is the project directory.
+// Checks the native projects after `expo prebuild`. The argument is the project directory.
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -8,6 +8,7 @@ import plist from '@expo/plist';
 import { z } from 'zod';
 
 import widgetNames from '../../src/widgets/names.json';
+import { checkAndroidPermissions, checkIosPermissions } from './support/native-permissions';
 import { runScript } from './support/script';
 
 const usageDescriptionSchema = z.string().includes('Unweary');
@@ -94,6 +95,18 @@ function checkWidgets(project: XcodeProject, projectDirectory: string): void {
     );
 }
 
+function checkHealthPrivacyLink(projectDirectory: string): void {
+    const activityPath = 'android/app/src/main/java/app/unweary/MainActivity.kt';
+    const activity = readFileSync(path.join(projectDirectory, activityPath), 'utf8');
+
+    assert(activity.includes('unweary://privacy'), 'MainActivity.kt lacks the link to /privacy');
+    assert.equal(
+        activity.match(/fun onNewIntent/g)?.length,
+        1,
+        'MainActivity.kt must override onNewIntent exactly once',
+    );
+}
+
 runScript(async () => {
     const projectDirectory = path.resolve(process.argv[2] ?? '.');
     const iosDirectory = path.join(projectDirectory, 'ios');
@@ -107,6 +120,9 @@ runScript(async () => {
         'The watch target has no icon',
     );
     checkWidgets(project, projectDirectory);
-    console.log('The native projects contain the watch app and the widgets');
+    checkHealthPrivacyLink(projectDirectory);
+    checkIosPermissions(projectDirectory);
+    await checkAndroidPermissions(projectDirectory);
+    console.log('The native projects have the expected targets and permissions');
     return 0;
 });

@@ -1,0 +1,39 @@
+const { AndroidConfig } = require('expo/config-plugins');
+
+const UNUSED_PERMISSIONS = [
+    // The project template and the media libraries
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    // expo-network, for the IP address
+    'android.permission.ACCESS_WIFI_STATE',
+    // Dependencies of expo-notifications: push messages, the install referrer and launcher badges
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/**
+ * Removes from the merged manifest the permissions that libraries declare and the app does not use.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withoutUnusedPermissions = (config) =>
+    AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED_PERMISSIONS);
+
+module.exports = withoutUnusedPermissions;
