@@ -58,6 +58,18 @@ describe.each([
     });
 });
 
+test.each([
+    ['acceptFollowRequest', 'pending'],
+    ['declineFollowRequest', 'pending'],
+    ['removeFollower', 'accepted'],
+])('after %s by a third user, a follow stays %s', async (callableName, status) => {
+    await addFollow(follower, owner, status);
+
+    await respondToFollow(callableName, follower, createUser());
+
+    expect(await readStatus()).toBe(status);
+});
+
 test('a follower cannot accept their own request', async () => {
     await addFollow(follower, owner, 'pending');
 

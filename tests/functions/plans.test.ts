@@ -172,3 +172,25 @@ describe('endPlan', () => {
         expect(await user.readPlan('plan')).toMatchObject({ status: 'completed' });
     });
 });
+
+describe('another subscriber', () => {
+    let otherUser;
+
+    beforeEach(async () => {
+        await user.createPlan();
+        otherUser = createUser();
+        await otherUser.verifyPurchase();
+    });
+
+    test('cannot edit the plan', async () => {
+        await otherUser.editPlan(SKIP);
+
+        expect(await user.readPlanWorkout('plan_006')).toMatchObject({ status: 'scheduled' });
+    });
+
+    test('cannot end the plan', async () => {
+        await otherUser.endPlan('abandoned');
+
+        expect(await user.readPlan('plan')).toMatchObject({ status: 'active' });
+    });
+});

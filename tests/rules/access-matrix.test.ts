@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
     collection,
     collectionGroup,
@@ -101,6 +103,31 @@ describe.each(ACCESS_TABLE)('$path', ({ path, fields, filters, access }) => {
     });
 });
 
+test.each([
+    [WORKOUT_PATH, ['owner']],
+    [`${WORKOUT_PATH}/reactions/accepted`, []],
+    [`${WORKOUT_PATH}/comments/comment-1`, []],
+    ['deletedWorkouts/workout-1', []],
+    ['purchases/1000', []],
+])("allows replacing %s with the caller's userId for %j", async (path, expected) => {
+    const { fields } = ACCESS_TABLE.find((row) => row.path === path);
+
+    const userIds = await findAllowedUsers((firestore, userId) =>
+        setDoc(doc(firestore, path), { ...fields, userId }),
+    );
+
+    expect(userIds).toEqual(new Set(expected));
+});
+
+test('has a row for each collection that the rules match', () => {
+    const rules = readFileSync(require.resolve('../../firestore.rules'), 'utf8');
+    const collectionIds = rules.match(/(?<=match \/)(?!databases)\w+/g);
+
+    const testedIds = ACCESS_TABLE.map(({ path }) => path.split('/').at(-2));
+
+    expect(testedIds).toEqual(expect.arrayContaining(collectionIds));
+});
+
 test('allows only viewers to react as themselves', async () => {
     await seedDocument(`${WORKOUT_PATH}/reactions/accepted`, null);
 
@@ -160,13 +187,23 @@ test.each([
     expect(userIds).toEqual(new Set(expected));
 });
 
-test.each(['tracks', 'splits', 'photos', 'media', 'reactions', 'comments', 'feed'])(
-    'denies a query of the collection group %s',
-    async (collectionId) => {
-        const userIds = await findAllowedUsers((firestore) =>
-            listDocuments(collectionGroup(firestore, collectionId)),
-        );
+test.each([
+    'tracks',
+    'splits',
+    'photos',
+    'media',
+    'reactions',
+    'comments',
+    'feed',
+    'notifications',
+    'blockedUsers',
+    'plans',
+    'planWorkouts',
+    'coachNotes',
+])('denies a query of the collection group %s', async (collectionId) => {
+    const userIds = await findAllowedUsers((firestore) =>
+        listDocuments(collectionGroup(firestore, collectionId)),
+    );
 
-        expect(userIds).toEqual(new Set());
-    },
-);
+    expect(userIds).toEqual(new Set());
+});
