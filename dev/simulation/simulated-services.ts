@@ -8,6 +8,7 @@ import { FAKE_OFFERS, FakeBilling } from '../fakeBilling';
 import { FakeClock } from '../fakeClock';
 import { FakeHealth } from '../fakeHealth';
 import { FakeLocation } from '../fakeLocation';
+import { FakeWatch } from '../fakeWatch';
 
 /** Stores the answer to the permission prompt in the dev settings. */
 class SimulatedLocation extends FakeLocation {
@@ -44,6 +45,7 @@ export function createSimulatedServices(state: DevState, baseClock: ClockService
         clock,
         health: new SimulatedHealth(state.settings),
         location: new SimulatedLocation(state.settings),
+        watch: new FakeWatch(clock),
     };
     services.clock.advanceTime(state.progress.getState().clockOffsetMs);
 

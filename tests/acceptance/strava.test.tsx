@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
     launchSignedIn,
@@ -74,4 +74,23 @@ test('Settings offers to reconnect after access is revoked', async () => {
     await openSettings();
 
     expect(await screen.findByText('Reconnect')).toBeOnTheScreen();
+});
+
+test('the Summary reports that access was revoked', async () => {
+    await enableAutoSync();
+    await revokeStravaAccess(athleteId);
+
+    await recordWorkout(device, RIDE);
+
+    expect(await screen.findByText('Strava is no longer connected')).toBeOnTheScreen();
+});
+
+test('a workout that is sent offline waits for a connection', async () => {
+    await pressButton('Back');
+    await recordWorkout(device, RIDE);
+    act(() => device.network.setOnline(false));
+
+    await pressButton('Send to Strava');
+
+    expect(await screen.findByText('Will go to Strava when you’re online')).toBeOnTheScreen();
 });

@@ -56,6 +56,6 @@ describe('account deletion', () => {
     test('is refused for a wrong password', async () => {
         await submitDeletion('wrong password');
 
-        expect(await screen.findByText(/password don’t match/)).toBeOnTheScreen();
+        expect(await screen.findByText(/That isn’t your password/)).toBeOnTheScreen();
     });
 });

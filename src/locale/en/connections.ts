@@ -22,9 +22,15 @@ export const connections = {
             message: 'Workouts that are already on Strava stay there.',
             confirm: 'Disconnect',
         },
+        revocation: {
+            title: 'Strava is no longer connected',
+            reconnect: 'Connect again',
+            dismiss: 'Leave it disconnected',
+        },
         upload: {
             none: 'Send to Strava',
             pending: 'Sending to Strava…',
+            offline: 'Will go to Strava when you’re online',
             done: 'View on Strava',
             failed: 'Couldn’t send to Strava',
         },
@@ -43,6 +49,7 @@ export const connections = {
         subscription:
             'This doesn’t cancel a subscription. Cancel it in your App Store settings so you aren’t charged again.',
         appleHint: 'Apple will ask you to confirm that it’s you.',
+        wrongPassword: 'That isn’t your password. Check it and try again.',
         submit: 'Delete my account',
         confirmTitle: 'Delete everything?',
         confirmMessage: 'Your account and all of its data will be deleted. This can’t be undone.',

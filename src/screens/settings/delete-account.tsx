@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@/api';
 import { Button } from '@/components/buttons/button';
 import { ApiErrorBanner } from '@/components/feedback/api-error-banner';
 import { Banner } from '@/components/feedback/banner';
@@ -20,6 +21,10 @@ import { signInSchema } from '../auth/schemas';
 
 const passwordSchema = signInSchema.pick({ password: true });
 
+function isPasswordError(error: Error | null): boolean {
+    return error instanceof ApiError && error.code === 'invalidCredentials';
+}
+
 export function DeleteAccountScreen(): ReactElement {
     const { t } = useTranslation();
     const runtime = useRuntime();
@@ -33,6 +38,9 @@ export function DeleteAccountScreen(): ReactElement {
         mutationFn: () => runtime.deleteAccount(usesApple ? undefined : form.getValues('password')),
         onSuccess: (outcome) =>
             outcome === 'deleted' && showToast(t('connections.deletion.complete')),
+        onError: (error) =>
+            isPasswordError(error) &&
+            form.setError('password', { message: t('connections.deletion.wrongPassword') }),
     });
 
     function requestConfirmation(): void {
@@ -58,7 +66,9 @@ export function DeleteAccountScreen(): ReactElement {
                     autoCapitalize="none"
                 />
             )}
-            <ApiErrorBanner error={deletion.error} onRetry={deletion.mutate} />
+            {(usesApple || !isPasswordError(deletion.error)) && (
+                <ApiErrorBanner error={deletion.error} onRetry={deletion.mutate} />
+            )}
             <Button
                 label={t('connections.deletion.submit')}
                 variant="destructive"

@@ -4,16 +4,18 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { MetricCard } from '@/components/layout/metric';
 import { Pressable } from '@/components/primitives/pressable';
+import { writeHealthBacklog } from '@/crud/health';
 import type { LocalDate } from '@/domain/dates';
 import { formatNumber, VALUE_PLACEHOLDER } from '@/domain/units';
 import { useHealthPermission } from '@/hooks/use-permissions';
-import { useServices } from '@/hooks/use-runtime';
+import { useSession } from '@/hooks/use-session';
 
 import { useStepCount } from '../hooks/use-step-count';
 
 export function StepsCard({ today }: { today: LocalDate }): ReactElement {
     const { t } = useTranslation();
-    const { health } = useServices();
+    const session = useSession();
+    const { health } = session.services;
     const { permission, requestPermission } = useHealthPermission();
     const stepCount = useStepCount(today, permission === 'granted');
     const storeName = t(`home.healthStore.${health.storeName}`);
@@ -23,7 +25,9 @@ export function StepsCard({ today }: { today: LocalDate }): ReactElement {
             <Pressable
                 aria-label={t('home.steps.connectLabel', { storeName })}
                 onPress={() =>
-                    permission === 'denied' ? health.openSettings() : requestPermission()
+                    permission === 'denied'
+                        ? health.openSettings()
+                        : requestPermission(() => writeHealthBacklog(session))
                 }
                 style={styles.button}
             >

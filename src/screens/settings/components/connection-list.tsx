@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Heart from 'lucide-react-native/icons/heart';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { getApiErrorMessage } from '@/components/feedback/api-error-banner';
 import { Spinner } from '@/components/feedback/spinner';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { ListGroup, ListRow } from '@/components/layout/list';
+import { ActionSheet } from '@/components/overlays/action-sheet';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { writeHealthBacklog } from '@/crud/health';
 import { connectStrava, disconnectStrava } from '@/crud/strava';
@@ -44,12 +46,32 @@ function StravaConnectionRow(): ReactElement {
         return <ListRow {...rowProps} accessory={<Spinner />} />;
     if (entitlement?.stravaRevoked)
         return (
-            <ListRow
-                {...rowProps}
-                value={t('connections.strava.status.revoked')}
-                valueColor="accentText"
-                onPress={connection.mutate}
-            />
+            <>
+                <ListRow
+                    {...rowProps}
+                    value={t('connections.strava.status.revoked')}
+                    valueColor="accentText"
+                    onPress={() => setIsConfirming(true)}
+                />
+                {isConfirming && (
+                    <ActionSheet
+                        title={t('connections.strava.revocation.title')}
+                        actions={[
+                            {
+                                label: t('connections.strava.revocation.reconnect'),
+                                icon: Link,
+                                onPress: connection.mutate,
+                            },
+                            {
+                                label: t('connections.strava.revocation.dismiss'),
+                                icon: Unlink,
+                                onPress: disconnection.mutate,
+                            },
+                        ]}
+                        onClose={() => setIsConfirming(false)}
+                    />
+                )}
+            </>
         );
     if (!entitlement?.stravaLinked)
         return (

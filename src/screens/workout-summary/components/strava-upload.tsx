@@ -10,19 +10,37 @@ import { ListGroup, ListRow } from '@/components/layout/list';
 import { isStravaUploadQueued, sendToStrava } from '@/crud/strava';
 import type { Workout } from '@/domain/schema';
 import { useAccountWrite } from '@/hooks/use-account-write';
+import { useIsOnline } from '@/hooks/use-runtime';
 import { useSession, useSyncState } from '@/hooks/use-session';
 import { useEntitlement } from '@/hooks/use-subscription';
 
 const ACTIVITIES_URL = 'https://www.strava.com/activities';
 
+function RevocationNotice(): ReactElement {
+    const { t } = useTranslation();
+
+    return (
+        <ListGroup>
+            <ListRow
+                icon={CircleAlert}
+                iconColor="accentText"
+                label={t('connections.strava.revocation.title')}
+                onPress={() => router.push('/settings')}
+            />
+        </ListGroup>
+    );
+}
+
 export function StravaUpload({ workout }: { workout: Workout }): ReactElement | null {
     const { t } = useTranslation();
     const session = useSession();
-    const isLinked = useEntitlement()?.stravaLinked;
+    const entitlement = useEntitlement();
+    const isOnline = useIsOnline();
     const isQueued = useSyncState(() => isStravaUploadQueued(session, workout.id));
     const sendWorkout = useAccountWrite(sendToStrava);
     const status = isQueued ? 'pending' : workout.stravaStatus;
-    if (!isLinked && status !== 'done') return null;
+    if (!entitlement?.stravaLinked && status !== 'done')
+        return entitlement?.stravaRevoked ? <RevocationNotice /> : null;
 
     const label = t(`connections.strava.upload.${status}`);
 
@@ -36,8 +54,11 @@ export function StravaUpload({ workout }: { workout: Workout }): ReactElement | 
                     onPress={() => sendWorkout(workout.id)}
                 />
             )}
-            {status === 'pending' && (
+            {status === 'pending' && isOnline && (
                 <ListRow icon={Upload} label={label} accessory={<Spinner />} />
+            )}
+            {status === 'pending' && !isOnline && (
+                <ListRow icon={Upload} label={t('connections.strava.upload.offline')} />
             )}
             {status === 'done' && (
                 <ListRow
