@@ -161,3 +161,9 @@ test('the next account on a device sees no workout of the previous account', asy
 
     expect(await screen.findByText('No workouts yet')).toBeOnTheScreen();
 });
+
+test('the privacy policy opens without an account', async () => {
+    await launchApp(createTestDevice(), { initialUrl: '/privacy' });
+
+    expect(await screen.findByText('What we store')).toBeOnTheScreen();
+});

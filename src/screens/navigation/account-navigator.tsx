@@ -21,7 +21,6 @@ const MAIN_ROUTE_NAMES = [
     'plan-day/[planWorkoutId]',
     'plans/[templateKey]',
     'plans/index',
-    'privacy',
     'settings/about',
     'settings/audio-cues',
     'settings/blocked',
@@ -30,7 +29,6 @@ const MAIN_ROUTE_NAMES = [
     'settings/max-heart-rate',
     'settings/name',
     'settings/reminders',
-    'terms',
     'workout/[workoutId]/edit',
     'workout/[workoutId]/index',
 ];
