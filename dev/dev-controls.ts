@@ -142,6 +142,16 @@ export class DevControls {
         this.simulator.skipTime(durationSec);
     }
 
+    /** Moves the fake clock to noon of the next plan workout's day. */
+    skipToNextPlanWorkout(): void {
+        this.assertNotRecording();
+        const { session } = this.runtime.store.getState();
+        const planWorkout = session && createWatchAccount(session).planWorkouts.at(0);
+        if (!planWorkout) throw new Error('This account has no plan workout in the next 14 days.');
+        this.fakes.clock.setWallTime(new Date(`${planWorkout.date}T12:00`).getTime());
+        this.fakes.system.emitForeground();
+    }
+
     /** Sets the fake clock back to the real time. */
     resetClock(): void {
         this.assertNotRecording();

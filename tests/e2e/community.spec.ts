@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/browser';
 import {
+    acceptFollowRequest,
     clickButton,
-    clickTab,
     finishRecording,
+    requestFollow,
     runAndStop,
+    sendComment,
+    shareOpenWorkout,
     signUp,
     startRecording,
 } from '../support/browser-steps';
@@ -21,24 +24,13 @@ test('a follower sees and comments on a shared workout until they are removed', 
     await startRecording(author);
     await runAndStop(author, { speedMps: 3, durationSec: 900 });
     await finishRecording(author);
-    await clickButton(author, 'Visible to: Only you');
-    await author.getByRole('radio', { name: 'Followers' }).click();
+    await shareOpenWorkout(author);
     await clickButton(author, 'Back');
 
     await signUp(follower, 'Test Follower');
-    await clickTab(follower, 'Feed');
-    await clickButton(follower, 'Find friends');
-    await follower.getByLabel('Search by name').fill(authorName);
-    await clickButton(follower, 'Follow');
-    await clickButton(follower, 'Back');
-
-    await clickButton(author, 'Notifications, unread');
-    await clickButton(author, /asked to follow you/);
-    await clickButton(author, 'Accept');
-
-    await clickButton(follower, '0 comments');
-    await follower.getByLabel('Add a comment').fill('Well run!');
-    await clickButton(follower, 'Send comment');
+    await requestFollow(follower, authorName);
+    await acceptFollowRequest(author);
+    await sendComment(follower, 'Well run!');
 
     await clickButton(author, 'Back');
     await clickButton(author, /commented on your workout/);

@@ -1,5 +1,5 @@
 import { test } from '../support/browser';
-import { captureState, clickButton, signUp } from '../support/browser-steps';
+import { captureState, clickButton, connectStrava, signUp } from '../support/browser-steps';
 
 test('watch, Strava and account deletion', async ({ page }) => {
     await signUp(page);
@@ -8,10 +8,7 @@ test('watch, Strava and account deletion', async ({ page }) => {
     await clickButton(page, 'Add it');
     await page.getByText('Latest').waitFor();
 
-    await page.goto('/settings');
-    const consentPage = page.waitForEvent('popup');
-    await clickButton(page, /^Strava/);
-    await clickButton(await consentPage, 'Authorize');
+    await connectStrava(page);
     await captureState(page, 'settings-connections', 'Strava gets the full route');
     await clickButton(page, 'Delete account');
     await captureState(page, 'settings-delete-account', 'Delete my account');

@@ -4,6 +4,7 @@ import {
     signUp,
     clickButton,
     clickTab,
+    startFirst5kPlan,
     startRecording,
 } from '../support/browser-steps';
 
@@ -52,11 +53,7 @@ test('calendar', async ({ page }) => {
 
 test('completion', async ({ page }) => {
     await signUp(page);
-    await clickTab(page, 'Plan');
-    await clickButton(page, 'Subscribe');
-    await clickButton(page, /First 5K/);
-    await clickButton(page, 'Build my plan');
-    await page.getByRole('heading', { name: 'Week 1 of 8' }).waitFor();
+    await startFirst5kPlan(page);
     // The suggested start is the first Sunday from today, and the goal is 55 days later.
     const dayCount = ((7 - new Date().getDay()) % 7) + 55;
     await page.evaluate(

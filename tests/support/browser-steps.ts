@@ -72,8 +72,9 @@ export async function loadTrackFile(page: Page, name: string, text: string) {
     ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
 }
 
-export async function startRecording(page: Page) {
+export async function startRecording(page: Page, type?: string) {
     await clickTab(page, 'Record');
+    if (type) await page.getByRole('radio', { name: type }).click();
     await expect(page.getByText('Ready', { exact: true })).toBeVisible();
     await clickButton(page, 'Start');
     await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
@@ -92,4 +93,50 @@ export function runAndStop(page: Page, movement: { speedMps: number; durationSec
         unwearyDev.skipTime(durationSec);
         unwearyDev.updateSettings({ speedMps: 0 });
     }, movement);
+}
+
+export async function shareOpenWorkout(page: Page) {
+    await clickButton(page, 'Visible to: Only you');
+    await page.getByRole('radio', { name: 'Followers' }).click();
+}
+
+/** Subscribes first. The plan has 3 days a week. */
+export async function startFirst5kPlan(page: Page) {
+    await clickTab(page, 'Plan');
+    await clickButton(page, 'Subscribe');
+    await clickButton(page, /First 5K/);
+    await page.getByRole('radio', { name: '3', exact: true }).click();
+    await clickButton(page, 'Build my plan');
+    await page.getByRole('heading', { name: 'Week 1 of 8' }).waitFor();
+}
+
+/** Ends on Settings. */
+export async function connectStrava(page: Page) {
+    await page.goto('/settings');
+    const consentPage = page.waitForEvent('popup');
+    await clickButton(page, /^Strava/);
+    await clickButton(await consentPage, 'Authorize');
+}
+
+/** Ends on the feed. */
+export async function requestFollow(page: Page, displayName: string) {
+    await clickTab(page, 'Feed');
+    await clickButton(page, 'Find friends');
+    await page.getByLabel('Search by name').fill(displayName);
+    await clickButton(page, 'Follow');
+    await clickButton(page, 'Back');
+}
+
+/** Starts on Home. */
+export async function acceptFollowRequest(page: Page) {
+    await clickButton(page, 'Notifications, unread');
+    await clickButton(page, /asked to follow you/);
+    await clickButton(page, 'Accept');
+}
+
+/** Starts on the feed, and comments on its first workout without comments. */
+export async function sendComment(page: Page, text: string) {
+    await clickButton(page, '0 comments');
+    await page.getByLabel('Add a comment').fill(text);
+    await clickButton(page, 'Send comment');
 }

@@ -38,7 +38,7 @@ export function MediaImage({
             recyclingKey={path}
             cachePolicy="memory"
             contentFit={contentFit}
-            alt=""
+            accessibilityLabel=""
             style={StyleSheet.absoluteFill}
         />
     );

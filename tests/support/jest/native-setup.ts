@@ -7,6 +7,9 @@ import '@/theme/unistyles';
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // `findBy` and `waitFor` wait for real requests to the emulators, cold starts of functions included.
 configure({ asyncUtilTimeout: 30_000 });
 
