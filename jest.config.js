@@ -28,7 +28,9 @@ const nodeProject = {
     ...sharedOptions,
     displayName: 'node',
     testEnvironment: 'node',
-    testMatch: ['<rootDir>/{src,dev,functions/src,tests/rules,tests/functions}/**/*.test.ts'],
+    testMatch: [
+        '<rootDir>/{src,dev,functions/src,tests/rules,tests/functions,tests/faults}/**/*.test.ts',
+    ],
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     transformIgnorePatterns: [createIgnorePattern(UNTRANSPILED_PACKAGES)],
 };
@@ -53,7 +55,11 @@ module.exports = {
     testTimeout: 180_000,
     projects: [
         nodeProject,
-        createNativeProject('ios', [...SCREEN_TESTS, '<rootDir>/tests/sync/**/*.test.ts']),
+        createNativeProject('ios', [
+            ...SCREEN_TESTS,
+            '<rootDir>/tests/sync/**/*.test.ts',
+            '<rootDir>/tests/faults/**/*.test.tsx',
+        ]),
         createNativeProject('android', SCREEN_TESTS),
     ],
 };

@@ -35,6 +35,7 @@ export class Recorder {
         this.locationUpdates = new LocationUpdates(location);
         this.cuePlayer = new CuePlayer(services, getCuePreferences);
         this.recording = ActiveRecording.recoverRecording(clock, dependencies.storage);
+        this.completeInterruptedSave();
 
         if (this.recording?.getStatus() === 'recording') {
             void this.continueAfterRelaunch(this.recording);
@@ -77,7 +78,7 @@ export class Recorder {
     /** Rejects, and the recording stays interrupted, if location updates cannot start. */
     async resumeRecording(): Promise<void> {
         // saveWorkout ignores a stored id, so whatever was recorded from here on would be lost.
-        if (this.recording && this.dependencies.hasSavedWorkout(this.recording.getState().id)) {
+        if (this.hasInterruptedSave()) {
             this.finishRecording();
             return;
         }
@@ -181,6 +182,21 @@ export class Recorder {
         const { heartRateMonitor } = this.dependencies;
         this.recording?.addSamples(samples, (ageMs) => heartRateMonitor.getBpm(ageMs));
         this.refreshState();
+    }
+
+    private hasInterruptedSave(): boolean {
+        const workoutId = this.recording?.getState().id;
+        return workoutId !== undefined && this.dependencies.hasSavedWorkout(workoutId);
+    }
+
+    /** The upload can be on the server already, so the user must not be offered Discard. */
+    private completeInterruptedSave(): void {
+        if (!this.hasInterruptedSave()) return;
+        try {
+            this.finishRecording();
+        } catch (error) {
+            console.warn('saveWorkout failed for a recovered recording', error);
+        }
     }
 
     private async continueAfterRelaunch(recording: ActiveRecording): Promise<void> {

@@ -17,6 +17,13 @@ const resolvedWatchWorkoutsFormat: StoredFormat<string[]> = {
     schema: z.array(z.string()),
 };
 
+/** By workout id: the user id of a claim that has started and is not resolved yet. */
+export const watchClaimFormat: StoredFormat<string> = {
+    name: 'watchClaim',
+    version: 1,
+    schema: z.string(),
+};
+
 /** The workouts without a user id that any account has claimed or discarded, newest first. */
 export function listResolvedWorkoutIds(deviceStorage: TypedStorage): string[] {
     return deviceStorage.tryReadValue(resolvedWatchWorkoutsFormat) ?? [];
@@ -25,4 +32,5 @@ export function listResolvedWorkoutIds(deviceStorage: TypedStorage): string[] {
 export function addResolvedWorkoutId(deviceStorage: TypedStorage, workoutId: string): void {
     const ids = [workoutId, ...listResolvedWorkoutIds(deviceStorage)];
     deviceStorage.writeValue(resolvedWatchWorkoutsFormat, ids.slice(0, MAX_RESOLVED_ID_COUNT));
+    deviceStorage.removeValue(watchClaimFormat, workoutId);
 }

@@ -26,7 +26,8 @@ function readEntryIds(storage: TypedStorage): string[] {
 
 /**
  * The persisted entries of an outbox. An id enters the index before its entry is written and
- * leaves after the entry is removed, so the index lists every entry wherever the process ends.
+ * leaves at the first `addEntry` after its removal, so the index lists every entry wherever the
+ * process ends.
  */
 export class OutboxEntries {
     /** In order of creation. `null` is an unreadable entry, which stays stored. */
@@ -72,10 +73,10 @@ export class OutboxEntries {
         this.writeEntry({ ...entry, isRefused });
     }
 
+    /** Writes no value, so that a full disk cannot fail a rollback. */
     removeEntry(id: string): void {
         this.storage.removeValue(outboxEntryFormat, id);
         this.entriesById.delete(id);
-        this.storage.writeValue(outboxIndexFormat, [...this.entriesById.keys()]);
     }
 
     private readEntry(id: string): OutboxEntry | null {

@@ -79,6 +79,19 @@ export class Outbox {
         void Promise.resolve().then(() => this.processEntries());
     }
 
+    /** If `writeValues` throws, removes the entries that it enqueued, before any is sent. */
+    runWithRollback(writeValues: () => void): void {
+        const earlierIds = new Set(this.entries.listEntries().map(({ id }) => id));
+        try {
+            writeValues();
+        } catch (error) {
+            const newEntries = this.entries.listEntries().filter(({ id }) => !earlierIds.has(id));
+            this.removeEntries(newEntries.reverse());
+            this.publishState();
+            throw error;
+        }
+    }
+
     /** The unacknowledged payloads of `operation`, oldest first. */
     listPayloads<Payload>(operation: Operation<Payload>): Payload[] {
         return this.entries

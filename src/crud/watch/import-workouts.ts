@@ -3,7 +3,7 @@ import { getWatchWorkoutTrack, type WatchWorkoutFile } from '@/domain/watch';
 import type { WatchService } from '@/services/watch';
 import { isAccountDeleted } from '@/storage/device-accounts';
 import { pendingVerseFormat } from '@/storage/formats';
-import { addResolvedWorkoutId, listResolvedWorkoutIds } from '@/storage/watch';
+import { addResolvedWorkoutId, listResolvedWorkoutIds, watchClaimFormat } from '@/storage/watch';
 
 import type { AccountContext } from '../account-context';
 import { hasSavedWorkout, saveWorkout } from '../workout';
@@ -17,11 +17,11 @@ import type { UnclaimedWorkout } from './watch-store';
 
 type FileAction = 'save' | 'discard' | 'keep' | 'ask';
 
-function getFileAction(account: AccountContext, { id, userId }: WatchWorkoutFile): FileAction {
+function getFileAction(account: AccountContext, id: string, userId: string | null): FileAction {
     if (userId === account.userId) return 'save';
     if (userId !== null)
         return isAccountDeleted(account.deviceStorage, userId) ? 'discard' : 'keep';
-    // This completes an interrupted claim.
+    // A later copy of a claimed workout can report that its verse has been played.
     if (hasSavedWorkout(account, id)) return 'save';
     return listResolvedWorkoutIds(account.deviceStorage).includes(id) ? 'discard' : 'ask';
 }
@@ -58,11 +58,14 @@ function importWorkout(
     watch: WatchService,
     received: ReceivedWorkout,
 ): UnclaimedWorkout | null {
-    const action = getFileAction(account, received.file);
+    const { id, userId } = received.file;
+    const claimantId = account.deviceStorage.tryReadValue(watchClaimFormat, id);
+    const action = getFileAction(account, id, userId ?? claimantId);
     if (action === 'keep') return null;
     if (action === 'ask') return createUnclaimedWorkout(received.file);
 
     if (action === 'save') saveFile(account, received.file);
+    if (claimantId !== null) addResolvedWorkoutId(account.deviceStorage, id);
     acknowledgeWorkout(watch, received).catch((error: unknown) =>
         console.warn(`Acknowledging fileName ${received.fileName} failed`, error),
     );
@@ -99,6 +102,8 @@ export function claimWatchWorkout(account: AccountContext, workoutId: string): v
     const received = watch && readReceivedWorkout(watch, workoutId);
     if (received?.file.userId !== null) return;
 
+    // Written first, so that no other account can claim a workout whose save was interrupted.
+    account.deviceStorage.writeValue(watchClaimFormat, account.userId, workoutId);
     saveFile(account, received.file);
     resolveWorkout(account, workoutId);
 }

@@ -65,26 +65,12 @@ function createWorkout(
     } satisfies Workout);
 }
 
-/** Also true for a workout that was deleted afterwards. */
-export function hasSavedWorkout({ storage }: AccountContext, workoutId: string): boolean {
-    return storage.hasValue(workoutFormat, workoutId) || isWorkoutDeleted(storage, workoutId);
-}
-
 /**
- * Idempotent by `recording.id`, and a repeated call completes an interrupted one. The order of the
- * writes is track, outbox, health backlog, workout, index, so a stored workout can lack only its
- * index item.
+ * The order of the writes is track, outbox, health backlog, workout, index, so a stored workout can
+ * lack only its index item.
  */
-export function saveWorkout(account: AccountContext, recording: FinishedRecording): void {
+function writeWorkout(account: AccountContext, recording: FinishedRecording): void {
     const { storage, outbox } = account;
-    if (isWorkoutDeleted(storage, recording.id)) return;
-
-    const storedWorkout = storage.tryReadValue(workoutFormat, recording.id);
-    if (storedWorkout) {
-        addToIndex(storage, [storedWorkout]);
-        return;
-    }
-
     const analysis = analyzeTrack(recording.track, recording.type);
     const workout = createWorkout(account, recording, analysis);
     const splitsByUnit = { mi: computeSplits(analysis, 'mi'), km: computeSplits(analysis, 'km') };
@@ -97,4 +83,40 @@ export function saveWorkout(account: AccountContext, recording: FinishedRecordin
     }
     if (!workout.healthSynced) addToHealthBacklog(storage, workout);
     storeWorkouts(storage, [workout]);
+}
+
+/** True from the moment the upload is queued, and also after the workout is deleted. */
+export function hasSavedWorkout({ storage, outbox }: AccountContext, workoutId: string): boolean {
+    return (
+        storage.hasValue(workoutFormat, workoutId) ||
+        isWorkoutDeleted(storage, workoutId) ||
+        outbox.listPayloads(createWorkoutOperation).some(({ workout }) => workout.id === workoutId)
+    );
+}
+
+function completeSave(account: AccountContext, recording: FinishedRecording): void {
+    const { storage } = account;
+    if (isWorkoutDeleted(storage, recording.id)) return;
+
+    const storedWorkout = storage.tryReadValue(workoutFormat, recording.id);
+    if (storedWorkout) addToIndex(storage, [storedWorkout]);
+    else writeWorkout(account, recording);
+}
+
+/**
+ * Idempotent by `recording.id`, and a repeated call completes an interrupted one. A first call that
+ * throws is rolled back, because the user can still resume or discard the recording.
+ */
+export function saveWorkout(account: AccountContext, recording: FinishedRecording): void {
+    if (hasSavedWorkout(account, recording.id)) return completeSave(account, recording);
+
+    const { storage, outbox } = account;
+    try {
+        outbox.runWithRollback(() => writeWorkout(account, recording));
+    } catch (error) {
+        storage.removeValue(workoutFormat, recording.id);
+        // If the rollback failed too, the queued upload needs the track.
+        if (!hasSavedWorkout(account, recording.id)) storage.removeValue(trackFormat, recording.id);
+        throw error;
+    }
 }
