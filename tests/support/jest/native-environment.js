@@ -1,6 +1,6 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-const { StreamingXMLHttpRequest } = require('./streaming-xhr');
+const { ListenChannelXMLHttpRequest } = require('./listen-channel-xhr');
 
 /** The emulators close sockets that Node still has in its pool, and reuse causes ECONNRESET. */
 function fetchWithoutKeepAlive(url, options) {
@@ -22,7 +22,7 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
         await super.setup();
         const { timers, openRequests } = this;
 
-        class XMLHttpRequest extends StreamingXMLHttpRequest {
+        class XMLHttpRequest extends ListenChannelXMLHttpRequest {
             send(body) {
                 openRequests.add(this);
                 this.addEventListener('loadend', () => openRequests.delete(this));
