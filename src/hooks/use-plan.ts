@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { editPlan, endPlan, getActivePlan, PLAN_FORMATS } from '@/crud/plan';
+import { editPlan, endPlan, getActivePlan, isWorkoutLinked, PLAN_FORMATS } from '@/crud/plan';
 import { computeTotals, type Totals } from '@/domain/history';
 import { createPlanSchedule, type PlanSchedule } from '@/domain/plan-schedule';
 import { getFreezeDate } from '@/domain/plan-state';
@@ -34,11 +34,15 @@ export function usePlanSchedule(): PlanSchedule | null {
     );
 }
 
-/** True if `workout` was started from a plan, or was linked to the active plan afterwards. */
+/** True if `workout` was started from a plan, or was linked to one afterwards. */
 export function useIsPlanWorkout({ id, planWorkoutId }: Workout): boolean {
-    const days = usePlanSchedule()?.days ?? [];
+    const session = useSession();
 
-    return planWorkoutId !== null || days.some(({ workoutId }) => workoutId === id);
+    return useLocalQuery({
+        queryKey: ['isPlanWorkout', id],
+        formats: PLAN_FORMATS,
+        readData: () => planWorkoutId !== null || isWorkoutLinked(session, id),
+    });
 }
 
 /** The totals of the workouts linked to `days`, which are in date order. */

@@ -48,6 +48,10 @@ export class OutboxEntries {
         return [...this.entriesById.values()].filter((entry) => entry !== null);
     }
 
+    hasUnreadableEntries(): boolean {
+        return [...this.entriesById.values()].includes(null);
+    }
+
     hasEntry(id: string): boolean {
         return this.entriesById.has(id);
     }

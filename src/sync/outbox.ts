@@ -100,6 +100,10 @@ export class Outbox {
             .map((entry) => entry.payload as Payload);
     }
 
+    hasUnreadableEntries(): boolean {
+        return this.entries.hasUnreadableEntries();
+    }
+
     /** True if `queue` has entries and no refusal blocks them. */
     isQueuePending(queue: OutboxQueue): boolean {
         const entries = this.listQueueEntries(queue);

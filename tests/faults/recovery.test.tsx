@@ -113,6 +113,16 @@ describe('with an unsynced workout', () => {
         expect(await findWorkoutRows()).toHaveLength(1);
     });
 
+    test('an unreadable outbox entry shows a message on Home', async () => {
+        const store = openAccountStore();
+        const entryKey = store.getAllKeys().find((key) => key.startsWith('outboxEntry/'));
+        store.set(entryKey, UNREADABLE_JSON);
+
+        await launchApp(device);
+
+        expect(await screen.findByText(/Some changes can’t be synced/)).toBeOnTheScreen();
+    });
+
     test('an offline launch with every value unreadable shows a message and removes no key', async () => {
         const store = openAccountStore();
         const keys = store.getAllKeys();

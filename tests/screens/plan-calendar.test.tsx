@@ -56,21 +56,38 @@ test('deleting the linked workout schedules its day again', async () => {
     expect(await screen.findByRole('button', { name: 'Start today’s workout' })).toBeOnTheScreen();
 });
 
-test('a workout from the same day can be linked afterwards', async () => {
+async function recordAndLinkWorkout() {
     await pressButton('Start today’s workout');
     await toggleSwitch('Today’s plan workout');
     await pressButton('Start');
     await pressButton('Start now');
     await screen.findByRole('button', { name: 'Pause' });
-    simulateMovement(device, RUN);
+    simulateMovement(device, { distanceM: 2000, speedMps: 4 });
     await finishRecording();
     await pressButton('Back');
     await pressButton(/Long run/);
-
     await pressButton('Link a workout from this day');
-    await selectOption(/1\.00 km/);
+    await selectOption(/2\.00 km/);
+}
+
+test('a workout from the same day can be linked afterwards', async () => {
+    await recordAndLinkWorkout();
 
     expect(await screen.findByText('Done')).toBeOnTheScreen();
+});
+
+test('a linked workout has a coach note after its plan has ended', async () => {
+    await recordAndLinkWorkout();
+    await pressButton('Back');
+    await pressTab('Plan');
+    await pressButton('Plan actions');
+    await pressButton('Abandon plan');
+    await pressButton('Yes, abandon it');
+
+    await pressTab('Home');
+    await pressButton(/Today · Run/);
+
+    expect(await screen.findByText(/\bkilometers? \d/i)).toBeOnTheScreen();
 });
 
 test('a session can be swapped offline', async () => {

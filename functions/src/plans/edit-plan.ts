@@ -1,17 +1,18 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { applyPlanEdit } from '@/domain/plan-state';
-import type { CallableRequest, Plan, PlanEdit, PlanWorkout } from '@/domain/schema';
+import {
+    type CallableRequest,
+    listEditedPlanWorkoutIds,
+    type Plan,
+    type PlanEdit,
+    type PlanWorkout,
+} from '@/domain/schema';
 
 import type { FunctionDependencies } from '../dependencies';
 import type { PlanRepository } from './plan-repository';
 import { runSubscriberTransaction } from './subscriber-transaction';
 import { linkMatchingWorkout } from './workout-links';
-
-function listTargetIds(edit: PlanEdit): string[] {
-    if (edit.type !== 'swap') return [edit.planWorkoutId];
-    return edit.moves.map(({ planWorkoutId }) => planWorkoutId);
-}
 
 async function applyLink(
     repository: PlanRepository,
@@ -47,7 +48,7 @@ async function computeChanges(
     plan: Plan,
     edit: PlanEdit,
 ): Promise<PlanWorkout[]> {
-    const storedDays = await repository.readPlanWorkouts(listTargetIds(edit));
+    const storedDays = await repository.readPlanWorkouts(listEditedPlanWorkoutIds(edit));
     const targets = storedDays.filter(({ planId }) => planId === plan.id);
     const changes = applyPlanEdit(targets, edit);
     if (changes.length === 0) return [];

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/use-runtime';
@@ -38,6 +38,20 @@ export function RefusedWritesBanner(): ReactElement | null {
         <Banner
             message={t('sync.refused', { count: entries.length })}
             actions={canDismiss ? [dismissAction, retryAction] : [retryAction]}
+        />
+    );
+}
+
+export function UnreadableWritesBanner(): ReactElement | null {
+    const { t } = useTranslation();
+    const { outbox } = useSession();
+    const [isDismissed, setIsDismissed] = useState(false);
+    if (isDismissed || !outbox.hasUnreadableEntries()) return null;
+
+    return (
+        <Banner
+            message={t('sync.unreadable')}
+            actions={[{ label: t('common.dismiss'), onPress: () => setIsDismissed(true) }]}
         />
     );
 }

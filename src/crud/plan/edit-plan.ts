@@ -1,7 +1,7 @@
 import { canLinkWorkout } from '@/domain/plan-state';
-import type { PlanEdit, Workout } from '@/domain/schema';
+import { listEditedPlanWorkoutIds, type PlanEdit, type Workout } from '@/domain/schema';
 import { readPlanWorkouts } from '@/storage/plans';
-import { editPlanOperation, listEditedPlanWorkoutIds } from '@/sync';
+import { editPlanOperation } from '@/sync';
 
 import type { AccountContext } from '../account-context';
 import { getPlanWorkout } from './get-plan-workout';

@@ -41,3 +41,8 @@ export type Plan = z.infer<typeof planSchema>;
 export type PlanWorkout = z.infer<typeof planWorkoutSchema>;
 export type PlanWorkoutStatus = PlanWorkout['status'] | 'missed';
 export type PlanEdit = z.infer<typeof planEditSchema>;
+
+export function listEditedPlanWorkoutIds(edit: PlanEdit): string[] {
+    if (edit.type !== 'swap') return [edit.planWorkoutId];
+    return edit.moves.map(({ planWorkoutId }) => planWorkoutId);
+}

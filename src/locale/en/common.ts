@@ -65,6 +65,8 @@ export const sync = {
     offlinePending_other: 'You’re offline. {{count}} workouts will sync later.',
     refused_one: 'A change wasn’t accepted by the server. It’s still on this phone.',
     refused_other: '{{count}} changes weren’t accepted by the server. They’re still on this phone.',
+    unreadable:
+        'Some changes can’t be synced. Update Unweary, and export your workouts in Settings to keep a copy.',
     pending: 'Waiting to sync',
     historyOffline: 'Earlier workouts will appear when you’re back online.',
 };

@@ -78,7 +78,7 @@ export const summary = {
     },
     notFound: {
         title: 'Workout not found',
-        message: 'It may have been deleted on another device.',
+        message: 'It may have been deleted, or this phone may still need to download it.',
     },
     editor: {
         title: 'Edit workout',

@@ -13,11 +13,13 @@ import { FeedList } from '@/components/community/feed-list';
 import { Banner } from '@/components/feedback/banner';
 import { LivePlaceholder } from '@/components/feedback/live-placeholder';
 import { StateMessage } from '@/components/feedback/state-message';
+import { RefusedWritesBanner } from '@/components/feedback/sync-banners';
 import { TabHeader } from '@/components/layout/headers';
 import { Screen, ScreenFrame } from '@/components/layout/screen';
 import { createFeedQuery } from '@/crud/community';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useIsOnline, useServices } from '@/hooks/use-runtime';
+import { useSyncState } from '@/hooks/use-session';
 import { formatEventTime } from '@/locale/dates';
 
 function OfflineNotice({ updatedAtMs }: { updatedAtMs: number | undefined }): ReactElement {
@@ -61,7 +63,12 @@ export function FeedScreen(): ReactElement {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const feed = useLiveQuery(createFeedQuery);
-    const offlineNotice = !isOnline && <OfflineNotice updatedAtMs={feed.value?.updatedAtMs} />;
+    const hasRefusals = useSyncState((state) => state.refusedEntries.length > 0);
+    const notice = isOnline ? (
+        hasRefusals && <RefusedWritesBanner />
+    ) : (
+        <OfflineNotice updatedAtMs={feed.value?.updatedAtMs} />
+    );
     const header = (
         <TabHeader title={t('community.feed.title')}>
             <IconButton
@@ -75,14 +82,14 @@ export function FeedScreen(): ReactElement {
     if (feed.value && feed.value.items.length > 0) {
         return (
             <ScreenFrame isTab header={header}>
-                <FeedList items={feed.value.items} result={feed} header={offlineNotice} />
+                <FeedList items={feed.value.items} result={feed} header={notice} />
             </ScreenFrame>
         );
     }
 
     return (
         <Screen isTab header={header}>
-            {offlineNotice}
+            {notice}
             {feed.value || !isOnline ? (
                 <EmptyFeed />
             ) : (

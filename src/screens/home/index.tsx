@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner, RefusedWritesBanner } from '@/components/feedback/sync-banners';
+import {
+    OfflineBanner,
+    RefusedWritesBanner,
+    UnreadableWritesBanner,
+} from '@/components/feedback/sync-banners';
 import { Grid } from '@/components/layout/grid';
 import { TabHeader } from '@/components/layout/headers';
 import { MetricCard } from '@/components/layout/metric';
@@ -36,6 +40,7 @@ export function TodayScreen(): ReactElement {
         >
             <OfflineBanner />
             <RefusedWritesBanner />
+            <UnreadableWritesBanner />
             <UnclaimedWorkoutCard />
             <WeekStrip days={week.days} />
             <PlanCard />

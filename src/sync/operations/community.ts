@@ -160,8 +160,8 @@ export const communityWriteOperation = defineOperation({
         try {
             await sendWrite(context, write);
         } catch (error) {
-            // The workout was withdrawn, so the entry is dropped: a retry would be refused too.
-            if (isRefusal(error) && ['addComment', 'setReaction'].includes(write.type)) return;
+            // The workout was withdrawn, and its reaction button with it.
+            if (isRefusal(error) && write.type === 'setReaction') return;
             throw error;
         }
         if (await isWriteApplied(context, write)) completeWrite(write);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { downloadPlans, downloadPlanWorkouts, isRefusal } from '@/api';
 import {
     callableRequestSchemas,
+    listEditedPlanWorkoutIds,
     type PlanEdit,
     planEditSchema,
     planIdSchema,
@@ -13,15 +14,11 @@ import type { TypedStorage } from '@/storage/typed-storage';
 import { isWorkoutDeleted } from '@/storage/workouts';
 
 import { defineOperation, type OutboxQueue } from '../operation';
+import { requestCoachNoteOperation } from './coach-note';
 import { getWorkoutQueue } from './workout';
 
 export function getPlanQueue(planId: string): OutboxQueue {
     return { key: `firestore/plans/${planId}`, requiresNetwork: true, workoutId: null };
-}
-
-export function listEditedPlanWorkoutIds(edit: PlanEdit): string[] {
-    if (edit.type !== 'swap') return [edit.planWorkoutId];
-    return edit.moves.map(({ planWorkoutId }) => planWorkoutId);
 }
 
 export function isLinkToDeletedWorkout(storage: TypedStorage, edit: PlanEdit): boolean {
@@ -43,7 +40,8 @@ export const editPlanOperation = defineOperation({
     }),
     getQueue: ({ planId }) => getPlanQueue(planId),
     listPrerequisiteQueues: (payload) => payload.prerequisiteWorkoutIds.map(getWorkoutQueue),
-    async sendPayload({ api, storage }, { planId, edit, isAutomatic }) {
+    async sendPayload(context, { planId, edit, isAutomatic }) {
+        const { api, storage } = context;
         if (isLinkToDeletedWorkout(storage, edit)) return;
         try {
             await api.callFunction('editPlan', { planId, edit });
@@ -51,6 +49,11 @@ export const editPlanOperation = defineOperation({
             if (!isAutomatic || !isRefusal(error)) throw error;
         }
         storePlanWorkouts(storage, await downloadPlanWorkouts(api, listEditedPlanWorkoutIds(edit)));
+        // saveWorkout requests the note of a workout that it links.
+        if (edit.type === 'link' && !isAutomatic) {
+            const request = { workoutId: edit.workoutId, attemptNumber: 1 };
+            await requestCoachNoteOperation.sendPayload(context, request);
+        }
     },
 });
 
