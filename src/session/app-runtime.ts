@@ -11,6 +11,7 @@ import {
 } from '@/api';
 import { HeartRateMonitor, type RecorderState } from '@/recording';
 import type { Services } from '@/services';
+import { removeImageCopies } from '@/services/image-picker/image-copies';
 import type { Unsubscribe } from '@/services/subscription';
 import { activeAccountFormat } from '@/storage/formats';
 import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
@@ -131,6 +132,11 @@ export function createAppRuntime({
         deviceStorage.writeValue(activeAccountFormat, user);
         openSession(user);
     }
+
+    // At launch, no picked image is still being encoded.
+    removeImageCopies(services.files).catch((error: unknown) =>
+        console.warn('removeImageCopies failed', error),
+    );
 
     const activeAccount = deviceStorage.tryReadValue(activeAccountFormat);
     if (activeAccount) openSession(activeAccount);

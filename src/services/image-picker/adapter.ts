@@ -1,20 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { ImagePickerService, Jpeg, JpegOptions, PickOptions } from '.';
-
-/** expo-image-picker copies each picked image, with its location, to this cache subdirectory. */
-const PICKED_DIRECTORY_NAME = 'ImagePicker';
-
-/** Logs a failure instead of throwing, because the system also clears the cache. */
-function removeCacheEntry(entry: File | Directory): void {
-    try {
-        if (entry.exists) entry.delete();
-    } catch (error) {
-        console.warn(`Removing ${entry.uri} failed`, error);
-    }
-}
 
 /** The system picker runs outside the app, so it needs no photo library permission. */
 async function pickImages({ maxCount, isSquare = false }: PickOptions): Promise<string[]> {
@@ -43,17 +30,11 @@ async function encodeJpeg(uri: string, { maxSidePx, quality }: JpegOptions): Pro
             nativeObjects.push(image);
         }
 
-        const {
-            uri: outputUri,
-            base64,
-            width,
-            height,
-        } = await image.saveAsync({
+        const { base64, width, height } = await image.saveAsync({
             format: SaveFormat.JPEG,
             compress: quality,
             base64: true,
         });
-        removeCacheEntry(new File(outputUri));
         if (!base64) throw new Error(`Encoding uri ${uri} returned no data`);
         return { base64, width, height };
     } finally {
@@ -63,7 +44,5 @@ async function encodeJpeg(uri: string, { maxSidePx, quality }: JpegOptions): Pro
 }
 
 export function createImagePickerAdapter(): ImagePickerService {
-    // At launch, no picked image is still being encoded.
-    removeCacheEntry(new Directory(Paths.cache, PICKED_DIRECTORY_NAME));
     return { pickImages, encodeJpeg };
 }
