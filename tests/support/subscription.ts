@@ -1,3 +1,4 @@
+import { downloadPlans } from '@/api';
 import { type ActivePlan, createPlan, getActivePlan } from '@/crud/plan';
 import { purchaseSubscription } from '@/crud/subscription';
 import { type PlanInput, SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
@@ -17,6 +18,9 @@ export async function subscribeAthlete(runtime: AppRuntime) {
         throw new Error(`outcome must be "subscribed", received "${outcome}"`);
     }
     await waitForState(session.syncStore, (state) => state.hasLoadedPlans);
+    // The emulator misses a write that commits while it adds a listener. This read follows the plan
+    // listeners on their stream, so it completes after they are added.
+    await downloadPlans(session.api, ['absent']);
 }
 
 /** Resolves to the new plan. The signed-in account must be a subscriber. */

@@ -13,6 +13,9 @@ Error.stackTraceLimit = 10;
 // `findBy` and `waitFor` wait for real requests to the emulators, cold starts of functions included.
 configure({ asyncUtilTimeout: 30_000 });
 
+// The emulator can miss a write that commits while it adds a listener; see docs/testing.md.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // Responses update state at times that no act() scope can cover, and React would warn about each.
 beforeAll(() => {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
