@@ -12,6 +12,32 @@ import { removeAccountMedia } from '@/sync';
 
 import type { AppState } from './app-runtime';
 
+export interface DeletionDependencies {
+    services: Services;
+    deviceStorage: TypedStorage;
+    auth: AuthClient;
+    store: StoreApi<AppState>;
+    signOut(): Promise<void>;
+}
+
+/** Signs out of an account that the server has deleted, and removes its local data. Idempotent. */
+export async function removeLocalAccount(
+    { services, deviceStorage, store, signOut }: DeletionDependencies,
+    userId: string,
+): Promise<void> {
+    // First, so that the next launch completes an interrupted removal.
+    storeDeletedAccount(deviceStorage, { userId, isCleared: false });
+
+    const { session } = store.getState();
+    if (session?.userId === userId) {
+        await signOut();
+        // Through the session's instances, so that its requests in flight can store nothing.
+        session.storage.destroyStore();
+        await session.media.cache.evictImages(() => true);
+    } else {
+        openAccountStorage(services.keyValue, userId).destroyStore();
+    }
+
     await removeAccountMedia(services.files, userId);
     await removeAllFiles(services.files.openDirectory('cache', SHARED_FILE_DIRECTORY_NAME));
     await removeImageCopies(services.files);
