@@ -4,7 +4,7 @@ import verses from '../../assets/verses/verses.json';
 import { launchSignedIn, openSettings, pressButton, toggleSwitch } from '../support/actions';
 
 // The fake clock starts at noon UTC on 6 January.
-const [yesterdayVerse, todayVerse, tomorrowVerse] = verses.slice(4, 7);
+const [yesterdayVerse, , tomorrowVerse] = verses.slice(4, 7);
 
 let device;
 
