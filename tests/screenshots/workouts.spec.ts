@@ -8,7 +8,7 @@ test('summary', async ({ page }) => {
     await clickButton(page, /· Run/);
     await captureState(page, 'summary', 'Splits');
     await clickButton(page, /^Visible to/);
-    await captureState(page, 'summary-visibility', 'People you approved');
+    await captureState(page, 'summary-visibility', 'They see notes and photos');
     await page.getByRole('radio', { checked: true }).click();
     await captureState(page, 'summary-splits', /\/mi avg/);
     await captureState(page, 'summary-charts', /gained/);

@@ -19,8 +19,10 @@ interface BrowserFixtures {
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_SCREENSHOT_ATTEMPT_COUNT = 6;
-/** Chromium and the SDK each log a commit that conflicts with a trigger. The outbox retries it. */
-const TRANSACTION_CONFLICT_PATTERNS = [
+const EXPECTED_CONSOLE_PATTERNS = [
+    // Headless Chromium has no speech voice.
+    /^speakText failed/,
+    // Chromium and the SDK each log a commit that conflicts with a trigger. The outbox retries it.
     /status of (400|409).*documents:commit/,
     /RPC 'Commit'.*"code":"(aborted|failed-precondition)"/,
 ];
@@ -91,7 +93,7 @@ export const test = baseTest.extend<BrowserFixtures>({
                 const report = `${message.text()} (${message.location().url})`;
                 const isProblem = ['error', 'warning'].includes(message.type());
                 if (!isProblem || allowedConsoleError?.test(report)) return;
-                if (TRANSACTION_CONFLICT_PATTERNS.some((pattern) => pattern.test(report))) return;
+                if (EXPECTED_CONSOLE_PATTERNS.some((pattern) => pattern.test(report))) return;
                 errorMessages.push(report);
             });
 

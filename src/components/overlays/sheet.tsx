@@ -18,6 +18,16 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
     );
 }
 
+// Screen readers announce the library's background and handle as adjustable, which they are not.
+
+function SheetBackground(): ReactElement {
+    return <View style={styles.background} />;
+}
+
+function SheetHandle(): ReactElement {
+    return <View style={styles.handle} />;
+}
+
 interface SheetProps {
     title: string;
     /** False for content with its own vertical gestures, such as a picker wheel. */
@@ -36,7 +46,7 @@ export function Sheet({
     onClose,
     children,
 }: SheetProps): ReactElement {
-    const { theme, rt: runtime } = useUnistyles();
+    const { rt: runtime } = useUnistyles();
     const modalRef = useRef<BottomSheetModal>(null);
 
     useEffect(() => {
@@ -54,20 +64,14 @@ export function Sheet({
         <BottomSheetModal
             ref={modalRef}
             accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
             enableContentPanningGesture={isContentDraggable}
             stackBehavior="push"
             topInset={runtime.insets.top}
             backdropComponent={renderBackdrop}
-            backgroundStyle={{
-                backgroundColor: theme.colors.surface,
-                borderRadius: 0,
-                borderTopLeftRadius: theme.radius.card,
-                borderTopRightRadius: theme.radius.card,
-            }}
-            handleIndicatorStyle={{
-                backgroundColor: theme.colors.border,
-                width: theme.getSpacing(10),
-            }}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
             <BottomSheetScrollView alwaysBounceVertical={false}>
@@ -89,6 +93,22 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
+    background: {
+        position: 'absolute',
+        inset: 0,
+        pointerEvents: 'none',
+        backgroundColor: theme.colors.surface,
+        borderTopLeftRadius: theme.radius.card,
+        borderTopRightRadius: theme.radius.card,
+    },
+    handle: {
+        alignSelf: 'center',
+        width: theme.getSpacing(10),
+        height: theme.getSpacing(1),
+        marginVertical: theme.getSpacing(2.5),
+        borderRadius: theme.radius.card,
+        backgroundColor: theme.colors.border,
+    },
     content: {
         gap: theme.getSpacing(2.5),
         paddingTop: theme.getSpacing(2),
