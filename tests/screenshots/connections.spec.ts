@@ -1,4 +1,4 @@
-import { test } from '../support/browser';
+import { test, updateDevSettings } from '../support/browser';
 import { captureState, clickButton, connectStrava, signUp } from '../support/browser-steps';
 
 test('watch, Strava and account deletion', async ({ page }) => {
@@ -16,6 +16,9 @@ test('watch, Strava and account deletion', async ({ page }) => {
     await page.goto('/');
     await clickButton(page, /· Run/);
     await captureState(page, 'summary-strava-unsent', 'Strava gets the full route');
+    await updateDevSettings(page, { isOffline: true });
     await clickButton(page, /^Send to Strava/);
+    await captureState(page, 'summary-strava-offline', 'Will go to Strava');
+    await updateDevSettings(page, { isOffline: false });
     await captureState(page, 'summary-strava-done', 'View on Strava');
 });
