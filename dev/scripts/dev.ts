@@ -21,7 +21,7 @@ function printSummary(isLan: boolean): void {
         '',
         `Test logins, with the password ${TEST_PASSWORD}`,
         ...Object.values(TEST_LOGINS).map(
-            ({ email, description }) => `  ${email.padEnd(22)}${description}`,
+            ({ email, description }) => `  ${email.padEnd(24)}${description}`,
         ),
     ];
     console.log(`\n${lines.join('\n')}\n`);
