@@ -25,7 +25,7 @@ import {
     type WidgetAccountData,
 } from '@/widgets/account-data';
 import { WIDGET_KINDS, type WidgetKind, type WidgetTimeline } from '@/widgets/content';
-import { buildTimeline, TIMELINE_DAY_COUNT } from '@/widgets/timeline';
+import { TIMELINE_DAY_COUNT, TimelineBuilder } from '@/widgets/timeline';
 
 import type { AppState } from './app-runtime';
 
@@ -95,37 +95,29 @@ function serializeWidget(timeline: WidgetTimeline, kind: WidgetKind): string {
 export function startWidgets({ widgets, services, store }: WidgetDependencies): Unsubscribe {
     const { clock, system } = services;
     const runner = new TaskRunner('publishTimeline');
+    const builder = new TimelineBuilder();
     let isStopped = false;
-    let cache: { inputJson: string; timeline: WidgetTimeline } | null = null;
     let publishedTimeline: WidgetTimeline = [];
 
     function getTimeline(): WidgetTimeline {
         const { session } = store.getState();
         const today = getToday(clock);
         const account = session && readWidgetAccountData(session, today);
-        const inputJson = JSON.stringify([
-            today,
-            clock.getUtcOffsetMin(clock.getWallTimeMs()),
-            account,
-        ]);
-        if (cache?.inputJson !== inputJson) {
-            cache = { inputJson, timeline: buildTimeline({ today, timeZone: clock, account }) };
-        }
-        return cache.timeline;
+        return builder.buildTimeline({ today, timeZone: clock, account });
     }
 
     async function publishChanges(): Promise<void> {
         if (isStopped) return;
         const timeline = getTimeline();
-        if (timeline === publishedTimeline) return;
-
         // iOS limits the reloads of each widget in the background.
         const changedKinds = WIDGET_KINDS.filter(
             (kind) => serializeWidget(timeline, kind) !== serializeWidget(publishedTimeline, kind),
         );
+        if (changedKinds.length === 0) return;
+
         // After a failure the widgets' contents are unknown, so the next update publishes all.
         publishedTimeline = [];
-        if (changedKinds.length > 0) await widgets.publishTimeline(timeline, changedKinds);
+        await widgets.publishTimeline(timeline, changedKinds);
         publishedTimeline = timeline;
     }
 

@@ -56,10 +56,15 @@ export interface VerseContent {
     isLong: boolean;
 }
 
-export interface TimelineEntry extends Record<Exclude<WidgetKind, 'verse'>, CardContent> {
+export interface TimelineDay {
     date: LocalDate;
     /** The local midnight that starts `date`, in epoch milliseconds. */
     startMs: number;
+}
+
+export type Cards = Record<Exclude<WidgetKind, 'verse'>, CardContent>;
+
+export interface TimelineEntry extends TimelineDay, Cards {
     verse: VerseContent;
 }
 

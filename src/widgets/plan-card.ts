@@ -5,7 +5,8 @@ import {
     estimateSession,
     getMainSegment,
 } from '@/domain/plan';
-import { getStartableSession, type PlanSchedule } from '@/domain/plan-schedule';
+import { createPlanSchedule, getStartableSession, type PlanSchedule } from '@/domain/plan-schedule';
+import { getEntitlementStatus } from '@/domain/plan-state';
 import type { PlanWorkout, Segment, Units } from '@/domain/schema';
 import { i18n } from '@/locale';
 import { describeTotalDistance, formatMeasurement } from '@/locale/measurements';
@@ -20,7 +21,10 @@ import {
     createDeepLink,
     createMessageCard,
     type Message,
+    type TimelineDay,
 } from './content';
+
+type PlanData = Pick<WidgetAccountData, 'entitlement' | 'isEntitled' | 'activePlan' | 'units'>;
 
 function createPlanMessage(message: Omit<Message, 'path'> & Partial<Message>): CardContent {
     return createMessageCard({
@@ -33,11 +37,11 @@ function createPlanMessage(message: Omit<Message, 'path'> & Partial<Message>): C
 function createSegmentBars(segments: Segment[]): Bar[] {
     const durationsSec = segments.map((segment) => estimateSegment(segment).durationSec);
     const totalSec = durationsSec.reduce((sumSec, durationSec) => sumSec + durationSec, 0);
-    const maxFraction = Math.max(...segments.map(({ effort }) => EFFORT_INTENSITIES[effort]));
+    const maxIntensity = Math.max(...segments.map(({ effort }) => EFFORT_INTENSITIES[effort]));
     return segments.map(({ effort }, index) => ({
         widthFraction: durationsSec[index] / totalSec,
         heightFraction: EFFORT_INTENSITIES[effort],
-        isHighlighted: EFFORT_INTENSITIES[effort] === maxFraction,
+        isHighlighted: EFFORT_INTENSITIES[effort] === maxIntensity,
     }));
 }
 
@@ -94,7 +98,7 @@ function formatNextSession({ nextSession, plan, today }: PlanSchedule, units: Un
 }
 
 /** For a day that the entitlement covers. `schedule` is `null` without an active plan. */
-export function createPlanCard(schedule: PlanSchedule | null, units: Units): CardContent {
+function createPlanCard(schedule: PlanSchedule | null, units: Units): CardContent {
     if (!schedule) {
         return createPlanMessage({
             icon: 'plan',
@@ -142,7 +146,7 @@ export function createPlanCard(schedule: PlanSchedule | null, units: Units): Car
 }
 
 /** For a day that the entitlement does not cover. It contains no data of the plan. */
-export function createLockedPlanCard({ entitlement, activePlan }: WidgetAccountData): CardContent {
+function createLockedPlanCard({ entitlement, activePlan }: PlanData): CardContent {
     // The period has ended without a lapse from the server, so it may have been renewed.
     if (entitlement?.isSubscriber) {
         return createPlanMessage({
@@ -157,4 +161,14 @@ export function createLockedPlanCard({ entitlement, activePlan }: WidgetAccountD
         title: i18n.t(`widgets.plan.${state}.title`),
         caption: i18n.t(`widgets.plan.${state}.caption`),
     });
+}
+
+export function listPlanCards(days: TimelineDay[], planData: PlanData): CardContent[] {
+    const { entitlement, isEntitled, activePlan, units } = planData;
+    const lockedCard = createLockedPlanCard(planData);
+    return days.map(({ date, startMs }) =>
+        isEntitled && getEntitlementStatus(entitlement, startMs) === 'active'
+            ? createPlanCard(activePlan && createPlanSchedule(activePlan, date, null), units)
+            : lockedCard,
+    );
 }

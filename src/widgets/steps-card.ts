@@ -1,33 +1,52 @@
-import { formatLocalTime, getLocalDate, type LocalDate } from '@/domain/dates';
+import { formatLocalTime, getLocalDate } from '@/domain/dates';
 import { formatNumber, VALUE_PLACEHOLDER } from '@/domain/units';
 import { i18n } from '@/locale';
+import type { HealthService } from '@/services/health';
 
-import type { WidgetAccountData } from './account-data';
-import { type CardContent, createCard, createDeepLink, createMessageCard } from './content';
+import type { StepReading } from './account-data';
+import {
+    type CardContent,
+    createCard,
+    createDeepLink,
+    createMessageCard,
+    type TimelineDay,
+} from './content';
 
-export function createStepsCard(
-    { stepReading, healthStoreName }: WidgetAccountData,
-    date: LocalDate,
-): CardContent {
-    const label = i18n.t('home.steps.label');
-    if (stepReading && stepReading.status !== 'counted') {
-        const storeName = i18n.t(`home.healthStore.${healthStoreName}`);
-        const caption = i18n.t(`widgets.steps.${stepReading.status}`, { storeName });
-        return createMessageCard({ path: '/', icon: 'steps', title: label, caption });
-    }
-
-    const fields = { url: createDeepLink('/'), icon: 'steps', caption: label } as const;
-    if (!stepReading || getLocalDate(stepReading.readAtMs, stepReading.utcOffsetMin) !== date) {
-        return createCard({
-            ...fields,
-            overline: i18n.t('widgets.steps.unread'),
-            headline: { value: VALUE_PLACEHOLDER },
-        });
-    }
-    const time = formatLocalTime(stepReading.readAtMs, stepReading.utcOffsetMin);
+function createStepsCard(value: string, overline: string): CardContent {
     return createCard({
-        ...fields,
-        overline: i18n.t('widgets.steps.readAt', { time }),
-        headline: { value: formatNumber(stepReading.stepCount) },
+        url: createDeepLink('/'),
+        icon: 'steps',
+        overline,
+        headline: { value },
+        caption: i18n.t('home.steps.label'),
     });
+}
+
+export function listStepsCards(
+    days: TimelineDay[],
+    stepReading: StepReading | null,
+    healthStoreName: HealthService['storeName'],
+): CardContent[] {
+    const unreadCard = createStepsCard(VALUE_PLACEHOLDER, i18n.t('widgets.steps.unread'));
+    if (!stepReading) return days.map(() => unreadCard);
+
+    if (stepReading.status !== 'counted') {
+        const storeName = i18n.t(`home.healthStore.${healthStoreName}`);
+        const messageCard = createMessageCard({
+            path: '/',
+            icon: 'steps',
+            title: i18n.t('home.steps.label'),
+            caption: i18n.t(`widgets.steps.${stepReading.status}`, { storeName }),
+        });
+        return days.map(() => messageCard);
+    }
+
+    const { stepCount, readAtMs, utcOffsetMin } = stepReading;
+    const readDate = getLocalDate(readAtMs, utcOffsetMin);
+    const time = formatLocalTime(readAtMs, utcOffsetMin);
+    const countCard = createStepsCard(
+        formatNumber(stepCount),
+        i18n.t('widgets.steps.readAt', { time }),
+    );
+    return days.map(({ date }) => (date === readDate ? countCard : unreadCard));
 }

@@ -5,7 +5,7 @@ import {
     createEntry,
     createTimeline,
 } from '../../tests/widgets/states';
-import { buildTimeline } from './timeline';
+import { TimelineBuilder } from './timeline';
 
 const MONDAY = '2027-01-04';
 
@@ -39,7 +39,11 @@ test('starts each entry at local midnight across a DST change', () => {
         getUtcOffsetMin: (timeMs) => (timeMs < Date.UTC(2027, 2, 14, 7) ? -300 : -240),
     };
 
-    const timeline = buildTimeline({ today: '2027-03-14', timeZone, account: null });
+    const timeline = new TimelineBuilder().buildTimeline({
+        today: '2027-03-14',
+        timeZone,
+        account: null,
+    });
 
     expect(timeline.slice(0, 2).map(({ startMs }) => startMs)).toEqual([
         Date.UTC(2027, 2, 14, 5),
@@ -85,6 +89,17 @@ test('shows no plan workout on a day after subscriptionExpiresAt', () => {
         '5 × 3 min intervals',
         'Open Unweary',
     ]);
+});
+
+test('reuses the plan cards when only the step reading changes', () => {
+    const builder = new TimelineBuilder();
+    const input = { today: MONDAY, timeZone: { getUtcOffsetMin: () => 0 } };
+    const [previousEntry] = builder.buildTimeline({ ...input, account: createAccountData() });
+
+    const account = createAccountData({ stepReading: null });
+    const [entry] = builder.buildTimeline({ ...input, account });
+
+    expect(entry.plan).toBe(previousEntry.plan);
 });
 
 test('contains no null or undefined value, which UserDefaults rejects', () => {

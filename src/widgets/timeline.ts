@@ -1,27 +1,21 @@
-import { addDays, getWeekStartDate, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
-import { createPlanSchedule } from '@/domain/plan-schedule';
-import { getEntitlementStatus } from '@/domain/plan-state';
-import { getVerseForDate } from '@/domain/verse';
+import { addDays, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
 import { i18n } from '@/locale';
 
 import type { WidgetAccountData } from './account-data';
 import {
-    type CardContent,
-    createDeepLink,
+    type Cards,
     createMessageCard,
+    type TimelineDay,
     type TimelineEntry,
-    type VerseContent,
     type WidgetTimeline,
 } from './content';
-import { createLatestCard } from './latest-card';
-import { createLockedPlanCard, createPlanCard } from './plan-card';
-import { createStepsCard } from './steps-card';
-import { createWeekCard } from './week-card';
+import { listLatestCards } from './latest-card';
+import { listPlanCards } from './plan-card';
+import { listStepsCards } from './steps-card';
+import { listVerseContents } from './verse-content';
+import { listWeekCards } from './week-card';
 
 export const TIMELINE_DAY_COUNT = 30;
-const MAX_SHORT_VERSE_LENGTH = 170;
-
-type Cards = Omit<TimelineEntry, 'date' | 'startMs' | 'verse'>;
 
 export interface TimelineInput {
     today: LocalDate;
@@ -30,15 +24,24 @@ export interface TimelineInput {
     account: WidgetAccountData | null;
 }
 
-function createVerseContent(date: LocalDate): VerseContent {
-    const { text, reference } = getVerseForDate(date);
-    return {
-        url: createDeepLink('/verse'),
-        heading: i18n.t('verse.title'),
-        text,
-        reference,
-        isLong: text.length > MAX_SHORT_VERSE_LENGTH,
+/** Reuses the last result while the arguments have the same JSON. */
+function memoizeLastCall<Args extends unknown[], Result>(
+    computeResult: (...args: Args) => Result,
+): (...args: Args) => Result {
+    let lastCall: { argsJson: string; result: Result } | undefined;
+    return (...args) => {
+        const argsJson = JSON.stringify(args);
+        if (lastCall?.argsJson !== argsJson)
+            lastCall = { argsJson, result: computeResult(...args) };
+        return lastCall.result;
     };
+}
+
+function listDays({ today, timeZone }: TimelineInput): TimelineDay[] {
+    return Array.from({ length: TIMELINE_DAY_COUNT + 1 }, (_, dayIndex) => {
+        const date = addDays(today, dayIndex);
+        return { date, startMs: resolveLocalTimeMs(date, 0, timeZone) };
+    });
 }
 
 function createMessageCards(title: string, getCaption: (kind: keyof Cards) => string): Cards {
@@ -51,59 +54,59 @@ function createMessageCards(title: string, getCaption: (kind: keyof Cards) => st
     };
 }
 
-function createCardFactory(
-    account: WidgetAccountData | null,
-): (date: LocalDate, startMs: number) => Cards {
-    if (!account) {
-        const cards = createMessageCards(i18n.t('widgets.signedOut.title'), (kind) =>
-            i18n.t(`widgets.signedOut.${kind}`),
-        );
-        return () => cards;
-    }
-    const { entitlement, activePlan, units, firstWeekday } = account;
-    const weekCards: Record<LocalDate, CardContent> = {};
-
-    return (date, startMs) => {
-        const isEntitled =
-            account.isEntitled && getEntitlementStatus(entitlement, startMs) === 'active';
-        const weekStartDate = getWeekStartDate(date, firstWeekday);
-        weekCards[weekStartDate] ??= createWeekCard(account, weekStartDate);
-        return {
-            plan: isEntitled
-                ? createPlanCard(activePlan && createPlanSchedule(activePlan, date, null), units)
-                : createLockedPlanCard(account),
-            week: weekCards[weekStartDate],
-            steps: createStepsCard(account, date),
-            latest: createLatestCard(account, date),
-        };
-    };
+function listSignedOutCards(days: TimelineDay[]): Cards[] {
+    const cards = createMessageCards(i18n.t('widgets.signedOut.title'), (kind) =>
+        i18n.t(`widgets.signedOut.${kind}`),
+    );
+    return days.map(() => cards);
 }
 
-function createExpiredEntry(date: LocalDate, startMs: number): TimelineEntry {
+function createExpiredEntry(entry: TimelineEntry): TimelineEntry {
+    const caption = i18n.t('widgets.expired.caption');
     return {
-        date,
-        startMs,
-        verse: {
-            ...createVerseContent(date),
-            heading: i18n.t('widgets.expired.verse'),
-            isLong: false,
-        },
-        ...createMessageCards(i18n.t('widgets.expired.title'), () =>
-            i18n.t('widgets.expired.caption'),
-        ),
+        ...entry,
+        ...createMessageCards(i18n.t('widgets.expired.title'), () => caption),
+        verse: { ...entry.verse, heading: i18n.t('widgets.expired.verse'), isLong: false },
     };
 }
 
-/**
- * One entry for each of `TIMELINE_DAY_COUNT` days from `today`, then one that asks for a launch,
- * because iOS shows the last entry indefinitely.
- */
-export function buildTimeline({ today, timeZone, account }: TimelineInput): WidgetTimeline {
-    const createCards = createCardFactory(account);
-    return Array.from({ length: TIMELINE_DAY_COUNT + 1 }, (_, dayIndex) => {
-        const date = addDays(today, dayIndex);
-        const startMs = resolveLocalTimeMs(date, 0, timeZone);
-        if (dayIndex === TIMELINE_DAY_COUNT) return createExpiredEntry(date, startMs);
-        return { date, startMs, verse: createVerseContent(date), ...createCards(date, startMs) };
-    });
+/** Keeps the content of each widget between builds, and recomputes it if its own inputs change. */
+export class TimelineBuilder {
+    private readonly listVerseContents = memoizeLastCall(listVerseContents);
+    private readonly listPlanCards = memoizeLastCall(listPlanCards);
+    private readonly listWeekCards = memoizeLastCall(listWeekCards);
+    private readonly listStepsCards = memoizeLastCall(listStepsCards);
+    private readonly listLatestCards = memoizeLastCall(listLatestCards);
+
+    /**
+     * One entry for each of `TIMELINE_DAY_COUNT` days from `today`, then one that asks for a
+     * launch, because iOS shows the last entry indefinitely.
+     */
+    buildTimeline(input: TimelineInput): WidgetTimeline {
+        const days = listDays(input);
+        const verses = this.listVerseContents(days);
+        const cards = input.account
+            ? this.listCards(days, input.account)
+            : listSignedOutCards(days);
+
+        return days.map((day, index) => {
+            const entry = { ...day, ...cards[index], verse: verses[index] };
+            return index < TIMELINE_DAY_COUNT ? entry : createExpiredEntry(entry);
+        });
+    }
+
+    private listCards(days: TimelineDay[], account: WidgetAccountData): Cards[] {
+        const { entitlement, isEntitled, activePlan, units, firstWeekday } = account;
+        const planCards = this.listPlanCards(days, { entitlement, isEntitled, activePlan, units });
+        const weekCards = this.listWeekCards(days, account.recentWorkouts, units, firstWeekday);
+        const stepsCards = this.listStepsCards(days, account.stepReading, account.healthStoreName);
+        const latestCards = this.listLatestCards(days, account.latestWorkout, units);
+
+        return days.map((_, index) => ({
+            plan: planCards[index],
+            week: weekCards[index],
+            steps: stepsCards[index],
+            latest: latestCards[index],
+        }));
+    }
 }

@@ -1,5 +1,12 @@
-import { DAYS_PER_WEEK, formatLocalDate, listWeekDates, type LocalDate } from '@/domain/dates';
+import {
+    DAYS_PER_WEEK,
+    formatLocalDate,
+    getWeekStartDate,
+    listWeekDates,
+    type LocalDate,
+} from '@/domain/dates';
 import { computeTotals } from '@/domain/history';
+import type { Units, WorkoutSummary } from '@/domain/schema';
 import { formatNumber } from '@/domain/units';
 import { i18n } from '@/locale';
 import {
@@ -9,14 +16,13 @@ import {
     formatMeasurement,
 } from '@/locale/measurements';
 
-import type { WidgetAccountData } from './account-data';
-import { type CardContent, createCard, createDeepLink } from './content';
+import { type CardContent, createCard, createDeepLink, type TimelineDay } from './content';
 
-export function createWeekCard(
-    { recentWorkouts, units }: WidgetAccountData,
-    weekStartDate: LocalDate,
+function createWeekCard(
+    dates: LocalDate[],
+    recentWorkouts: WorkoutSummary[],
+    units: Units,
 ): CardContent {
-    const dates = listWeekDates(weekStartDate);
     const workouts = recentWorkouts.filter(({ localDate }) => dates.includes(localDate));
     const { distanceM, movingSec, workoutCount } = computeTotals(workouts);
     const elevGainM = workouts.reduce((sumM, workout) => sumM + workout.elevGainM, 0);
@@ -44,4 +50,20 @@ export function createWeekCard(
             { label: i18n.t('workout.metric.elevation'), ...describeElevation(elevGainM, units) },
         ],
     });
+}
+
+export function listWeekCards(
+    days: TimelineDay[],
+    recentWorkouts: WorkoutSummary[],
+    units: Units,
+    firstWeekday: number,
+): CardContent[] {
+    const cardsByDate: Record<LocalDate, CardContent> = {};
+    for (const { date } of days) {
+        if (date in cardsByDate) continue;
+        const weekDates = listWeekDates(getWeekStartDate(date, firstWeekday));
+        const card = createWeekCard(weekDates, recentWorkouts, units);
+        for (const weekDate of weekDates) cardsByDate[weekDate] = card;
+    }
+    return days.map(({ date }) => cardsByDate[date]);
 }

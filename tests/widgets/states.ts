@@ -1,5 +1,5 @@
 import { createPlanWorkout, createSegment } from '@/domain/plan-state/test-support';
-import { buildTimeline } from '@/widgets/timeline';
+import { TimelineBuilder } from '@/widgets/timeline';
 
 import verses from '../../assets/verses/verses.json';
 import { createWorkout } from '../support/workouts';
@@ -76,7 +76,11 @@ export function createAccountData(overrides = {}) {
 }
 
 export function createTimeline(account = createAccountData(), today = TODAY) {
-    return buildTimeline({ today, timeZone: { getUtcOffsetMin: () => 0 }, account });
+    return new TimelineBuilder().buildTimeline({
+        today,
+        timeZone: { getUtcOffsetMin: () => 0 },
+        account,
+    });
 }
 
 export function createEntry(overrides = {}, today = TODAY) {
