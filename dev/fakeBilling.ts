@@ -25,6 +25,7 @@ const transactionSchema = z.object({ id: z.string(), signedTransaction: z.string
 
 const subscriptionSchema = z.object({
     productId: z.string(),
+    payerId: z.string().optional(),
     expiresAtMs: z.number(),
     signedAtMs: z.number(),
     transaction: transactionSchema,
@@ -35,6 +36,7 @@ export const billingStateSchema = z.object({
     subscriptions: z.record(z.string(), subscriptionSchema.optional()).default({}),
     unfinishedTransactions: z.array(transactionSchema).default([]),
     pendingOfferId: z.string().nullable().default(null),
+    pendingPayerId: z.string().optional(),
 });
 
 export type BillingState = z.infer<typeof billingStateSchema>;
@@ -69,13 +71,14 @@ export class FakeBilling implements BillingService {
         return this.offers;
     }
 
-    async purchase(offerId: string): Promise<PurchaseResult> {
+    async purchase(offerId: string, userId: string): Promise<PurchaseResult> {
         await this.waitForDelay();
         const offer = this.getOffer(offerId);
         const status = this.purchaseOutcome;
         if (status === 'failed') throw new Error('purchaseOutcome is "failed"');
-        if (status === 'purchased') return { status, transaction: this.startPeriod(offer) };
-        if (status === 'pending') this.state.setState({ pendingOfferId: offerId });
+        if (status === 'purchased') return { status, transaction: this.startPeriod(offer, userId) };
+        if (status === 'pending')
+            this.state.setState({ pendingOfferId: offerId, pendingPayerId: userId });
         return { status };
     }
 
@@ -102,9 +105,9 @@ export class FakeBilling implements BillingService {
     }
 
     approvePendingPurchase(): void {
-        const { pendingOfferId } = this.state.getState();
+        const { pendingOfferId, pendingPayerId } = this.state.getState();
         if (pendingOfferId === null) throw new Error('No purchase is pending');
-        const transaction = this.startPeriod(this.getOffer(pendingOfferId));
+        const transaction = this.startPeriod(this.getOffer(pendingOfferId), pendingPayerId);
         this.listeners.notifyListeners(transaction);
     }
 
@@ -113,8 +116,8 @@ export class FakeBilling implements BillingService {
         expiresAtMs = Math.min(Date.now(), this.clock.getWallTimeMs()) - LAPSE_MARGIN_MS,
     ): void {
         // A seeded subscription was not bought on this device.
-        const productId = this.getSubscription()?.productId ?? SUBSCRIPTION_PRODUCT_IDS.year;
-        this.listeners.notifyListeners(this.addTransaction(productId, expiresAtMs));
+        const { productId = SUBSCRIPTION_PRODUCT_IDS.year, payerId } = this.getSubscription() ?? {};
+        this.listeners.notifyListeners(this.addTransaction(productId, expiresAtMs, payerId));
     }
 
     private getSubscription(): z.infer<typeof subscriptionSchema> | undefined {
@@ -127,13 +130,17 @@ export class FakeBilling implements BillingService {
         return offer;
     }
 
-    private startPeriod({ id, period }: Offer): StoreTransaction {
+    private startPeriod({ id, period }: Offer, payerId?: string): StoreTransaction {
         const startMs = Math.max(Date.now(), this.clock.getWallTimeMs());
         this.state.setState({ pendingOfferId: null });
-        return this.addTransaction(id, startMs + PERIOD_DURATIONS_MS[period]);
+        return this.addTransaction(id, startMs + PERIOD_DURATIONS_MS[period], payerId);
     }
 
-    private addTransaction(productId: string, expiresAtMs: number): StoreTransaction {
+    private addTransaction(
+        productId: string,
+        expiresAtMs: number,
+        payerId?: string,
+    ): StoreTransaction {
         // The server applies the receipt that was signed last, also within one millisecond.
         const signedAtMs = Math.max(Date.now(), (this.getSubscription()?.signedAtMs ?? 0) + 1);
         const signedTransaction = createFakeReceipt({
@@ -142,9 +149,10 @@ export class FakeBilling implements BillingService {
             purchaseDate: signedAtMs,
             expiresDate: expiresAtMs,
             signedDate: signedAtMs,
+            payerId,
         });
         const transaction = { id: nanoid(), signedTransaction };
-        const subscription = { productId, expiresAtMs, signedAtMs, transaction };
+        const subscription = { productId, payerId, expiresAtMs, signedAtMs, transaction };
 
         this.state.setState(({ subscriptions, unfinishedTransactions }) => ({
             subscriptions: { ...subscriptions, [this.storeAccountId]: subscription },

@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { computeAppAccountToken } from '../../functions/src/subscriptions/app-account-token';
 import {
     parsePayload,
     type StoreTransaction,
@@ -5,7 +8,9 @@ import {
     VerificationError,
 } from '../../functions/src/subscriptions/store-transaction';
 
-const fakeReceiptSchema = storeTransactionSchema.omit({ transactionId: true });
+const fakeReceiptSchema = storeTransactionSchema
+    .omit({ transactionId: true, appAccountToken: true })
+    .extend({ payerId: z.string().optional() });
 
 function parseJson(text: string): unknown {
     try {
@@ -17,6 +22,10 @@ function parseJson(text: string): unknown {
 
 /** The receipts of a purchase share one transactionId, so a later one can shorten the expiry. */
 export async function verifyFakeReceipt(signedTransaction: string): Promise<StoreTransaction> {
-    const receipt = parsePayload(fakeReceiptSchema, parseJson(signedTransaction));
-    return { ...receipt, transactionId: receipt.originalTransactionId };
+    const { payerId, ...receipt } = parsePayload(fakeReceiptSchema, parseJson(signedTransaction));
+    return {
+        ...receipt,
+        transactionId: receipt.originalTransactionId,
+        appAccountToken: payerId && computeAppAccountToken(payerId),
+    };
 }

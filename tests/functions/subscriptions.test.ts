@@ -37,6 +37,7 @@ describe('verifyPurchase', () => {
             stravaLinked: true,
             schemaVersion: 1,
             userId: user.userId,
+            appAccountToken: user.appAccountToken,
             updatedAt: expect.objectContaining({ seconds: expect.any(Number) }),
         });
     });

@@ -23,6 +23,7 @@ import {
 } from '../../functions/src/community/notifications';
 import { PlanRepository } from '../../functions/src/plans/plan-repository';
 import { findLinkedUserIds } from '../../functions/src/strava/connection';
+import { findPayerId } from '../../functions/src/subscriptions/app-account-token';
 import { expireEntitlements } from '../../functions/src/subscriptions/expire-entitlements';
 import { recordPurchase } from '../../functions/src/subscriptions/record-purchase';
 import { hasIndex, matchesCompositeIndex } from './index-coverage';
@@ -69,6 +70,7 @@ async function runFunctionQueries(firestore) {
     await recordPurchase(dependencies, { originalTransactionId: '1', transactionId: '1' }, 'user');
     await firestore.runTransaction(async (transaction) => {
         const repository = new PlanRepository(firestore, transaction, 'user');
+        await findPayerId(firestore, transaction, 'token', []);
         await repository.readActivePlan();
         await repository.queryPlanWorkouts('planId', 'plan');
         await repository.queryPlanWorkouts('workoutId', 'workout');

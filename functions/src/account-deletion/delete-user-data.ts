@@ -3,6 +3,7 @@ import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/fir
 import { BATCH_SIZE, deleteDocuments } from '../batches';
 import { getWorkoutRef } from '../community/references';
 import { getStateRef } from '../strava/authorization';
+import { releasePurchases } from '../subscriptions/release-purchases';
 
 const CONCURRENT_WORKOUT_COUNT = 20;
 
@@ -38,9 +39,9 @@ async function deleteWorkoutRecord(record: QueryDocumentSnapshot): Promise<void>
 }
 
 /**
- * Deletes every document that names `userId`, except the Strava tokens. Each source is deleted
- * before the documents that a trigger or a store notification derives from it, so a late event
- * recreates nothing. The triggers of comments and reactions correct the counts.
+ * Leaves `userId` in no document except the Strava tokens. Each source is removed before the
+ * documents that a trigger or a store notification derives from it, so a late event recreates
+ * nothing. The triggers of comments and reactions correct the counts.
  */
 export async function deleteUserData(firestore: Firestore, userId: string): Promise<void> {
     const deleteMatches = (query: Query, fieldPath: string): Promise<void> =>
@@ -52,7 +53,7 @@ export async function deleteUserData(firestore: Firestore, userId: string): Prom
     await deleteMatches(firestore.collection('follows'), 'followerId');
     await deleteMatches(firestore.collectionGroup('comments'), 'userId');
     await deleteMatches(firestore.collectionGroup('reactions'), 'userId');
-    await deleteMatches(firestore.collection('purchases'), 'userId');
+    await releasePurchases(firestore, userId);
     for (const collectionId of ['workouts', 'deletedWorkouts']) {
         await deleteInPages(
             firestore.collection(collectionId).where('userId', '==', userId),

@@ -6,6 +6,11 @@ import { type Entitlement, entitlementSchema } from '@/domain/schema';
 
 import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
+import { computeAppAccountToken } from './app-account-token';
+
+export function createEntitlement(expiresAt: number, nowMs: number): Entitlement {
+    return { isSubscriber: nowMs < expiresAt, subscriptionExpiresAt: expiresAt };
+}
 
 export async function readEntitlement(
     firestore: Firestore,
@@ -23,7 +28,10 @@ export function writeEntitlement(
     entitlement: Entitlement,
 ): void {
     const accountRef = firestore.collection('accounts').doc(userId);
-    transaction.set(accountRef, createDocument({ ...entitlement, userId }), { merge: true });
+    const appAccountToken = computeAppAccountToken(userId);
+    transaction.set(accountRef, createDocument({ ...entitlement, userId, appAccountToken }), {
+        merge: true,
+    });
 }
 
 export async function assertSubscriber(

@@ -1,3 +1,4 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { StoreTransaction } from './store-transaction';
@@ -12,13 +13,28 @@ const billingPeriodSchema = z.object({
 });
 
 export const purchaseSchema = z.object({
-    /** `null` if only notifications have reported the purchase. */
+    /** The owner. `null` until an account verifies the purchase, and after the owner's deletion. */
     userId: z.string().nullable(),
+    /** The latest period has the token of an account that has yet to verify it. */
+    isReserved: z.boolean().default(false),
+    /** Renewals carry the token of a deleted account, so an unknown token reserves nothing. */
+    isPayerDeleted: z.boolean().default(false),
     periodsByTransactionId: z.record(z.string(), billingPeriodSchema),
 });
 
-export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
+type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 export type Purchase = z.infer<typeof purchaseSchema>;
+
+export const EMPTY_PURCHASE: Purchase = {
+    userId: null,
+    isReserved: false,
+    isPayerDeleted: false,
+    periodsByTransactionId: {},
+};
+
+export function queryPurchases(firestore: Firestore, userId: string): Query {
+    return firestore.collection('purchases').where('userId', '==', userId);
+}
 
 function createPeriod(transaction: StoreTransaction): BillingPeriod {
     return {
@@ -31,7 +47,7 @@ function createPeriod(transaction: StoreTransaction): BillingPeriod {
 }
 
 /** The version signed last applies, whatever the order of arrival. A revocation wins a tie. */
-export function mergePeriod(
+function mergePeriod(
     stored: BillingPeriod | undefined,
     transaction: StoreTransaction,
 ): BillingPeriod {
@@ -51,11 +67,20 @@ export function mergePeriod(
     };
 }
 
+export function addPeriod(purchase: Purchase, transaction: StoreTransaction): Purchase {
+    const periods = purchase.periodsByTransactionId;
+    const period = mergePeriod(periods[transaction.transactionId], transaction);
+    return {
+        ...purchase,
+        periodsByTransactionId: { ...periods, [transaction.transactionId]: period },
+    };
+}
+
 function getAccessEndMs({ expiresAt, graceExpiresAt, revokedAt }: BillingPeriod): number {
     return Math.min(Math.max(expiresAt, graceExpiresAt ?? expiresAt), revokedAt ?? Infinity);
 }
 
-/** The latest end of access among the periods of `purchases`, of which there is at least one. */
+/** The latest end of access among the periods of `purchases`. `-Infinity` if there is none. */
 export function computeExpiryMs(purchases: Purchase[]): number {
     const periods = purchases.flatMap((purchase) => Object.values(purchase.periodsByTransactionId));
     return Math.max(...periods.map(getAccessEndMs));

@@ -1,5 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Entitlement } from '@/domain/schema';
 
@@ -7,28 +6,63 @@ import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
 import { PlanRepository } from '../plans/plan-repository';
 import { resumeActivePlan } from '../plans/resume-active-plan';
-import { readEntitlement, writeEntitlement } from './entitlement';
-import { computeExpiryMs, mergePeriod, type Purchase, purchaseSchema } from './purchase';
+import { findPayerId } from './app-account-token';
+import { createEntitlement, readEntitlement, writeEntitlement } from './entitlement';
+import { resolveOwnership } from './ownership';
+import {
+    addPeriod,
+    computeExpiryMs,
+    EMPTY_PURCHASE,
+    type Purchase,
+    purchaseSchema,
+    queryPurchases,
+} from './purchase';
 import type { StoreTransaction } from './store-transaction';
 
-/** Derives the entitlement from `purchase`, which is not stored yet, and the user's others. */
-async function updateEntitlement(
-    { firestore, getNowMs }: FunctionDependencies,
+interface AccountEntitlement {
+    userId: string;
+    entitlement: Entitlement;
+}
+
+async function readOtherPurchases(
+    firestore: Firestore,
     transaction: Transaction,
-    { originalTransactionId, transactionId }: StoreTransaction,
-    purchase: Purchase & { userId: string },
-): Promise<Entitlement> {
-    const { userId } = purchase;
-    const previousEntitlement = await readEntitlement(firestore, transaction, userId);
-    const storedPurchases = await transaction.get(
-        firestore.collection('purchases').where('userId', '==', userId),
-    );
-    const otherPurchases = storedPurchases.docs
+    userId: string,
+    originalTransactionId: string,
+): Promise<Purchase[]> {
+    const { docs } = await transaction.get(queryPurchases(firestore, userId));
+    return docs
         .filter(({ id }) => id !== originalTransactionId)
         .map((snapshot) => purchaseSchema.parse(snapshot.data()));
+}
+
+/** The purchase grants `userId` nothing from the start of the period that another account paid. */
+async function computeFormerOwnerEntitlement(
+    { firestore, getNowMs }: FunctionDependencies,
+    transaction: Transaction,
+    userId: string,
+    { originalTransactionId, purchaseDate }: StoreTransaction,
+): Promise<AccountEntitlement> {
+    const stored = await readEntitlement(firestore, transaction, userId);
+    const others = await readOtherPurchases(firestore, transaction, userId, originalTransactionId);
+    const accessEndMs = Math.min(stored?.subscriptionExpiresAt ?? Infinity, purchaseDate);
+    const expiresAt = Math.max(accessEndMs, computeExpiryMs(others));
+    return { userId, entitlement: createEntitlement(expiresAt, getNowMs()) };
+}
+
+/** Derives the entitlement from `purchase`, which is not stored yet, and the owner's others. */
+async function updateOwnerEntitlement(
+    { firestore, getNowMs }: FunctionDependencies,
+    transaction: Transaction,
+    userId: string,
+    { originalTransactionId, transactionId }: StoreTransaction,
+    purchase: Purchase,
+): Promise<AccountEntitlement> {
+    const previousEntitlement = await readEntitlement(firestore, transaction, userId);
+    const others = await readOtherPurchases(firestore, transaction, userId, originalTransactionId);
 
     const nowMs = getNowMs();
-    const expiresAt = computeExpiryMs([purchase, ...otherPurchases]);
+    const expiresAt = computeExpiryMs([purchase, ...others]);
     await resumeActivePlan(new PlanRepository(firestore, transaction, userId), {
         previousEntitlement,
         startedAt: purchase.periodsByTransactionId[transactionId].startedAt,
@@ -36,47 +70,58 @@ async function updateEntitlement(
         nowMs,
     });
 
-    const entitlement = { isSubscriber: nowMs < expiresAt, subscriptionExpiresAt: expiresAt };
+    const entitlement = createEntitlement(expiresAt, nowMs);
     writeEntitlement(firestore, transaction, userId, entitlement);
-    return entitlement;
+    return { userId, entitlement };
 }
 
 /**
- * Merges `storeTransaction` into its purchase, which belongs to the first `callerId` to present it.
+ * Merges `storeTransaction` into its purchase and updates the entitlements that depend on it.
  * `callerId` is `null` for a notification. Resolves to the entitlement of the owner, if any.
  */
 export function recordPurchase(
     dependencies: FunctionDependencies,
     storeTransaction: StoreTransaction,
     callerId: string | null,
-): Promise<Entitlement | null> {
+): Promise<AccountEntitlement | null> {
     const { firestore } = dependencies;
-    const { originalTransactionId, transactionId } = storeTransaction;
+    const { originalTransactionId, appAccountToken } = storeTransaction;
     const purchaseRef = firestore.collection('purchases').doc(originalTransactionId);
 
     return firestore.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(purchaseRef);
-        const stored = snapshot.exists ? purchaseSchema.parse(snapshot.data()) : null;
-        const userId = stored?.userId ?? callerId;
-        if (callerId !== null && callerId !== userId) {
-            throw new HttpsError(
-                'already-exists',
-                `originalTransactionId ${originalTransactionId} belongs to another account`,
-            );
-        }
-
-        const period = mergePeriod(stored?.periodsByTransactionId[transactionId], storeTransaction);
-        const periodsByTransactionId = {
-            ...stored?.periodsByTransactionId,
-            [transactionId]: period,
-        };
-        const entitlement = userId
-            ? await updateEntitlement(dependencies, transaction, storeTransaction, {
-                  userId,
-                  periodsByTransactionId,
-              })
+        const stored = snapshot.exists ? purchaseSchema.parse(snapshot.data()) : EMPTY_PURCHASE;
+        const payerId = appAccountToken
+            ? await findPayerId(firestore, transaction, appAccountToken, [callerId, stored.userId])
             : null;
-        transaction.set(purchaseRef, createDocument({ userId, periodsByTransactionId }));
-        return entitlement;
+        const purchase: Purchase = {
+            ...addPeriod(stored, storeTransaction),
+            ...resolveOwnership(stored, storeTransaction, { payerId, callerId }),
+        };
+
+        // Every read of a transaction must precede its first write.
+        const formerOwner =
+            stored.userId && stored.userId !== purchase.userId
+                ? await computeFormerOwnerEntitlement(
+                      dependencies,
+                      transaction,
+                      stored.userId,
+                      storeTransaction,
+                  )
+                : null;
+        const owner = purchase.userId
+            ? await updateOwnerEntitlement(
+                  dependencies,
+                  transaction,
+                  purchase.userId,
+                  storeTransaction,
+                  purchase,
+              )
+            : null;
+        if (formerOwner) {
+            writeEntitlement(firestore, transaction, formerOwner.userId, formerOwner.entitlement);
+        }
+        transaction.set(purchaseRef, createDocument(purchase));
+        return owner;
     });
 }

@@ -13,6 +13,8 @@ export const storeTransactionSchema = z.object({
     expiresDate: z.number(),
     signedDate: z.number(),
     revocationDate: z.number().nullish(),
+    /** Absent or empty for a purchase that was made outside the app, as with an offer code. */
+    appAccountToken: z.string().nullish(),
 });
 
 export type StoreTransaction = z.infer<typeof storeTransactionSchema> & {

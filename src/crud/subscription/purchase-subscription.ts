@@ -13,7 +13,7 @@ export async function purchaseSubscription(
     account: AccountContext,
     offerId: string,
 ): Promise<PurchaseOutcome> {
-    const result = await account.services.billing.purchase(offerId);
+    const result = await account.services.billing.purchase(offerId, account.userId);
     if (result.status !== 'purchased') return result.status;
 
     const { transaction } = result;

@@ -1,6 +1,8 @@
-import { SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import type { BillingService, Offer } from '.';
+import { formatAppAccountToken, SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
+
+import type { BillingService, Offer, PurchaseResult } from '.';
 import { storeBilling } from '../../../modules/store-billing';
 
 const PERIODS: Offer['period'][] = ['year', 'month'];
@@ -13,10 +15,15 @@ async function getOffers(): Promise<Offer[]> {
     });
 }
 
+async function purchaseOffer(offerId: string, userId: string): Promise<PurchaseResult> {
+    const userIdDigest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, userId);
+    return storeBilling.purchaseProduct(offerId, formatAppAccountToken(userIdDigest));
+}
+
 export function createBillingAdapter(): BillingService {
     return {
         getOffers,
-        purchase: (offerId) => storeBilling.purchaseProduct(offerId),
+        purchase: purchaseOffer,
         restore: () => storeBilling.restoreTransactions(),
         onEntitlementChange(listener) {
             const subscription = storeBilling.addListener('onTransaction', listener);

@@ -23,7 +23,8 @@ export type PurchaseResult =
 export interface BillingService {
     /** Longest period first. Empty if this device cannot buy a subscription. */
     getOffers(): Promise<Offer[]>;
-    purchase(offerId: string): Promise<PurchaseResult>;
+    /** The store records a token derived from `userId`, by which the server credits that account. */
+    purchase(offerId: string, userId: string): Promise<PurchaseResult>;
     /** The store account's active subscriptions. It can show the store's sign-in prompt. */
     restore(): Promise<StoreTransaction[]>;
     /** Reports the transactions that occur outside `purchase`. */

@@ -1,0 +1,28 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { createDocument } from '../create-document';
+import { type Purchase, purchaseSchema, queryPurchases } from './purchase';
+
+/** Keeps only the refunded periods, so that a receipt signed before a refund stays void. */
+function anonymizePurchase({ periodsByTransactionId }: Purchase): Purchase {
+    const refundedPeriods = Object.entries(periodsByTransactionId).filter(
+        ([, { revokedAt }]) => revokedAt !== null,
+    );
+    return {
+        userId: null,
+        isReserved: false,
+        isPayerDeleted: true,
+        periodsByTransactionId: Object.fromEntries(refundedPeriods),
+    };
+}
+
+/** Unlinks the purchases of a deleted account, which another account can then restore. */
+export function releasePurchases(firestore: Firestore, userId: string): Promise<void> {
+    return firestore.runTransaction(async (transaction) => {
+        const { docs } = await transaction.get(queryPurchases(firestore, userId));
+        for (const snapshot of docs) {
+            const purchase = anonymizePurchase(purchaseSchema.parse(snapshot.data()));
+            transaction.set(snapshot.ref, createDocument(purchase));
+        }
+    });
+}
