@@ -1,5 +1,5 @@
 import { createPeriod, createRefund } from './app-store';
-import { createUser } from './handler-environment';
+import { createUser, PLAN_INPUT } from './handler-environment';
 
 const FIRST_PERIOD = createPeriod('1', '2026-12-17T12:00Z', '2027-01-17T12:00Z');
 const RESUBSCRIPTION = createPeriod('2', '2027-01-27T12:00Z', '2027-02-27T12:00Z');
@@ -65,4 +65,33 @@ test('moves the days that a reversed refund froze', async () => {
     });
 
     expect(await readLongRunDates()).toEqual(['2027-01-17', '2027-01-24', '2027-03-07']);
+});
+
+describe('a plan with a race date', () => {
+    beforeEach(async () => {
+        user.setTime('2027-01-04T12:00Z');
+        await user.createPlan({ planId: 'race', input: { ...PLAN_INPUT, hasRaceDate: true } });
+        user.setTime('2027-01-27T12:00Z');
+    });
+
+    test('keeps its dates and skips the sessions of the lapse', async () => {
+        await user.verifyPurchase(RESUBSCRIPTION);
+
+        const ids = ['race_006', 'race_013', 'race_020', 'race_055'];
+        expect(await Promise.all(ids.map(user.readPlanWorkout))).toMatchObject([
+            { date: '2027-01-10', status: 'scheduled' },
+            { date: '2027-01-17', status: 'skipped' },
+            { date: '2027-01-24', status: 'skipped' },
+            { date: '2027-02-28', status: 'scheduled' },
+        ]);
+    });
+
+    test('stores the date of the renewal', async () => {
+        await user.verifyPurchase(RESUBSCRIPTION);
+
+        expect(await user.readPlan('race')).toMatchObject({
+            startDate: '2027-01-04',
+            resumeDate: '2027-01-27',
+        });
+    });
 });

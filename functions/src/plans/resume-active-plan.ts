@@ -15,8 +15,8 @@ interface Renewal {
 }
 
 /**
- * Moves the frozen days of the active plan past a lapse. The caller writes the new entitlement in
- * the same transaction, so the plan moves once for each lapse.
+ * Applies `resumePlan` to the active plan after a lapse. The caller writes the new entitlement in
+ * the same transaction, so the plan changes once for each lapse.
  */
 export async function resumeActivePlan(
     repository: PlanRepository,

@@ -36,3 +36,27 @@ test('does not move a session that was done on freezeDate', () => {
 
     expect(changes.planWorkouts.map(({ id }) => id)).toEqual(['tuesday', 'wednesday']);
 });
+
+describe('a plan with a race date', () => {
+    const raceRecords = { ...records, plan: { ...plan, hasRaceDate: true } };
+
+    test('skips the frozen sessions before resumeDate, on their own dates', () => {
+        const changes = resumePlan(raceRecords, '2027-01-04', '2027-01-06');
+
+        expect(changes.planWorkouts).toEqual([{ ...monday, status: 'skipped' }]);
+    });
+
+    test('leaves a session from before freezeDate missed', () => {
+        const changes = resumePlan(raceRecords, '2027-01-05', '2027-01-14');
+
+        expect(changes.planWorkouts.map(({ id }) => id)).toEqual(['wednesday']);
+    });
+
+    test('keeps startDate and stores resumeDate', () => {
+        expect(resumePlan(raceRecords, '2027-01-05', '2027-01-14').plan).toEqual({
+            hasRaceDate: true,
+            startDate: '2027-01-04',
+            resumeDate: '2027-01-14',
+        });
+    });
+});

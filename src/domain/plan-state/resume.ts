@@ -1,32 +1,45 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates';
+import type { PlanWorkout } from '../schema';
 import type { PlanRecords } from './records';
 import { getPlanWorkoutStatus } from './status';
 
+/** In date order. A session that was done on `freezeDate`, before the lapse, is not frozen. */
+function listFrozenDays(planWorkouts: PlanWorkout[], freezeDate: LocalDate): PlanWorkout[] {
+    return planWorkouts
+        .filter(
+            ({ date, status }) => date > freezeDate || (date === freezeDate && status !== 'done'),
+        )
+        .sort((first, second) => first.date.localeCompare(second.date));
+}
+
 /**
- * Moves the days from `freezeDate` on forward by the fewest whole weeks that leave none of them
- * missed on `resumeDate`. Returns the changed records, or `null` if nothing has to move.
+ * Leaves no session from `freezeDate` on missed on `resumeDate`. A race plan keeps its dates and
+ * skips the overdue sessions. Any other plan moves forward by the fewest whole weeks. Returns the
+ * changed records, or `null` if no session is overdue.
  */
 export function resumePlan(
     { plan, planWorkouts }: PlanRecords,
     freezeDate: LocalDate,
     resumeDate: LocalDate,
 ): PlanRecords | null {
-    // A session that was done on freezeDate, before the lapse, keeps the date of its workout.
-    const remainingDays = planWorkouts
-        .filter(
-            ({ date, status }) => date > freezeDate || (date === freezeDate && status !== 'done'),
-        )
-        .sort((first, second) => first.date.localeCompare(second.date));
-    const firstOverdueDay = remainingDays.find(
+    const frozenDays = listFrozenDays(planWorkouts, freezeDate);
+    const overdueDays = frozenDays.filter(
         (day) => getPlanWorkoutStatus(day, resumeDate, null) === 'missed',
     );
-    if (!firstOverdueDay) return null;
+    if (overdueDays.length === 0) return null;
 
-    const weekCount = Math.ceil(countDaysBetween(firstOverdueDay.date, resumeDate) / DAYS_PER_WEEK);
+    if (plan.hasRaceDate) {
+        return {
+            plan: { ...plan, resumeDate },
+            planWorkouts: overdueDays.map((day) => ({ ...day, status: 'skipped' })),
+        };
+    }
+
+    const weekCount = Math.ceil(countDaysBetween(overdueDays[0].date, resumeDate) / DAYS_PER_WEEK);
     const dayCount = weekCount * DAYS_PER_WEEK;
     return {
         // The goal date is derived from startDate.
         plan: { ...plan, startDate: addDays(plan.startDate, dayCount) },
-        planWorkouts: remainingDays.map((day) => ({ ...day, date: addDays(day.date, dayCount) })),
+        planWorkouts: frozenDays.map((day) => ({ ...day, date: addDays(day.date, dayCount) })),
     };
 }

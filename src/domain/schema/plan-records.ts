@@ -16,6 +16,8 @@ export const planSchema = z.object({
     utcOffsetMin: z.int(),
     /** Epoch milliseconds. */
     createdAt: z.number(),
+    /** The date of the last renewal that skipped sessions. Only if `hasRaceDate`. */
+    resumeDate: z.iso.date().optional(),
 });
 
 export const planWorkoutSchema = z.object({

@@ -43,6 +43,8 @@ export const planInputSchema = z.object({
     /** A weekday that never has a session. */
     restDay: weekdaySchema.nullish(),
     startDate: z.iso.date(),
+    /** The goal is a race on a fixed date, so a renewal does not move the plan. */
+    hasRaceDate: z.boolean().optional(),
 });
 
 /** Exactly one of `durationSec` and `distanceM` is present. */
