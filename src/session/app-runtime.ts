@@ -26,6 +26,7 @@ import { type AccountSession, openAccountSession } from './account-session';
 import { releaseTokens, startDeletionMonitor } from './deletion-monitor';
 import { startLiveActivity } from './live-activity';
 import { startReminders } from './reminders';
+import { createSignInApi, SignInStorageError } from './sign-in';
 import { startWatchContext } from './watch-context';
 import { startWidgets } from './widgets';
 
@@ -45,6 +46,7 @@ export interface AppState {
 export interface AppRuntime {
     services: Services;
     deviceStorage: TypedStorage;
+    /** A sign-in also rejects with `SignInStorageError`. */
     auth: AuthApi;
     heartRateMonitor: HeartRateMonitor;
     store: StoreApi<AppState>;
@@ -76,6 +78,7 @@ export function createAppRuntime({
     const store = createStore<AppState>(() => ({ session: null, isOnline: true }));
     const deletionDependencies = { services, deviceStorage, auth, store, signOut };
     let hasAuthReported = false;
+    let sessionError: SignInStorageError | null = null;
     let cancelDeferredClose: Unsubscribe | undefined;
 
     function openSession(user: AuthUser): void {
@@ -87,6 +90,19 @@ export function createAppRuntime({
             createMediaStore,
         });
         store.setState({ session });
+    }
+
+    function completeSignIn(user: AuthUser): void {
+        try {
+            deviceStorage.writeValue(activeAccountFormat, user);
+        } catch (error) {
+            sessionError = new SignInStorageError(error);
+            // Otherwise Firebase Auth would not report this user at the next attempt.
+            void auth.signOut();
+            return;
+        }
+        sessionError = null;
+        openSession(user);
     }
 
     function closeSession(): void {
@@ -128,9 +144,7 @@ export function createAppRuntime({
         if (!user && session) return closeSessionAfterRecording(session);
 
         closeSession();
-        if (!user) return;
-        deviceStorage.writeValue(activeAccountFormat, user);
-        openSession(user);
+        if (user) completeSignIn(user);
     }
 
     // At launch, no picked image is still being encoded.
@@ -159,7 +173,7 @@ export function createAppRuntime({
     return {
         services,
         deviceStorage,
-        auth,
+        auth: createSignInApi(auth, deviceStorage, () => sessionError),
         heartRateMonitor,
         store,
         signOut,

@@ -1,5 +1,6 @@
 import { isRefusal } from '@/api';
 import { callableRequestSchemas, coachNoteSchema } from '@/domain/schema';
+import { coachNoteRefusalFormat } from '@/storage/coach-note-refusals';
 import { storeCoachNote } from '@/storage/workouts';
 
 import { defineOperation } from '../operation';
@@ -17,8 +18,9 @@ export const requestCoachNoteOperation = defineOperation({
                 coachNoteSchema.parse(await api.callFunction('requestCoachNote', request)),
             );
         } catch (error) {
-            // A refusal, as after a lapse, must not block the workout's later edits.
             if (!isRefusal(error)) throw error;
+            // A refused entry, as after a lapse, would block the workout's later edits.
+            storage.writeValue(coachNoteRefusalFormat, true, request.workoutId);
         }
     },
 });
