@@ -1,8 +1,4 @@
-const { writeFileSync } = require('node:fs');
-
-const { XcodeProject } = require('@bacons/xcode');
-const { build } = require('@bacons/xcode/json');
-const { IOSConfig, withFinalizedMod } = require('expo/config-plugins');
+const withFinalXcodeProject = require('./with-final-xcode-project');
 
 const EMBED_PHASE_NAME = 'Embed Watch Content';
 
@@ -17,23 +13,15 @@ function moveEmbedPhaseAfterResources(phases) {
 
 /**
  * @bacons/apple-targets embeds the watch app after the script phases. Xcode reports a dependency
- * cycle if one of those reads the app's Info.plist, as that of expo-dev-launcher does. The phase is
- * created after the `xcodeproj` mods, so only a finalized mod can move it.
+ * cycle if one of those reads the app's Info.plist, as that of expo-dev-launcher does.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 const withEarlyWatchEmbedding = (config) =>
-    withFinalizedMod(config, [
-        'ios',
-        (modConfig) => {
-            const projectPath = IOSConfig.Paths.getPBXProjectPath(modConfig.modRequest.projectRoot);
-            const project = XcodeProject.open(projectPath);
-            for (const target of project.rootObject.props.targets) {
-                moveEmbedPhaseAfterResources(target.props.buildPhases);
-            }
-            writeFileSync(projectPath, build(project.toJSON()));
-            return modConfig;
-        },
-    ]);
+    withFinalXcodeProject(config, (project) => {
+        for (const target of project.rootObject.props.targets) {
+            moveEmbedPhaseAfterResources(target.props.buildPhases);
+        }
+    });
 
 module.exports = withEarlyWatchEmbedding;

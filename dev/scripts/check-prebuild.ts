@@ -1,6 +1,6 @@
 // Checks the native projects after `expo prebuild`. The argument is the project directory.
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
@@ -33,6 +33,24 @@ const buildSettingsSchema = z.object({
     CODE_SIGN_ENTITLEMENTS: z.string(),
 });
 
+const privacyManifestSchema = z.object({
+    NSPrivacyTracking: z.literal(false),
+    NSPrivacyAccessedAPITypes: z.array(
+        z.object({ NSPrivacyAccessedAPITypeReasons: z.array(z.string()) }),
+    ),
+});
+
+/** Apple's reason for reading the `UserDefaults` of an app group. */
+const APP_GROUP_DEFAULTS_REASON = '1C8F.1';
+
+/** The Swift names of Apple's required-reason APIs. */
+const REQUIRED_REASON_API_PATTERN =
+    /UserDefaults|AppStorage|systemUptime|mach_absolute_time|(creation|modification)Date|volume\w*Capacity|system(Free)?Size|\b[fl]?stat(v?fs)?\(|getattrlist/i;
+
+function readPlist(iosDirectory: string, filePath: string): unknown {
+    return plist.parse(readFileSync(path.join(iosDirectory, filePath), 'utf8'));
+}
+
 function findTarget(project: XcodeProject, name: string): PBXNativeTarget {
     const target = project.rootObject.props.targets.find(({ props }) => props.name === name);
     assert(PBXNativeTarget.is(target), `The project has no native target named ${name}`);
@@ -62,13 +80,10 @@ function checkEmbedding(phoneTarget: PBXNativeTarget, watchTarget: PBXNativeTarg
 }
 
 function checkConfigurations(watchTarget: PBXNativeTarget, iosDirectory: string): void {
-    const readPlist = (filePath: string): unknown =>
-        plist.parse(readFileSync(path.join(iosDirectory, filePath), 'utf8'));
-
     for (const { props } of watchTarget.props.buildConfigurationList.props.buildConfigurations) {
         const settings = buildSettingsSchema.parse(props.buildSettings);
-        infoPlistSchema.parse(readPlist(settings.INFOPLIST_FILE));
-        entitlementsSchema.parse(readPlist(settings.CODE_SIGN_ENTITLEMENTS));
+        infoPlistSchema.parse(readPlist(iosDirectory, settings.INFOPLIST_FILE));
+        entitlementsSchema.parse(readPlist(iosDirectory, settings.CODE_SIGN_ENTITLEMENTS));
 
         const prefix = `${settings.INFOPLIST_KEY_WKCompanionAppBundleIdentifier}.`;
         assert(
@@ -78,13 +93,49 @@ function checkConfigurations(watchTarget: PBXNativeTarget, iosDirectory: string)
     }
 }
 
-function checkWidgets(project: XcodeProject, projectDirectory: string): void {
+/** The reasons in the one privacy manifest that `target` copies into its bundle. */
+function readPrivacyReasons(target: PBXNativeTarget, iosDirectory: string): string[] {
+    const manifestPaths = target
+        .getResourcesBuildPhase()
+        .props.files.map(({ props }) => props.fileRef?.props.path ?? '')
+        .filter((filePath) => filePath.endsWith('PrivacyInfo.xcprivacy'));
+    assert.equal(manifestPaths.length, 1, `${target.props.name} must have one privacy manifest`);
+
+    return privacyManifestSchema
+        .parse(readPlist(iosDirectory, manifestPaths[0]))
+        .NSPrivacyAccessedAPITypes.flatMap((api) => api.NSPrivacyAccessedAPITypeReasons);
+}
+
+function checkPrivacyManifests(project: XcodeProject, projectDirectory: string): void {
+    const readReasons = (targetName: string): string[] =>
+        readPrivacyReasons(findTarget(project, targetName), path.join(projectDirectory, 'ios'));
+
+    for (const targetName of ['Unweary', 'ExpoWidgetsTarget']) {
+        assert(
+            readReasons(targetName).includes(APP_GROUP_DEFAULTS_REASON),
+            `The privacy manifest of ${targetName} lacks reason ${APP_GROUP_DEFAULTS_REASON}`,
+        );
+    }
+
+    const watchDirectory = path.join(projectDirectory, 'targets/watch');
+    const watchApiName = readdirSync(watchDirectory, { recursive: true, encoding: 'utf8' })
+        .filter((fileName) => fileName.endsWith('.swift'))
+        .map((fileName) => readFileSync(path.join(watchDirectory, fileName), 'utf8'))
+        .join('\n')
+        .match(REQUIRED_REASON_API_PATTERN)?.[0];
+    const hasWatchReasons = readReasons('UnwearyWatch').length > 0;
+    assert(
+        !watchApiName || hasWatchReasons,
+        `The watch app uses ${watchApiName}, but its privacy manifest has no reason`,
+    );
+}
+
+function checkWidgets(projectDirectory: string): void {
     const readText = (filePath: string): string =>
         readFileSync(path.join(projectDirectory, filePath), 'utf8');
     const iosBundle = readText('ios/ExpoWidgetsTarget/index.swift');
     const androidManifest = readText('android/app/src/main/AndroidManifest.xml');
 
-    findTarget(project, 'ExpoWidgetsTarget');
     for (const name of Object.values(widgetNames)) {
         assert(iosBundle.includes(`${name}()`), `The iOS widget bundle lacks ${name}`);
         assert(androidManifest.includes(`.widget.${name}`), `AndroidManifest.xml lacks ${name}`);
@@ -119,7 +170,8 @@ runScript(async () => {
         existsSync(path.join(projectDirectory, 'targets/watch/Assets.xcassets/AppIcon.appiconset')),
         'The watch target has no icon',
     );
-    checkWidgets(project, projectDirectory);
+    checkWidgets(projectDirectory);
+    checkPrivacyManifests(project, projectDirectory);
     checkHealthPrivacyLink(projectDirectory);
     checkIosPermissions(projectDirectory);
     await checkAndroidPermissions(projectDirectory);
