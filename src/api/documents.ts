@@ -16,11 +16,12 @@ export function addUpdatedAt(fields: DocumentData): DocumentData {
     return { ...fields, updatedAt: serverTimestamp() };
 }
 
-/** Returns `null` for a document that fails `schema` or has another `schemaVersion`. */
+/** Returns `null` for a document that is absent, fails `schema` or has another `schemaVersion`. */
 export function parseDocument<Value>(
     snapshot: DocumentSnapshot,
     schema: z.ZodType<Value>,
 ): Value | null {
+    if (!snapshot.exists()) return null;
     // A photo's `id` field differs from its document id.
     const fields = { id: snapshot.id, ...snapshot.data() };
     try {

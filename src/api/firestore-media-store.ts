@@ -1,9 +1,9 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
 
-import { parseMediaPath } from '@/domain/community';
+import { parseMediaPath, parseWorkoutId } from '@/domain/community';
 import { type Media, mediaSchema } from '@/domain/schema';
 import type { FileService } from '@/services/files';
-import type { MediaStore } from '@/services/media';
+import { type MediaStore, SlotConflictError } from '@/services/media';
 import type { MediaCache } from '@/storage/media-cache';
 
 import type { AccountApi } from './account-api';
@@ -28,9 +28,25 @@ async function downloadBase64(api: AccountApi, path: string): Promise<string> {
         () => getDocFromServer(doc(api.firestore, documentPath)),
         MEDIA_TIMEOUT_MS,
     );
-    const media = snapshot.exists() ? parseDocument(snapshot, mediaSchema) : null;
+    const media = parseDocument(snapshot, mediaSchema);
     if (media?.imageId !== imageId) throw new ApiError('refused', `path ${path} has no image`);
     return media.data;
+}
+
+/** Resolves to false, and writes nothing, if `path` is a photo's and its slot has another image. */
+function writeImage(api: AccountApi, path: string, base64: string): Promise<boolean> {
+    const { documentPath, imageId } = parseMediaPath(path);
+    const reference = doc(api.firestore, documentPath);
+    const isPhoto = parseWorkoutId(path) !== null;
+    const media: Media = { imageId, data: base64 };
+    return api.runTransaction(async (transaction) => {
+        if (isPhoto) {
+            const snapshot = await transaction.get(reference);
+            if (snapshot.exists()) return snapshot.get('imageId') === imageId;
+        }
+        transaction.set(reference, addSchemaVersion(addUpdatedAt(media)));
+        return true;
+    }, MEDIA_TIMEOUT_MS);
 }
 
 /** Keeps each image in a Firestore document, so the rules of its workout or profile apply to it. */
@@ -41,16 +57,11 @@ export function createFirestoreMediaStore({
 }: MediaStoreDependencies): MediaStore {
     return {
         async upload(localUri, path) {
-            const { documentPath, imageId } = parseMediaPath(path);
-            const media: Media = { imageId, data: await files.readBase64(localUri) };
-            await api.runTransaction(async (transaction) => {
-                transaction.set(
-                    doc(api.firestore, documentPath),
-                    addSchemaVersion(addUpdatedAt(media)),
-                );
-            }, MEDIA_TIMEOUT_MS);
+            const base64 = await files.readBase64(localUri);
+            const isStored = await writeImage(api, path, base64);
+            if (!isStored) throw new SlotConflictError(path);
             // A full disk must not repeat a completed upload.
-            await Promise.allSettled([cache.storeImage(path, media.data)]);
+            await Promise.allSettled([cache.storeImage(path, base64)]);
         },
         getUrl: (path) => cache.loadImage(path, () => downloadBase64(api, path)),
         async remove(path) {

@@ -130,7 +130,7 @@ export async function downloadIncomingFollow(
 ): Promise<Follow | null> {
     const reference = getFollowRef(api, 'incoming', userId);
     const snapshot = await api.runTransaction((transaction) => transaction.get(reference));
-    return snapshot.exists() ? parseDocument(snapshot, followSchema) : null;
+    return parseDocument(snapshot, followSchema);
 }
 
 export function createFollowRequest(

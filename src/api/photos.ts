@@ -41,9 +41,7 @@ export async function downloadPhotos(api: AccountApi, workoutId: string): Promis
             PHOTO_SLOTS.map((slot) => transaction.get(getPhotoRef(api, { workoutId, slot }))),
         ),
     );
-    return snapshots
-        .filter((snapshot) => snapshot.exists())
-        .flatMap((snapshot) => parseDocument(snapshot, photoSchema) ?? []);
+    return snapshots.flatMap((snapshot) => parseDocument(snapshot, photoSchema) ?? []);
 }
 
 export function setPhoto(api: AccountApi, photo: Photo): Promise<void> {

@@ -40,9 +40,7 @@ async function downloadDocuments<Value>(
     const snapshots = await api.sendRequest(() =>
         Promise.all(ids.map((id) => getDocFromServer(doc(api.firestore, collectionPath, id)))),
     );
-    return snapshots
-        .filter((snapshot) => snapshot.exists())
-        .flatMap((snapshot) => parseDocument(snapshot, schema) ?? []);
+    return snapshots.flatMap((snapshot) => parseDocument(snapshot, schema) ?? []);
 }
 
 export function downloadPlans(api: AccountApi, planIds: string[]): Promise<Plan[]> {

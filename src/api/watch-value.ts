@@ -54,7 +54,7 @@ export function watchOptionalDocument<Value>(
     { onValue, onError }: ValueObserver<Value | null>,
 ): Unsubscribe {
     return watchDocumentSnapshots(reference, {
-        onValue: (snapshot) => onValue(snapshot.exists() ? parseDocument(snapshot, schema) : null),
+        onValue: (snapshot) => onValue(parseDocument(snapshot, schema)),
         onError,
     });
 }

@@ -81,7 +81,7 @@ export async function downloadStravaState(
     workoutId: string,
 ): Promise<z.infer<typeof stravaStateSchema> | null> {
     const snapshot = await api.sendRequest(() => getDocFromServer(getWorkoutRef(api, workoutId)));
-    return snapshot.exists() ? parseDocument(snapshot, stravaStateSchema) : null;
+    return parseDocument(snapshot, stravaStateSchema);
 }
 
 export async function downloadEncodedTrack(api: AccountApi, workoutId: string): Promise<string> {

@@ -1,10 +1,11 @@
 import type { AccountApi, MediaStoreFactory } from '@/api';
+import { parseWorkoutId } from '@/domain/community';
 import { type FileDirectory, type FileService, removeAllFiles } from '@/services/files';
 import { workoutFormat } from '@/storage/formats';
 import { MediaCache } from '@/storage/media-cache';
 import { MediaDirectory } from '@/storage/media-directory';
 
-import { listCachedWorkoutIds, parseWorkoutId } from './community/feed-cache';
+import { listCachedWorkoutIds } from './community/feed-cache';
 import type { AccountMedia } from './operation';
 import { photoWriteOperation, setAvatarOperation } from './operations/media';
 import type { SyncContext } from './sync-context';

@@ -1,2 +1,2 @@
-export { getAvatarPath, getFollowId, getPhotoPaths, parseMediaPath } from './paths';
+export { getAvatarPath, getFollowId, getPhotoPaths, parseMediaPath, parseWorkoutId } from './paths';
 export { createSearchKeys, getSearchTerms, matchesSearch } from './search';

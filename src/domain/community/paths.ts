@@ -29,3 +29,9 @@ export function parseMediaPath(mediaPath: string): { documentPath: string; image
         imageId: mediaPath.slice(separatorIndex + 1),
     };
 }
+
+/** Returns the workout of a MediaStore path or a source key, or `null` if it has none. */
+export function parseWorkoutId(path: string): string | null {
+    const [collectionName, workoutId] = path.split('/');
+    return collectionName === 'workouts' ? workoutId : null;
+}

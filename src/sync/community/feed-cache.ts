@@ -1,15 +1,10 @@
+import { parseWorkoutId } from '@/domain/community';
 import type { SourceCache } from '@/storage/source-cache';
 
 import type { OperationContext } from '../operation';
 import { getFeedSource, getWorkoutSource } from './workout-sources';
 
 export const FEED_CACHE_NAME = 'feed';
-
-/** Returns the workout of a source key or a MediaStore path, or `null` if it has none. */
-export function parseWorkoutId(path: string): string | null {
-    const [collectionName, workoutId] = path.split('/');
-    return collectionName === 'workouts' ? workoutId : null;
-}
 
 export function listCachedWorkoutIds(cache: SourceCache): string[] {
     return [

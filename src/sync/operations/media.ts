@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ApiError, deletePhoto, downloadPhotos, patchProfile, PHOTO_SLOTS, setPhoto } from '@/api';
 import { getPhotoPaths } from '@/domain/community';
 import type { Photo } from '@/domain/schema';
+import { SlotConflictError } from '@/services/media';
 import { isWorkoutDeleted } from '@/storage/workouts';
 
 import { getOwnPhotosSource } from '../community/workout-sources';
@@ -26,35 +27,46 @@ async function uploadImage(
     await media.store.upload(localUri, remotePath);
 }
 
-/** Moves `photo` to a free slot if another device has taken its own. */
-function assignSlot(photo: Photo, serverPhotos: Photo[]): Photo {
-    const usedSlots = serverPhotos.map(({ slot }) => slot);
-    const slot = [photo.slot, ...PHOTO_SLOTS].find((candidate) => !usedSlots.includes(candidate));
-    if (slot === undefined) {
-        throw new ApiError('refused', `workoutId ${photo.workoutId} has no free photo slot`);
-    }
-    return { ...photo, slot, ...getPhotoPaths({ ...photo, slot }) };
+/** `photo` in each slot that `serverPhotos` leave free, starting with its own. */
+function listPlacements(photo: Photo, serverPhotos: Photo[]): Photo[] {
+    return [...new Set([photo.slot, ...PHOTO_SLOTS])]
+        .filter((slot) => serverPhotos.every((serverPhoto) => serverPhoto.slot !== slot))
+        .map((slot) => ({ ...photo, slot, ...getPhotoPaths({ ...photo, slot }) }));
 }
 
-/** The images come first, so that a viewer can load each photo that is listed. */
+/**
+ * The full image reserves the slot against other devices. The document is written last, so that a
+ * viewer can load each photo that is listed.
+ */
 async function uploadPhoto(context: OperationContext, localPhoto: Photo): Promise<Photo> {
     const serverPhotos = await downloadPhotos(context.api, localPhoto.workoutId);
     const uploadedPhoto = serverPhotos.find(({ id }) => id === localPhoto.id);
     if (uploadedPhoto) return uploadedPhoto;
 
-    const photo = assignSlot(localPhoto, serverPhotos);
-    await uploadImage(context, localPhoto.storagePath, photo.storagePath);
-    await uploadImage(context, localPhoto.thumbnailPath, photo.thumbnailPath);
-    await setPhoto(context.api, photo);
-    return photo;
+    for (const photo of listPlacements(localPhoto, serverPhotos)) {
+        try {
+            await uploadImage(context, localPhoto.storagePath, photo.storagePath);
+            await uploadImage(context, localPhoto.thumbnailPath, photo.thumbnailPath);
+            await setPhoto(context.api, photo);
+            return photo;
+        } catch (error) {
+            if (!(error instanceof SlotConflictError)) throw error;
+        }
+    }
+    throw new ApiError('refused', `workoutId ${localPhoto.workoutId} has no free photo slot`);
 }
 
-/** A photo without a document can still have images, from an interrupted upload. */
+/** A photo without a document can have images in any free slot, from an interrupted upload. */
 async function removePhoto({ api, media }: OperationContext, localPhoto: Photo): Promise<Photo> {
     const serverPhotos = await downloadPhotos(api, localPhoto.workoutId);
-    const photo = serverPhotos.find(({ id }) => id === localPhoto.id) ?? localPhoto;
-    await media.store.remove(photo.storagePath);
-    await media.store.remove(photo.thumbnailPath);
+    const uploadedPhoto = serverPhotos.find(({ id }) => id === localPhoto.id);
+    const placements = uploadedPhoto ? [uploadedPhoto] : listPlacements(localPhoto, serverPhotos);
+    for (const { storagePath, thumbnailPath } of placements) {
+        await media.store.remove(thumbnailPath);
+        // Last, because it releases the slot.
+        await media.store.remove(storagePath);
+    }
+    const photo = uploadedPhoto ?? localPhoto;
     await deletePhoto(api, photo);
     return photo;
 }
