@@ -3,6 +3,7 @@ import { trackFormat } from './formats';
 import { addTrackToCache, readEncodedTrack } from './track-cache';
 import { openAccountStorage } from './typed-storage';
 
+let keyValue;
 let storage;
 
 function cacheTracks(idPrefix, trackCount) {
@@ -13,8 +14,11 @@ function cacheTracks(idPrefix, trackCount) {
 }
 
 beforeEach(() => {
-    storage = openAccountStorage(new FakeKeyValue(), 'owner');
+    keyValue = new FakeKeyValue();
+    storage = openAccountStorage(keyValue, 'owner');
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('keeps at most 100 cached tracks', () => {
     cacheTracks('synced', 150);
@@ -39,4 +43,12 @@ test('does not evict an unsynced track that has been read', () => {
     cacheTracks('synced', 150);
 
     expect(readEncodedTrack(storage, 'unsynced')).toBe('BAUG');
+});
+
+test('reads a cached track while the disk is full', () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    cacheTracks('synced', 2);
+    keyValue.isDiskFull = true;
+
+    expect(readEncodedTrack(storage, 'synced-0')).toBe('AQID');
 });

@@ -17,8 +17,19 @@ export function addTrackToCache(storage: TypedStorage, workoutId: string): void 
     storage.writeValue(trackCacheFormat, ids.slice(0, MAX_CACHED_TRACK_COUNT));
 }
 
+/** A full disk must not prevent a read, so it only leaves the order of eviction unchanged. */
+function markAsUsed(storage: TypedStorage, workoutId: string): void {
+    const [, ...olderIds] = readCachedIds(storage);
+    if (!olderIds.includes(workoutId)) return;
+    try {
+        addTrackToCache(storage, workoutId);
+    } catch (error) {
+        console.warn(`Marking the track of workoutId ${workoutId} as used failed`, error);
+    }
+}
+
 /** Returns `null` for an absent or unreadable track. Counts as a use of a cached track. */
 export function readEncodedTrack(storage: TypedStorage, workoutId: string): string | null {
-    if (readCachedIds(storage).indexOf(workoutId) > 0) addTrackToCache(storage, workoutId);
+    markAsUsed(storage, workoutId);
     return storage.tryReadValue(trackFormat, workoutId);
 }
