@@ -81,13 +81,37 @@ test('deletes only the records of the workout that exist', async () => {
     ]);
 });
 
-test('reports the merged 6,000 steps of a phone and a watch that each counted 6,000', async () => {
-    HealthConnect.aggregateRecord.mockResolvedValue({
-        COUNT_TOTAL: 6000,
-        dataOrigins: ['phone', 'watch'],
+describe('getStepCount', () => {
+    beforeEach(() => {
+        HealthConnect.aggregateRecord.mockResolvedValue({
+            COUNT_TOTAL: 6000,
+            dataOrigins: ['phone', 'watch'],
+        });
     });
 
-    expect(await health.getStepCount(0, 3_600_000)).toBe(6000);
+    // Health Connect merges overlapping sources only in an aggregate over all of them.
+    test('requests one aggregate for the period, without a dataOriginFilter', async () => {
+        await health.getStepCount(0, 3_600_000);
+
+        expect(HealthConnect.aggregateRecord.mock.calls.flat()).toEqual([
+            {
+                recordType: 'Steps',
+                timeRangeFilter: {
+                    operator: 'between',
+                    startTime: '1970-01-01T00:00:00.000Z',
+                    endTime: '1970-01-01T01:00:00.000Z',
+                },
+            },
+        ]);
+    });
+
+    test('returns the merged total of a phone and a watch', async () => {
+        expect(await health.getStepCount(0, 3_600_000)).toBe(6000);
+    });
+
+    test('returns 0 for an empty period, which Health Connect rejects', async () => {
+        expect(await health.getStepCount(1000, 1000)).toBe(0);
+    });
 });
 
 describe('without Health Connect', () => {

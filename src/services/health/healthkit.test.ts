@@ -84,11 +84,31 @@ describe('with the workout already stored', () => {
     });
 });
 
-test('reports the merged 6,000 steps of a phone and a watch that each counted 6,000', async () => {
-    HealthKit.queryStatisticsForQuantity.mockResolvedValue({
-        sumQuantity: { quantity: 6000, unit: 'count' },
-        sources: [{ name: 'iPhone' }, { name: 'Apple Watch' }],
+describe('getStepCount', () => {
+    // HealthKit merges overlapping sources only in a statistics query over all of them.
+    test('requests one sum for the period, without a source filter', async () => {
+        HealthKit.queryStatisticsForQuantity.mockResolvedValue({ sources: [] });
+
+        await health.getStepCount(0, 3_600_000);
+
+        expect(HealthKit.queryStatisticsForQuantity.mock.calls).toEqual([
+            [
+                'HKQuantityTypeIdentifierStepCount',
+                ['cumulativeSum'],
+                {
+                    filter: { date: { startDate: new Date(0), endDate: new Date(3_600_000) } },
+                    unit: 'count',
+                },
+            ],
+        ]);
     });
 
-    expect(await health.getStepCount(0, 3_600_000)).toBe(6000);
+    test.each([
+        [6000, 'the merged sum of a phone and a watch', { quantity: 5999.6, unit: 'count' }],
+        [0, 'a period without samples', undefined],
+    ])('returns %d for %s', async (expectedCount, _, sumQuantity) => {
+        HealthKit.queryStatisticsForQuantity.mockResolvedValue({ sumQuantity });
+
+        expect(await health.getStepCount(0, 3_600_000)).toBe(expectedCount);
+    });
 });
