@@ -2,9 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { getActivePlan, PLAN_FORMATS } from '@/crud/plan';
 import { getSettings } from '@/crud/settings';
-import { getEntitlement } from '@/crud/subscription';
+import { hasActiveEntitlement } from '@/crud/subscription';
 import { addDays, type LocalDate, resolveLocalTimeMs } from '@/domain/dates';
-import { getEntitlementStatus } from '@/domain/plan-state';
 import { getVerseForDate } from '@/domain/verse';
 import { getSessionTitle } from '@/locale/plan-sessions';
 import { formatSessionSummary } from '@/locale/plan-summaries';
@@ -12,6 +11,7 @@ import type { Services } from '@/services';
 import { getToday } from '@/services/clock';
 import type { ScheduledNotification } from '@/services/notifications';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { TaskRunner } from '@/services/task-runner';
 import {
     devicePreferencesFormat,
     readDevicePreferences,
@@ -22,6 +22,7 @@ import type { TypedStorage } from '@/storage/typed-storage';
 
 import type { AccountSession } from './account-session';
 import type { AppState } from './app-runtime';
+import { watchStoredInputs } from './stored-inputs';
 
 /** Each day's text differs, so a repeating notification cannot be used. iOS keeps at most 64. */
 const SCHEDULED_DAY_COUNT = 30;
@@ -38,18 +39,14 @@ function createVerseContent(date: LocalDate): NotificationContent {
 function createTrainingContents(session: AccountSession): Map<LocalDate, NotificationContent> {
     const activePlan = getActivePlan(session);
     const units = getSettings(session)?.units;
-    const status = getEntitlementStatus(
-        getEntitlement(session),
-        session.services.clock.getWallTimeMs(),
-    );
-    if (!activePlan || !units || status !== 'active') return new Map();
+    if (!activePlan || !units || !hasActiveEntitlement(session)) return new Map();
 
     const { sport } = activePlan.plan;
-    const sessions = activePlan.planWorkouts.filter(
+    const scheduledDays = activePlan.planWorkouts.filter(
         (day) => day.kind !== 'rest' && day.status === 'scheduled',
     );
     return new Map(
-        sessions.map((day) => [
+        scheduledDays.map((day) => [
             day.date,
             {
                 title: getSessionTitle(day, sport, units),
@@ -90,8 +87,7 @@ export function startReminders({
     deviceStorage,
     store,
 }: ReminderDependencies): Unsubscribe {
-    let lastUpdate = Promise.resolve();
-    let isUpdateQueued = false;
+    const runner = new TaskRunner('replaceSchedule');
     let lastScheduleJson: string | null = null;
 
     function createSchedule(): ScheduledNotification[] {
@@ -108,44 +104,23 @@ export function startReminders({
     }
 
     async function replaceChangedSchedule(): Promise<void> {
-        isUpdateQueued = false;
         const schedule = createSchedule();
         const scheduleJson = JSON.stringify(schedule);
         if (scheduleJson === lastScheduleJson) return;
         lastScheduleJson = null;
         await services.notifications.replaceSchedule(schedule);
         // iOS discards what is scheduled without permission, so the next update must repeat it.
-        if ((await services.notifications.getPermission()) === 'granted')
-            lastScheduleJson = scheduleJson;
+        const permission = await services.notifications.getPermission();
+        if (permission === 'granted') lastScheduleJson = scheduleJson;
     }
 
-    function updateSchedule(): void {
-        if (isUpdateQueued) return;
-        isUpdateQueued = true;
-        lastUpdate = lastUpdate
-            .then(replaceChangedSchedule)
-            .catch((error: unknown) => console.warn('replaceSchedule failed', error));
+    function queueUpdate(): void {
+        void runner.queueRun(replaceChangedSchedule);
     }
 
-    function watchInputs(storage: TypedStorage | undefined): Unsubscribe | undefined {
-        return storage?.watchChanges((formatName) => {
-            if (INPUT_FORMATS.some(({ name }) => name === formatName)) updateSchedule();
-        });
-    }
-
-    const unwatchDevice = watchInputs(deviceStorage);
-    let unwatchAccount = watchInputs(store.getState().session?.storage);
-    updateSchedule();
-
+    queueUpdate();
     return combineSubscriptions(
-        services.system.watchForeground(updateSchedule),
-        store.subscribe(({ session }, previous) => {
-            if (session === previous.session) return;
-            unwatchAccount?.();
-            unwatchAccount = watchInputs(session?.storage);
-            updateSchedule();
-        }),
-        () => unwatchDevice?.(),
-        () => unwatchAccount?.(),
+        services.system.watchForeground(queueUpdate),
+        watchStoredInputs({ deviceStorage, store }, INPUT_FORMATS, queueUpdate),
     );
 }

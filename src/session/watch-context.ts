@@ -17,6 +17,7 @@ import type { TypedStorage } from '@/storage/typed-storage';
 import { watchVerseAudioFormat } from '@/storage/watch';
 
 import type { AppState } from './app-runtime';
+import { watchStoredInputs } from './stored-inputs';
 
 const INPUT_FORMATS = [devicePreferencesFormat, entitlementFormat, settingsFormat, ...PLAN_FORMATS];
 
@@ -82,27 +83,15 @@ export function startWatchContext(
         void runner.queueRun(sendChanges);
     }
 
-    function handleStorageChange(formatName: string): void {
-        if (INPUT_FORMATS.some(({ name }) => name === formatName)) queueUpdate();
-    }
-
-    let unwatchAccount = store.getState().session?.storage.watchChanges(handleStorageChange);
     queueUpdate();
 
     return combineSubscriptions(
         watch.watchInstallation(queueUpdate),
         watch.watchSendErrors(resetSentState),
         services.system.watchForeground(queueUpdate),
-        deviceStorage.watchChanges(handleStorageChange),
-        store.subscribe(({ session }, previous) => {
-            if (session === previous.session) return;
-            unwatchAccount?.();
-            unwatchAccount = session?.storage.watchChanges(handleStorageChange);
-            queueUpdate();
-        }),
+        watchStoredInputs({ deviceStorage, store }, INPUT_FORMATS, queueUpdate),
         () => {
             isStopped = true;
-            unwatchAccount?.();
         },
     );
 }
