@@ -1,4 +1,4 @@
-import { isUserDeleted, revokeAppleToken } from './auth-rest';
+import { isUserDeleted, parseBundleId, revokeAppleToken } from './auth-rest';
 
 const SETTINGS = { options: { apiKey: 'api-key' } };
 const TOKENS = { userId: 'owner', idToken: 'id-token', refreshToken: 'refresh-token' };
@@ -29,7 +29,7 @@ test.each([
 
 describe('revokeAppleToken', () => {
     test('sends the authorization code with tokenType CODE', async () => {
-        await revokeAppleToken(SETTINGS, 'id-token', 'code');
+        await revokeAppleToken(SETTINGS, 'id-token', 'code', null);
 
         const [url, { body }] = fetch.mock.lastCall;
         expect(url).toBe(
@@ -43,9 +43,28 @@ describe('revokeAppleToken', () => {
         });
     });
 
+    test('sends bundleId as a header', async () => {
+        await revokeAppleToken(SETTINGS, 'id-token', 'code', 'app.unweary');
+
+        const [, { headers }] = fetch.mock.lastCall;
+        expect(headers['X-Ios-Bundle-Identifier']).toBe('app.unweary');
+    });
+
     test('rejects for a transient failure', async () => {
         fetch.mockResolvedValue(createErrorResponse('UNAVAILABLE', 503));
 
-        await expect(revokeAppleToken(SETTINGS, 'id-token', 'code')).rejects.toThrow('status 503');
+        await expect(revokeAppleToken(SETTINGS, 'id-token', 'code', null)).rejects.toThrow(
+            'status 503',
+        );
     });
+});
+
+test.each([
+    [
+        `header.${Buffer.from('{"aud":"app.unweary"}').toString('base64url')}.signature`,
+        'app.unweary',
+    ],
+    ['not-a-jwt', null],
+])('parseBundleId(%s) is %s', (identityToken, expected) => {
+    expect(parseBundleId(identityToken)).toBe(expected);
 });

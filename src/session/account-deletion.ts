@@ -12,7 +12,7 @@ export function getSignInMethod({ isAppleUser, services }: AccountSession): Sign
     return isAppleUser && services.appleAuth ? 'apple' : 'password';
 }
 
-/** Resolves to `null` if the user cancels. A revocation needs the user, so it cannot come later. */
+/** Resolves to `null` if the user cancels. Revoking Apple's token requires an existing user. */
 async function prepareDeletion(
     { auth, services }: DeletionDependencies,
     session: AccountSession,

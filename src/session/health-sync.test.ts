@@ -38,6 +38,11 @@ describe('a workout that is saved offline', () => {
                 distanceM: expect.closeTo(1800, -1),
             },
         ]);
+    });
+
+    test('is marked as healthSynced', async () => {
+        await saveRun();
+
         expect(isHealthSynced()).toBe(true);
     });
 
@@ -97,8 +102,11 @@ describe.each(['denied', 'undetermined', 'unavailable'])('with permission %s', (
         await saveRun();
     });
 
-    test('healthSynced stays false without a refusal', () => {
+    test('healthSynced stays false', () => {
         expect(isHealthSynced()).toBe(false);
+    });
+
+    test('no refusal is shown', () => {
         expect(phone.account.syncStore.getState().refusedEntries).toEqual([]);
     });
 

@@ -1,8 +1,2 @@
-export type { DeletionOutcome, SignInMethod } from './account-deletion';
 export type { AccountSession } from './account-session';
-export {
-    type AppDependencies,
-    type AppRuntime,
-    type AppState,
-    createAppRuntime,
-} from './app-runtime';
+export { type AppDependencies, type AppRuntime, createAppRuntime } from './app-runtime';

@@ -27,15 +27,15 @@ beforeEach(async () => {
     await launchApp();
 });
 
-test('sends the user id and the verses of 14 days', () => {
-    const { userId, verses } = watch.account;
+test('sends the user id', () => {
+    expect(watch.account.userId).toBe(USER_ID);
+});
 
-    expect(userId).toBe(USER_ID);
-    expect([verses.length, verses[0].date, verses[13].date]).toEqual([
-        14,
-        '2027-01-06',
-        '2027-01-19',
-    ]);
+test('sends the verses of 14 days from today', () => {
+    const dates = watch.account.verses.map(({ date }) => date);
+
+    expect(dates).toHaveLength(14);
+    expect([dates[0], dates[13]]).toEqual(['2027-01-06', '2027-01-19']);
 });
 
 test('sends changed settings', async () => {
@@ -100,8 +100,11 @@ describe('with a plan of 3 days a week', () => {
         await flushPromises();
     });
 
-    test('sends 6 plan workouts and their verse audio', () => {
+    test('sends the 6 plan workouts of 14 days', () => {
         expect(watch.account.planWorkouts).toHaveLength(6);
+    });
+
+    test('sends the verse audio of each plan workout', () => {
         expect(watch.sentAudioFiles).toHaveLength(6);
     });
 
@@ -148,6 +151,14 @@ describe('with a plan of 3 days a week', () => {
             status: 'done',
             workoutId,
         });
+    });
+
+    test('omits a completed plan workout from the next context', async () => {
+        const planWorkoutId = watch.account.planWorkouts[0].id;
+
+        watch.deliverWorkout({ userId: USER_ID, planWorkoutId });
+        await flushPromises();
+
         expect(watch.account.planWorkouts).toHaveLength(5);
     });
 });

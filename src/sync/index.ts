@@ -1,5 +1,5 @@
 export { removeAccountMedia } from './account-media';
-export { type AccountSync, startAccountSync } from './account-sync';
+export { startAccountSync } from './account-sync';
 export * from './operations/coach-note';
 export * from './operations/community';
 export * from './operations/health';
@@ -9,7 +9,6 @@ export * from './operations/profile';
 export * from './operations/strava';
 export * from './operations/subscription';
 export * from './operations/workout';
-export type { Outbox } from './outbox';
 export { enqueueTransaction } from './store-transactions';
 export type { SyncContext } from './sync-context';
-export type { ProfileStatus, RefusedEntry, SyncState } from './sync-store';
+export type { SyncState } from './sync-store';

@@ -26,8 +26,8 @@ function readEntryIds(storage: TypedStorage): string[] {
 
 /**
  * The persisted entries of an outbox. An id enters the index before its entry is written and
- * leaves at the first `addEntry` after its removal, so the index lists every entry wherever the
- * process ends.
+ * leaves at the first `addEntry` after its removal, so the index lists every entry even if the
+ * process ends between two writes.
  */
 export class OutboxEntries {
     /** In order of creation. `null` is an unreadable entry, which stays stored. */

@@ -17,7 +17,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('subscribes once when start is repeated', () => {
+test('subscribes once when startListening is repeated', () => {
     listener.startListening();
 
     expect(subscribe).toHaveBeenCalledTimes(1);
@@ -52,7 +52,7 @@ test('resets the delay after a snapshot', () => {
     expect(subscribe).toHaveBeenCalledTimes(3);
 });
 
-test('does not restart after stop', () => {
+test('does not restart after stopListening', () => {
     failSubscription();
 
     listener.stopListening();

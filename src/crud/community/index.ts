@@ -1,8 +1,6 @@
-export type { PeopleList } from '@/sync/community';
-
 export { addComment, createCommentsQuery, deleteComment } from './comments';
 export * from './follows';
-export type { LiveQuery, LiveQueryState } from './live-query';
+export type { LiveQuery } from './live-query';
 export {
     createNotificationsQuery,
     createUnreadQuery,

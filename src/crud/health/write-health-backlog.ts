@@ -50,7 +50,7 @@ async function processBacklog(account: AccountContext): Promise<void> {
             if (isWorkoutDeleted(storage, key.id)) await deleteRecord(account, key);
             else await writeRecord(account, key.id);
         } catch (error) {
-            // The track was evicted, and the next reconnection downloads it.
+            // Downloading an evicted track failed. The next reconnection repeats it.
             if (error instanceof ApiError) continue;
             console.warn(`Updating the health record of workoutId ${key.id} failed`, error);
         }

@@ -1,3 +1,3 @@
-export { createProfile, type ProfileInput } from './create-profile';
+export { createProfile } from './create-profile';
 export { getProfile } from './get-profile';
 export { updateDisplayName } from './update-display-name';

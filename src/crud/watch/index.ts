@@ -2,4 +2,4 @@ export { createWatchAccount } from './create-watch-account';
 export { claimWatchWorkout, discardWatchWorkout, importWatchWorkouts } from './import-workouts';
 export { consumePendingVerse } from './pending-verse';
 export { removeAccountWatchFiles } from './received-files';
-export { createWatchStore, type UnclaimedWorkout, type WatchState } from './watch-store';
+export { createWatchStore } from './watch-store';

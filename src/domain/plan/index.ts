@@ -1,11 +1,11 @@
 export { computeWeeklyVolumes, estimateSegment, estimateSession } from './estimates';
-export type { Volume, WeeklyVolume } from './estimates';
+export type { WeeklyVolume } from './estimates';
 export { FITNESS_LEVELS, suggestEasierTemplate } from './fitness';
-export type { FitnessLevel, FitnessLevelKey } from './fitness';
+export type { FitnessLevelKey } from './fitness';
 export { generatePlanWorkouts } from './generator';
 export { parseDistanceKm, parseRaceTimeSec } from './parsers';
 export { getGoalDate, getStartDateForRace, suggestStartDate } from './plan-dates';
 export { EFFORT_INTENSITIES, getMainSegment, getRpeRange, getTrainingPaces } from './targets';
-export type { PaceZone, TrainingPaces } from './targets';
+export type { PaceZone } from './targets';
 export { PLAN_TEMPLATES } from './templates';
 export type { PlanTemplate } from './templates/types';

@@ -9,9 +9,9 @@ import { WATCH_FORMAT_VERSION } from './version';
 /** The context covers this many local dates, starting with today. */
 export const WATCH_CONTEXT_DAY_COUNT = 14;
 /** Apple documents no limit. The smallest that is reported for any payload is 65,536 bytes. */
-export const MAX_WATCH_CONTEXT_BYTES = 60_000;
+const MAX_WATCH_CONTEXT_BYTES = 60_000;
 
-export const watchSettingsSchema = z.object({
+const watchSettingsSchema = z.object({
     units: unitsSchema,
     healthSync: z.boolean(),
     segmentCues: z.boolean(),
@@ -61,12 +61,11 @@ export const watchContextSchema = z.object({
     account: watchAccountSchema.nullable(),
 });
 
-export type WatchSettings = z.infer<typeof watchSettingsSchema>;
 export type WatchSegment = z.infer<typeof watchSegmentSchema>;
 export type WatchPlanWorkout = z.infer<typeof watchPlanWorkoutSchema>;
 export type WatchVerse = z.infer<typeof watchVerseSchema>;
 export type WatchAccount = z.infer<typeof watchAccountSchema>;
-export type WatchContext = z.infer<typeof watchContextSchema>;
+type WatchContext = z.infer<typeof watchContextSchema>;
 
 /** A property list stores a string in one byte per character only if all of it is ASCII. */
 function serializeAsAscii(context: WatchContext): string {

@@ -16,7 +16,10 @@ jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 const CHIME_ASSET_ID = 1;
 const VERSE_ASSET_ID = 2;
 
-let audio, controller, player, sessionStates;
+let audio;
+let controller;
+let player;
+let sessionStates;
 
 beforeEach(() => {
     jest.resetAllMocks();
@@ -127,6 +130,12 @@ test('resolves if a muted phone ignores a playback with respectsSilentMode', asy
     jest.advanceTimersByTime(3000);
 
     await expect(verse).resolves.toBeUndefined();
+});
+
+test('does not play in silent mode with respectsSilentMode', async () => {
+    void audio.playAsset(VERSE_ASSET_ID, { signal: controller.signal, respectsSilentMode: true });
+    await flushPromises();
+
     expect(setAudioModeAsync).toHaveBeenCalledWith({
         playsInSilentMode: false,
         interruptionMode: 'doNotMix',

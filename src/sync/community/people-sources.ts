@@ -54,24 +54,24 @@ const FILTERS_BY_LIST: Record<FollowList, FollowFilter> = {
     outgoingRequests: { direction: 'outgoing', status: 'pending' },
 };
 
-const WRITE_TYPES_BY_LIST: Record<PeopleList, { adding?: WriteType; removing: WriteType[] }> = {
-    followers: { adding: 'acceptFollowRequest', removing: ['removeFollower', 'blockUser'] },
-    following: { removing: ['removeFollow', 'blockUser'] },
-    incomingRequests: { removing: ['acceptFollowRequest', 'declineFollowRequest', 'blockUser'] },
-    outgoingRequests: { adding: 'requestFollow', removing: ['removeFollow', 'blockUser'] },
-    blocked: { adding: 'blockUser', removing: ['unblockUser'] },
+const WRITE_TYPES_BY_LIST: Record<PeopleList, { addedBy?: WriteType; removedBy: WriteType[] }> = {
+    followers: { addedBy: 'acceptFollowRequest', removedBy: ['removeFollower', 'blockUser'] },
+    following: { removedBy: ['removeFollow', 'blockUser'] },
+    incomingRequests: { removedBy: ['acceptFollowRequest', 'declineFollowRequest', 'blockUser'] },
+    outgoingRequests: { addedBy: 'requestFollow', removedBy: ['removeFollow', 'blockUser'] },
+    blocked: { addedBy: 'blockUser', removedBy: ['unblockUser'] },
 };
 
 function applyWriteToList(list: PeopleList, page: PeoplePage, write: PendingWrite): PeoplePage {
     if (!('userId' in write)) return page;
-    const { adding, removing } = WRITE_TYPES_BY_LIST[list];
+    const { addedBy, removedBy } = WRITE_TYPES_BY_LIST[list];
     const { type, userId } = write;
     const isMember = page.members.some((member) => member.userId === userId);
 
-    if (isMember && removing.includes(type)) {
+    if (isMember && removedBy.includes(type)) {
         return { ...page, members: page.members.filter((member) => member.userId !== userId) };
     }
-    if (!isMember && type === adding) {
+    if (!isMember && type === addedBy) {
         const requestId = 'requestId' in write ? write.requestId : null;
         return { ...page, members: [{ userId, requestId }, ...page.members] };
     }

@@ -70,9 +70,9 @@ export class SourceRegistry {
     }
 
     /**
-     * Call it before sending a write, and call its result when the server has acknowledged it. A
-     * listener reports a transaction only later, so the write would disappear in between. The result
-     * applies it to `storedSources` and to each watched source that has reported nothing since.
+     * Keeps a write visible between its acknowledgement and the listener's next snapshot. Call it
+     * before the request, and call the returned function after the acknowledgement. That function
+     * applies the write to `storedSources` and to each watched source without a newer snapshot.
      */
     beginWrite(storedSources: RemoteSource[]): (write: PendingWrite) => void {
         const initialValueCounts = new Map(

@@ -160,7 +160,7 @@ export const communityWriteOperation = defineOperation({
         try {
             await sendWrite(context, write);
         } catch (error) {
-            // The workout was withdrawn, and its reaction button with it.
+            // The workout is no longer visible, so the user could not act on a refusal.
             if (isRefusal(error) && write.type === 'setReaction') return;
             throw error;
         }
