@@ -1,16 +1,21 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { type DeflateOptions, strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { createGpx } from '@/domain/gpx';
+import { downloadEncodedTrack } from '@/api';
+import { createGpx, generateGpxFragments } from '@/domain/gpx';
 import type { Workout } from '@/domain/schema';
+import { decodeTrack, type Track } from '@/domain/track';
+import { trackFormat } from '@/storage/formats';
 
 import type { AccountContext } from '../account-context';
 import { getWorkout } from './get-workout';
 import { listWorkoutSummaries } from './list-workout-summaries';
 import { loadTrack } from './load-track';
 
-const CONCURRENT_DOWNLOAD_COUNT = 4;
-/** GPX is repetitive, so the fastest level already compresses it about tenfold. */
-const COMPRESSION_LEVEL = 1;
+const CONCURRENT_DOWNLOAD_COUNT = 16;
+/** The characters of GPX that are compressed between two turns of the event loop. */
+const CHUNK_LENGTH = 100_000;
+/** GPX is repetitive, so the fastest level and a small hash table compress it about tenfold. */
+const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 4 };
 
 export interface ExportProgress {
     exportedCount: number;
@@ -27,13 +32,39 @@ function getFileName({ localDate, type, id }: Workout): string {
     return `${localDate}-${type}-${id}.gpx`;
 }
 
-async function createGpxBytes(account: AccountContext, workout: Workout): Promise<Uint8Array> {
-    return strToU8(createGpx(workout, await loadTrack(account, workout.id)));
+/** Lets the UI render the progress and handle Cancel. */
+async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve));
+    if (signal.aborted) throw new Error('signal was aborted during the export');
 }
 
-/** Lets the UI render the progress and handle Cancel. */
-function yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve));
+/** Unlike `loadTrack`, it caches no download, which would evict the recently viewed tracks. */
+async function fetchEncodedTrack(
+    { api, storage }: AccountContext,
+    workoutId: string,
+): Promise<string> {
+    return storage.tryReadValue(trackFormat, workoutId) ?? downloadEncodedTrack(api, workoutId);
+}
+
+async function addGpxFile(
+    archive: Zip,
+    workout: Workout,
+    track: Track,
+    signal: AbortSignal,
+): Promise<void> {
+    const file = new ZipDeflate(getFileName(workout), DEFLATE_OPTIONS);
+    archive.add(file);
+
+    let chunk = '';
+    for (const fragment of generateGpxFragments(workout, track)) {
+        chunk += fragment;
+        if (chunk.length < CHUNK_LENGTH) continue;
+        file.push(strToU8(chunk));
+        chunk = '';
+        await yieldToEventLoop(signal);
+    }
+    file.push(strToU8(chunk), true);
+    await yieldToEventLoop(signal);
 }
 
 async function writeArchive(
@@ -41,28 +72,26 @@ async function writeArchive(
     appendBytes: (bytes: Uint8Array) => void,
     { signal, onProgress }: ExportOptions,
 ): Promise<void> {
-    const workouts = listWorkoutSummaries(account).flatMap(
-        ({ id }) => getWorkout(account, id) ?? [],
-    );
+    const summaries = listWorkoutSummaries(account);
+    const totalCount = summaries.length;
     const archive = new Zip((error, bytes) => {
         if (error) throw error;
         appendBytes(bytes);
     });
 
-    for (let index = 0; index < workouts.length; index += CONCURRENT_DOWNLOAD_COUNT) {
-        onProgress({ exportedCount: index, totalCount: workouts.length });
-        await yieldToEventLoop();
-        const batch = workouts.slice(index, index + CONCURRENT_DOWNLOAD_COUNT);
-        const contents = await Promise.all(
-            batch.map((workout) => createGpxBytes(account, workout)),
+    onProgress({ exportedCount: 0, totalCount });
+    for (let startIndex = 0; startIndex < totalCount; startIndex += CONCURRENT_DOWNLOAD_COUNT) {
+        const workouts = summaries
+            .slice(startIndex, startIndex + CONCURRENT_DOWNLOAD_COUNT)
+            .flatMap(({ id }) => getWorkout(account, id) ?? []);
+        const encodedTracks = await Promise.all(
+            workouts.map(({ id }) => fetchEncodedTrack(account, id)),
         );
-        if (signal.aborted) throw new Error(`signal was aborted at workout index ${index}`);
 
-        batch.forEach((workout, batchIndex) => {
-            const file = new ZipDeflate(getFileName(workout), { level: COMPRESSION_LEVEL });
-            archive.add(file);
-            file.push(contents[batchIndex], true);
-        });
+        for (const [index, workout] of workouts.entries()) {
+            await addGpxFile(archive, workout, decodeTrack(encodedTracks[index]), signal);
+            onProgress({ exportedCount: startIndex + index + 1, totalCount });
+        }
     }
     archive.end();
 }
@@ -72,7 +101,9 @@ export function exportWorkout(account: AccountContext, workout: Workout): Promis
     return account.services.sharing.shareFile({
         name: getFileName(workout),
         mimeType: 'application/gpx+xml',
-        writeContents: async (appendBytes) => appendBytes(await createGpxBytes(account, workout)),
+        async writeContents(appendBytes) {
+            appendBytes(strToU8(createGpx(workout, await loadTrack(account, workout.id))));
+        },
     });
 }
 

@@ -33,28 +33,36 @@ function serializePoint({ t, lat, lng, altM, hr }: TrackPoint, startedAt: number
 function splitAtPauses({ points, pauses }: Track): TrackPoint[][] {
     const parts: TrackPoint[][] = [[]];
     for (const point of points) {
-        while (parts.length <= pauses.length && point.t > pauses[parts.length - 1].startSec)
+        while (parts.length <= pauses.length && point.t > pauses[parts.length - 1].startSec) {
             parts.push([]);
+        }
         parts[parts.length - 1].push(point);
     }
     return parts.filter((part) => part.length > 0);
 }
 
-/** GPX 1.1 with the unfiltered points. Each pause starts a new track segment. */
-export function createGpx({ title, notes, type, startedAt }: GpxMetadata, track: Track): string {
-    const segments = splitAtPauses(track).map(
-        (points) =>
-            `<trkseg>\n${points.map((point) => serializePoint(point, startedAt)).join('')}</trkseg>\n`,
-    );
-
-    return `<?xml version="1.0" encoding="UTF-8"?>
+/** The text of `createGpx` in fragments of at most one point, for a caller that works in steps. */
+export function* generateGpxFragments(
+    { title, notes, type, startedAt }: GpxMetadata,
+    track: Track,
+): Generator<string> {
+    yield `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Unweary" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
 <metadata><time>${new Date(startedAt).toISOString()}</time></metadata>
 <trk>
 <name>${escapeText(title)}</name>
 <desc>${escapeText(notes)}</desc>
 <type>${GPX_TYPES[type]}</type>
-${segments.join('')}</trk>
-</gpx>
 `;
+    for (const points of splitAtPauses(track)) {
+        yield '<trkseg>\n';
+        for (const point of points) yield serializePoint(point, startedAt);
+        yield '</trkseg>\n';
+    }
+    yield '</trk>\n</gpx>\n';
+}
+
+/** GPX 1.1 with the unfiltered points. Each pause starts a new track segment. */
+export function createGpx(metadata: GpxMetadata, track: Track): string {
+    return [...generateGpxFragments(metadata, track)].join('');
 }
