@@ -3,13 +3,17 @@ import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack
 import {
     type DateRange,
     deleteWorkout,
+    getHistoryOverview,
     getReadableWorkout,
     listLatestWorkouts,
+    listTrainingWeeks,
     listWorkoutSummaries,
     loadTrack,
+    type TrainingWeekOptions,
     updateWorkout,
 } from '@/crud/workout';
-import type { Workout, WorkoutPatch, WorkoutSummary } from '@/domain/schema';
+import type { HistoryOverview, TrainingWeek } from '@/domain/history';
+import type { Workout, WorkoutPatch, WorkoutSummary, WorkoutType } from '@/domain/schema';
 import { analyzeTrack, type TrackAnalysis } from '@/domain/track';
 import { workoutFormat, workoutIndexFormat } from '@/storage/formats';
 
@@ -44,6 +48,26 @@ export function useWorkoutSummaries(dateRange?: DateRange): WorkoutSummary[] {
         queryKey: ['workoutSummaries', dateRange],
         formats: [workoutIndexFormat],
         readData: () => listWorkoutSummaries(session, dateRange),
+    });
+}
+
+export function useHistoryOverview(type: WorkoutType): HistoryOverview {
+    const session = useSession();
+
+    return useLocalQuery({
+        queryKey: ['historyOverview', type],
+        formats: [workoutIndexFormat],
+        readData: () => getHistoryOverview(session, type),
+    });
+}
+
+export function useTrainingWeeks(options: TrainingWeekOptions): TrainingWeek[] {
+    const session = useSession();
+
+    return useLocalQuery({
+        queryKey: ['trainingWeeks', options],
+        formats: [workoutIndexFormat],
+        readData: () => listTrainingWeeks(session, options),
     });
 }
 

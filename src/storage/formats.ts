@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { historyOverviewSchema } from '@/domain/history';
 import {
     changeCursorSchema,
     coachNoteSchema,
@@ -56,6 +57,16 @@ export const workoutMonthsFormat = defineFormat({
     name: 'workoutMonths',
     version: 1,
     schema: z.array(z.string()),
+});
+
+/**
+ * A cache of every month of `workoutIndexFormat` except the newest, by workout type. Raise the
+ * version when the rules for totals or personal bests change, so that it is recomputed.
+ */
+export const historyOverviewFormat = defineFormat({
+    name: 'historyOverview',
+    version: 1,
+    schema: historyOverviewSchema,
 });
 
 /** A tombstone, by workout id. */

@@ -1,15 +1,18 @@
-import type { LocalDate } from '@/domain/dates';
-import { type Workout, type WorkoutSummary, workoutSummarySchema } from '@/domain/schema';
+import { getMonth, type LocalDate, type Month } from '@/domain/dates';
+import {
+    type Workout,
+    type WorkoutSummary,
+    workoutSummarySchema,
+    workoutTypeSchema,
+} from '@/domain/schema';
 
-import { workoutFormat, workoutIndexFormat, workoutMonthsFormat } from './formats';
+import {
+    historyOverviewFormat,
+    workoutFormat,
+    workoutIndexFormat,
+    workoutMonthsFormat,
+} from './formats';
 import { type StoredFormat, StoredValueError, type TypedStorage } from './typed-storage';
-
-/** `YYYY-MM`. Its string order is its date order. */
-type Month = string;
-
-export function getMonth(date: LocalDate): Month {
-    return date.slice(0, 'YYYY-MM'.length);
-}
 
 function groupSummariesByMonth(workouts: Workout[]): Map<Month, WorkoutSummary[]> {
     const summariesByMonth = new Map<Month, WorkoutSummary[]>();
@@ -22,12 +25,22 @@ function groupSummariesByMonth(workouts: Workout[]): Map<Month, WorkoutSummary[]
     return summariesByMonth;
 }
 
+/** Must precede the write that makes them stale, because the process can end between the two. */
+function removeOverviews(storage: TypedStorage): void {
+    for (const type of workoutTypeSchema.options) {
+        if (storage.hasValue(historyOverviewFormat, type))
+            storage.removeValue(historyOverviewFormat, type);
+    }
+}
+
 function writeMonths(storage: TypedStorage, months: Month[]): void {
+    removeOverviews(storage);
     storage.writeValue(workoutMonthsFormat, [...months].sort().reverse());
 }
 
 /** Scans every stored workout. */
 function rebuildIndex(storage: TypedStorage): void {
+    removeOverviews(storage);
     const workouts = storage
         .listIds(workoutFormat)
         .flatMap((workoutId) => storage.tryReadValue(workoutFormat, workoutId) ?? []);
@@ -35,7 +48,7 @@ function rebuildIndex(storage: TypedStorage): void {
     const months = new Set([...summariesByMonth.keys(), ...storage.listIds(workoutIndexFormat)]);
 
     for (const month of months) {
-        // A readable bucket is kept, because it also lists the workouts that are unreadable.
+        // A readable month is kept, because it also lists the workouts that are unreadable.
         if (storage.tryReadValue(workoutIndexFormat, month)) continue;
         storage.writeValue(workoutIndexFormat, summariesByMonth.get(month) ?? [], month);
     }
@@ -69,7 +82,12 @@ export function readSummaries(storage: TypedStorage, months: Month[]): WorkoutSu
         .sort((first, second) => second.startedAt - first.startedAt);
 }
 
-/** Idempotent. Writes each affected bucket once. */
+function writeSummaries(storage: TypedStorage, month: Month, summaries: WorkoutSummary[]): void {
+    if (month !== readMonths(storage)[0]) removeOverviews(storage);
+    storage.writeValue(workoutIndexFormat, summaries, month);
+}
+
+/** Writes each month at most once. A summary never changes, so an indexed workout is skipped. */
 export function addToIndex(storage: TypedStorage, workouts: Workout[]): void {
     const summariesByMonth = groupSummariesByMonth(workouts);
     const months = readMonths(storage);
@@ -77,13 +95,15 @@ export function addToIndex(storage: TypedStorage, workouts: Workout[]): void {
     if (newMonths.length > 0) writeMonths(storage, [...months, ...newMonths]);
 
     for (const [month, summaries] of summariesByMonth) {
-        const ids = new Set(summaries.map(({ id }) => id));
-        const otherSummaries = readSummaries(storage, [month]).filter(({ id }) => !ids.has(id));
-        storage.writeValue(workoutIndexFormat, [...summaries, ...otherSummaries], month);
+        const indexedSummaries = readSummaries(storage, [month]);
+        const indexedIds = new Set(indexedSummaries.map(({ id }) => id));
+        const newSummaries = summaries.filter(({ id }) => !indexedIds.has(id));
+        if (newSummaries.length > 0)
+            writeSummaries(storage, month, [...newSummaries, ...indexedSummaries]);
     }
 }
 
-/** Searches every bucket if `localDate` is unknown. */
+/** Searches every month if `localDate` is unknown. */
 export function removeFromIndex(
     storage: TypedStorage,
     workoutId: string,
@@ -93,7 +113,7 @@ export function removeFromIndex(
         const summaries = readSummaries(storage, [month]);
         const otherSummaries = summaries.filter(({ id }) => id !== workoutId);
         if (otherSummaries.length < summaries.length) {
-            storage.writeValue(workoutIndexFormat, otherSummaries, month);
+            writeSummaries(storage, month, otherSummaries);
         }
     }
 }

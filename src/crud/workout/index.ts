@@ -1,8 +1,10 @@
 export { deleteWorkout } from './delete-workout';
+export { exportAllWorkouts, type ExportProgress, exportWorkout } from './export-workouts';
+export { getHistoryOverview } from './get-history-overview';
 export { getReadableWorkout, getWorkout } from './get-workout';
 export { listLatestWorkouts } from './list-latest-workouts';
+export { listTrainingWeeks, type TrainingWeekOptions } from './list-training-weeks';
 export { type DateRange, listWorkoutSummaries } from './list-workout-summaries';
 export { loadTrack } from './load-track';
 export { type FinishedRecording, hasSavedWorkout, saveWorkout } from './save-workout';
 export { updateWorkout } from './update-workout';
-export { exportAllWorkouts, type ExportProgress, exportWorkout } from './export-workouts';

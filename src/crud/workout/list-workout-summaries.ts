@@ -1,6 +1,6 @@
-import type { LocalDate } from '@/domain/dates';
+import { getMonth, type LocalDate } from '@/domain/dates';
 import type { WorkoutSummary } from '@/domain/schema';
-import { getMonth, readMonths, readSummaries } from '@/storage/workout-index';
+import { readMonths, readSummaries } from '@/storage/workout-index';
 
 import type { AccountContext } from '../account-context';
 

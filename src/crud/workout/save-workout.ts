@@ -18,8 +18,8 @@ import { isWorkoutDeleted, storeWorkouts } from '@/storage/workouts';
 import { createWorkoutOperation } from '@/sync';
 
 import type { AccountContext } from '../account-context';
-import { linkSavedWorkout } from '../plan';
 import { requestCoachNote } from '../coach-note';
+import { linkSavedWorkout } from '../plan';
 import { getPlanWorkout } from '../plan/get-plan-workout';
 import { createDefaultSettings, getSettings } from '../settings';
 

@@ -6,6 +6,9 @@ extend(utcPlugin);
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Its string order is its date order. */
 export type LocalDate = string;
 
+/** `YYYY-MM`. Its string order is its date order. */
+export type Month = string;
+
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 const MS_PER_MINUTE = 60_000;
 export const DAYS_PER_WEEK = 7;
@@ -42,6 +45,10 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 /** Negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
     return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}
+
+export function getMonth(date: LocalDate): Month {
+    return date.slice(0, 'YYYY-MM'.length);
 }
 
 /** 0 is Sunday. */

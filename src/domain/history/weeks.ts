@@ -1,34 +1,22 @@
 import { addDays, DAYS_PER_WEEK, getWeekStartDate, type LocalDate } from '../dates';
 import type { WorkoutSummary } from '../schema';
 
-export interface Totals {
-    distanceM: number;
-    movingSec: number;
-    workoutCount: number;
-}
-
 export interface TrainingWeek {
     startDate: LocalDate;
     workouts: WorkoutSummary[];
 }
 
-export function computeTotals(workouts: WorkoutSummary[]): Totals {
-    return {
-        distanceM: workouts.reduce((sumM, { distanceM }) => sumM + distanceM, 0),
-        // A workout without GPS has no moving time, so its duration counts.
-        movingSec: workouts.reduce(
-            (sumSec, { movingSec, durationSec }) => sumSec + (movingSec || durationSec),
-            0,
-        ),
-        workoutCount: workouts.length,
-    };
-}
-
 /** The weeks that have a workout, newest first. Each keeps the order of `workouts`. */
 export function groupIntoWeeks(workouts: WorkoutSummary[], firstWeekday: number): TrainingWeek[] {
     const weeks = new Map<LocalDate, TrainingWeek>();
+    let startDate: LocalDate = '';
+    let endDate: LocalDate = '';
     for (const workout of workouts) {
-        const startDate = getWeekStartDate(workout.localDate, firstWeekday);
+        // Date arithmetic is the main cost, and consecutive workouts usually share a week.
+        if (workout.localDate < startDate || workout.localDate > endDate) {
+            startDate = getWeekStartDate(workout.localDate, firstWeekday);
+            endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+        }
         const week = weeks.get(startDate) ?? { startDate, workouts: [] };
         week.workouts.push(workout);
         weeks.set(startDate, week);
