@@ -1,12 +1,11 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
 import { type CallableFunction, HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { type CallableName, type CallableRequest, callableRequestSchemas } from '@/domain/schema';
 
 import { isDeletedUser } from './account-deletion/marker';
-import type { SecretOptions } from './dependencies';
+import type { FunctionDependencies, SecretOptions } from './dependencies';
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
@@ -14,6 +13,7 @@ export type Callable = CallableFunction<unknown, Promise<unknown>>;
 type CallableFactory = <Name extends CallableName>(
     name: Name,
     handleRequest: (
+        dependencies: FunctionDependencies,
         userId: string,
         request: CallableRequest<Name>,
         idToken: DecodedIdToken,
@@ -21,7 +21,7 @@ type CallableFactory = <Name extends CallableName>(
     options?: SecretOptions,
 ) => Callable;
 
-export function createCallableFactory(firestore: Firestore): CallableFactory {
+export function createCallableFactory(dependencies: FunctionDependencies): CallableFactory {
     return (name, handleRequest, options = {}) =>
         onCall<unknown>(options, async ({ auth, data }) => {
             if (!auth) throw new HttpsError('unauthenticated', `${name} requires an ID token`);
@@ -30,9 +30,13 @@ export function createCallableFactory(firestore: Firestore): CallableFactory {
                 throw new HttpsError('invalid-argument', z.prettifyError(result.error));
             }
             // A client repeats deleteAccount if the first response is lost.
-            if (name !== 'deleteAccount' && (await isDeletedUser(firestore, auth.uid))) {
+            if (
+                name !== 'deleteAccount' &&
+                (await isDeletedUser(dependencies.firestore, auth.uid))
+            ) {
                 throw new HttpsError('permission-denied', `the caller of ${name} is deleted`);
             }
-            return handleRequest(auth.uid, result.data as CallableRequest<typeof name>, auth.token);
+            const request = result.data as CallableRequest<typeof name>;
+            return handleRequest(dependencies, auth.uid, request, auth.token);
         });
 }

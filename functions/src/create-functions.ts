@@ -46,69 +46,39 @@ export function createFunctions(
     dependencies: FunctionDependencies,
     stravaOptions: SecretOptions = {},
 ): Functions {
-    const createCallable = createCallableFactory(dependencies.firestore);
+    const createCallable = createCallableFactory(dependencies);
     return {
-        deleteWorkout: createCallable('deleteWorkout', (userId, { workoutId }) =>
+        deleteWorkout: createCallable('deleteWorkout', (_, userId, { workoutId }) =>
             deleteWorkout(dependencies, userId, workoutId),
         ),
-        verifyPurchase: createCallable('verifyPurchase', (userId, { signedTransaction }) =>
+        verifyPurchase: createCallable('verifyPurchase', (_, userId, { signedTransaction }) =>
             verifyPurchase(dependencies, userId, signedTransaction),
         ),
-        createPlan: createCallable('createPlan', (userId, request) =>
-            createPlan(dependencies, userId, request),
-        ),
-        editPlan: createCallable('editPlan', (userId, request) =>
-            editPlan(dependencies, userId, request),
-        ),
-        endPlan: createCallable('endPlan', (userId, request) =>
-            endPlan(dependencies, userId, request),
-        ),
-        requestCoachNote: createCallable('requestCoachNote', (userId, request) =>
-            requestCoachNote(dependencies, userId, request),
-        ),
-        acceptFollowRequest: createCallable('acceptFollowRequest', (userId, request) =>
-            acceptFollowRequest(dependencies, userId, request),
-        ),
-        declineFollowRequest: createCallable('declineFollowRequest', (userId, request) =>
-            declineFollowRequest(dependencies, userId, request),
-        ),
-        removeFollower: createCallable('removeFollower', (userId, request) =>
-            removeFollower(dependencies, userId, request),
-        ),
-        deleteComment: createCallable('deleteComment', (userId, request) =>
-            deleteComment(dependencies, userId, request),
-        ),
-        markNotificationsRead: createCallable('markNotificationsRead', (userId, request) =>
-            markNotificationsRead(dependencies, userId, request),
-        ),
-        blockUser: createCallable('blockUser', (userId, request) =>
-            blockUser(dependencies, userId, request),
-        ),
-        unblockUser: createCallable('unblockUser', (userId, request) =>
-            unblockUser(dependencies, userId, request),
-        ),
-        reportContent: createCallable('reportContent', (userId, request) =>
-            reportContent(dependencies, userId, request),
-        ),
+        createPlan: createCallable('createPlan', createPlan),
+        editPlan: createCallable('editPlan', editPlan),
+        endPlan: createCallable('endPlan', endPlan),
+        requestCoachNote: createCallable('requestCoachNote', requestCoachNote),
+        acceptFollowRequest: createCallable('acceptFollowRequest', acceptFollowRequest),
+        declineFollowRequest: createCallable('declineFollowRequest', declineFollowRequest),
+        removeFollower: createCallable('removeFollower', removeFollower),
+        deleteComment: createCallable('deleteComment', deleteComment),
+        markNotificationsRead: createCallable('markNotificationsRead', markNotificationsRead),
+        blockUser: createCallable('blockUser', blockUser),
+        unblockUser: createCallable('unblockUser', unblockUser),
+        reportContent: createCallable('reportContent', reportContent),
         startStravaAuthorization: createCallable(
             'startStravaAuthorization',
-            (userId) => startStravaAuthorization(dependencies, userId),
+            startStravaAuthorization,
             stravaOptions,
         ),
         completeStravaAuthorization: createCallable(
             'completeStravaAuthorization',
-            (userId, request) => completeStravaAuthorization(dependencies, userId, request),
+            completeStravaAuthorization,
             stravaOptions,
         ),
-        disconnectStrava: createCallable(
-            'disconnectStrava',
-            (userId) => disconnectStrava(dependencies, userId),
-            stravaOptions,
-        ),
-        uploadToStrava: createCallable('uploadToStrava', (userId, request) =>
-            uploadToStrava(dependencies, userId, request),
-        ),
-        deleteAccount: createCallable('deleteAccount', (userId, _request, idToken) =>
+        disconnectStrava: createCallable('disconnectStrava', disconnectStrava, stravaOptions),
+        uploadToStrava: createCallable('uploadToStrava', uploadToStrava),
+        deleteAccount: createCallable('deleteAccount', (_, userId, _request, idToken) =>
             deleteAccount(dependencies, userId, idToken.auth_time),
         ),
         receiveStravaEvent: onRequest(stravaOptions, async (request, response) => {

@@ -1,7 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { type Change, onDocumentWritten } from 'firebase-functions/firestore';
 
-/** The maximum for an event-driven function. A fan-out that times out starts again from its first follower. */
+/** The maximum for a trigger. A fan-out that times out restarts from its first follower. */
 const TIMEOUT_SEC = 540;
 
 export type Trigger = ReturnType<typeof onDocumentWritten<string>>;

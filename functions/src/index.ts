@@ -8,7 +8,7 @@ import { handleNotification } from './app-store/handle-notification';
 import { readAppStoreSettings } from './app-store/parameters';
 import { verifyAppStoreTransaction } from './app-store/signed-data';
 import { createNoteWriter } from './coach';
-import { readLanguageModelSettings } from './coach-parameters';
+import { readLanguageModelSettings } from './coach/parameters';
 import { createFunctions } from './create-functions';
 import type { FunctionDependencies } from './dependencies';
 import { readStravaSettings, stravaClientSecret } from './strava/parameters';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
 import type { Sport } from '@/domain/schema/plan';
 
 import type { SessionType } from './analysis/session-outline';
-import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
 import { validateNote } from './note-rules';
 import type { Statement } from './wording/statements';
 
@@ -40,7 +40,7 @@ export interface LanguageModelSettings {
     timeoutMs?: number;
 }
 
-/** Everything that the model learns about a workout. */
+/** The only workout data that is sent to the model. */
 export interface ModelInput {
     sport: Sport;
     sessionType: SessionType;

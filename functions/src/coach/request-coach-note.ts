@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 
@@ -13,6 +13,7 @@ import {
 } from '@/domain/schema';
 import { decodeTrack } from '@/domain/track';
 
+import { getWorkoutRef } from '../community/references';
 import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
 import { PlanRepository } from '../plans/plan-repository';
@@ -30,7 +31,7 @@ async function readSubject(
     userId: string,
     workoutId: string,
 ): Promise<NoteSubject> {
-    const snapshot = await transaction.get(firestore.doc(`workouts/${workoutId}`));
+    const snapshot = await transaction.get(getWorkoutRef(firestore, workoutId));
     const workout = workoutSchema.safeParse(snapshot.data()).data;
     if (workout?.userId !== userId) {
         throw new HttpsError(
@@ -77,19 +78,22 @@ async function createNoteText(
     });
 }
 
-/** Idempotent: repeating a request with the same `attemptNumber` returns the stored note. */
-export async function requestCoachNote(
+function getNoteRef(firestore: Firestore, userId: string, workoutId: string): DocumentReference {
+    return firestore.doc(`users/${userId}/coachNotes/${workoutId}`);
+}
+
+/** Stores a pending note. `subject` is `null` if no attempt starts, and `note` is then final. */
+function startAttempt(
     dependencies: FunctionDependencies,
     userId: string,
     { workoutId, attemptNumber }: CallableRequest<'requestCoachNote'>,
-): Promise<CoachNote> {
+): Promise<{ note: CoachNote; subject: NoteSubject | null }> {
     const { firestore, getNowMs } = dependencies;
-    const noteRef = firestore.doc(`users/${userId}/coachNotes/${workoutId}`);
+    const noteRef = getNoteRef(firestore, userId, workoutId);
 
-    const { note, subject } = await firestore.runTransaction(async (transaction) => {
-        const storedNote = coachNoteSchema
-            .optional()
-            .parse((await transaction.get(noteRef)).data());
+    return firestore.runTransaction(async (transaction) => {
+        const snapshot = await transaction.get(noteRef);
+        const storedNote = coachNoteSchema.optional().parse(snapshot.data());
         if (storedNote) {
             const action = selectAttemptAction(storedNote, attemptNumber, getNowMs());
             if (action === 'returnNote') return { note: storedNote, subject: null };
@@ -116,25 +120,43 @@ export async function requestCoachNote(
         transaction.set(noteRef, createDocument(note));
         return { note, subject };
     });
-    if (!subject) return note;
+}
 
-    let result: CoachNote = { ...note, status: 'failed' };
+/** Resolves to `note` with the status `ready` or `failed`. */
+async function runAttempt(
+    dependencies: FunctionDependencies,
+    note: CoachNote,
+    subject: NoteSubject,
+): Promise<CoachNote> {
     try {
-        result = coachNoteSchema.parse({
-            ...note,
-            status: 'ready',
-            text: await createNoteText(dependencies, subject),
-        });
+        const text = await createNoteText(dependencies, subject);
+        return coachNoteSchema.parse({ ...note, status: 'ready', text });
     } catch (error) {
-        logError(`Attempt ${note.attemptCount} failed for workoutId ${workoutId}`, error);
+        logError(`Attempt ${note.attemptCount} failed for workoutId ${note.workoutId}`, error);
+        return { ...note, status: 'failed' };
     }
+}
 
-    // The workout can be deleted, or the attempt can time out, while the note is written.
-    await firestore.runTransaction(async (transaction) => {
-        const snapshot = await transaction.get(noteRef);
+/** Does nothing if the workout was deleted, or a later attempt started, during the attempt. */
+function storeResult(firestore: Firestore, userId: string, note: CoachNote): Promise<void> {
+    return firestore.runTransaction(async (transaction) => {
+        const snapshot = await transaction.get(getNoteRef(firestore, userId, note.workoutId));
         if (snapshot.get('attemptCount') === note.attemptCount) {
-            transaction.set(noteRef, createDocument(result));
+            transaction.set(snapshot.ref, createDocument(note));
         }
     });
+}
+
+/** Idempotent: repeating a request with the same `attemptNumber` returns the stored note. */
+export async function requestCoachNote(
+    dependencies: FunctionDependencies,
+    userId: string,
+    request: CallableRequest<'requestCoachNote'>,
+): Promise<CoachNote> {
+    const { note, subject } = await startAttempt(dependencies, userId, request);
+    if (!subject) return note;
+
+    const result = await runAttempt(dependencies, note, subject);
+    await storeResult(dependencies.firestore, userId, result);
     return result;
 }

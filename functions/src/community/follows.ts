@@ -1,4 +1,4 @@
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Change } from 'firebase-functions/firestore';
 
 import { type Follow, followSchema } from '@/domain/schema';
@@ -12,17 +12,17 @@ import { getFollowRef, getNotificationsRef } from './references';
 
 type FollowerRequest = Pick<Follow, 'followerId' | 'requestId'>;
 
-/** Calls `writeFollow` only if the stored follow has `requestId` and `status`. */
-function writeMatchingFollow(
+/** Does nothing unless the stored follow has `requestId` and `status`. */
+function changeMatchingFollow(
     { firestore }: FunctionDependencies,
     { followerId, followeeId, requestId, status }: Omit<Follow, 'createdAt'>,
-    writeFollow: (transaction: Transaction, followRef: DocumentReference) => void,
+    action: 'accept' | 'delete',
 ): Promise<void> {
     return firestore.runTransaction(async (transaction) => {
         const follow = await transaction.get(getFollowRef(firestore, followerId, followeeId));
-        if (follow.get('requestId') === requestId && follow.get('status') === status) {
-            writeFollow(transaction, follow.ref);
-        }
+        if (follow.get('requestId') !== requestId || follow.get('status') !== status) return;
+        if (action === 'delete') transaction.delete(follow.ref);
+        else transaction.update(follow.ref, createDocument({ status: 'accepted' }));
     });
 }
 
@@ -31,11 +31,8 @@ export function acceptFollowRequest(
     followeeId: string,
     request: FollowerRequest,
 ): Promise<void> {
-    return writeMatchingFollow(
-        dependencies,
-        { ...request, followeeId, status: 'pending' },
-        (transaction, ref) => transaction.update(ref, createDocument({ status: 'accepted' })),
-    );
+    const follow = { ...request, followeeId, status: 'pending' } as const;
+    return changeMatchingFollow(dependencies, follow, 'accept');
 }
 
 export function declineFollowRequest(
@@ -43,11 +40,8 @@ export function declineFollowRequest(
     followeeId: string,
     request: FollowerRequest,
 ): Promise<void> {
-    return writeMatchingFollow(
-        dependencies,
-        { ...request, followeeId, status: 'pending' },
-        (transaction, ref) => transaction.delete(ref),
-    );
+    const follow = { ...request, followeeId, status: 'pending' } as const;
+    return changeMatchingFollow(dependencies, follow, 'delete');
 }
 
 export function removeFollower(
@@ -55,11 +49,8 @@ export function removeFollower(
     followeeId: string,
     request: FollowerRequest,
 ): Promise<void> {
-    return writeMatchingFollow(
-        dependencies,
-        { ...request, followeeId, status: 'accepted' },
-        (transaction, ref) => transaction.delete(ref),
-    );
+    const follow = { ...request, followeeId, status: 'accepted' } as const;
+    return changeMatchingFollow(dependencies, follow, 'delete');
 }
 
 function syncFollowNotifications(

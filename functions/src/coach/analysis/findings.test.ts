@@ -55,7 +55,7 @@ describe('targets', () => {
         expect(easySegmentTooFast.label).toBe(label);
     });
 
-    test('finds a slow recovery walk gentle', () => {
+    test('finds gentleWalk in a slow recovery walk', () => {
         expect(getFindings(walk, () => ({ paceRatio: 1.5 }))).toHaveProperty('gentleWalk');
     });
 

@@ -54,7 +54,7 @@ const FINDING_ORDER = Object.keys(FINDING_CATEGORIES);
 export function analyzeWorkout(input: CoachInput): WorkoutAnalysis {
     const workout = measureWorkout(input);
     const { sport, sessionType, band } = workout;
-    const findings = ANALYZERS.flatMap((analyze) => analyze(workout));
+    const findings = ANALYZERS.flatMap((runAnalyzer) => runAnalyzer(workout));
     if (sport === 'ride' && findings.some(({ type }) => WIND_SENSITIVE_TYPES.includes(type))) {
         findings.push({ type: 'wind' });
     }

@@ -10,7 +10,7 @@ import { outlineSession, type SessionOutline } from './session-outline';
 import { measureSpan, type Span, type SpanSource } from './span';
 
 /** The fraction of a split that can lie outside the segment whose target it is compared with. */
-const MAX_SPLIT_OVERHANG = 0.03;
+const MAX_SPLIT_OUTSIDE_FRACTION = 0.03;
 
 /** A span that the user knows by its number, such as "Mile 2" or "interval 3". */
 export interface NumberedSpan extends Span {
@@ -50,10 +50,10 @@ function measureFullSplits(source: SpanSource, splits: Split[]): NumberedSpan[] 
 }
 
 export function isSplitInside(split: Span, block: Span): boolean {
-    const overhangM = MAX_SPLIT_OVERHANG * split.distanceM;
+    const toleranceM = MAX_SPLIT_OUTSIDE_FRACTION * split.distanceM;
     return (
-        split.startM >= block.startM - overhangM &&
-        split.startM + split.distanceM <= block.startM + block.distanceM + overhangM
+        split.startM >= block.startM - toleranceM &&
+        split.startM + split.distanceM <= block.startM + block.distanceM + toleranceM
     );
 }
 

@@ -52,8 +52,8 @@ function measureSegment(
     );
     const activeSec = endSec - startSec - pausedSec;
     const stoppedSec = measureStationarySec(source, startSec, endSec) - pausedSec;
-    const isAbandoned = stoppedSec > MAX_STOPPED_FRACTION * activeSec;
-    const durationSec = isAbandoned ? (span?.movingSec ?? 0) : activeSec;
+    const isMostlyStopped = stoppedSec > MAX_STOPPED_FRACTION * activeSec;
+    const durationSec = isMostlyStopped ? (span?.movingSec ?? 0) : activeSec;
     return {
         segment,
         span,

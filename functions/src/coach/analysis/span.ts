@@ -6,8 +6,8 @@ const DISTANCE_ERROR_M = 15;
 const MIN_HR_COVERAGE = 0.8;
 
 /**
- * The change in pace per unit of grade, measured over `stepM`. The values are upper bounds, so
- * the true effort lies between `speedMps` and `flatSpeedMps`.
+ * `uphill` and `downhill` are the change in pace per unit of grade, measured over `stepM`.
+ * They are upper bounds, so the true effort lies between `speedMps` and `flatSpeedMps`.
  */
 const TERRAIN_MODELS: Record<Sport, { stepM: number; uphill: number; downhill: number }> = {
     run: { stepM: 250, uphill: 5, downhill: 3.5 },

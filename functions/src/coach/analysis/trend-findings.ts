@@ -55,7 +55,7 @@ export function analyzeHalves(workout: MeasuredWorkout): Finding[] {
     const [first, second] = halves;
     const speeds = { firstMps: first.speedMps, secondMps: second.speedMps };
     if (isFade(workout, first, second)) return [{ type: 'fade', ...speeds }];
-    // Only a race is praised for a finish above the band.
+    // A finish above the band is a strength only in a race.
     if (second.speedMps > band.maxSpeedMps && sessionType !== 'goal') return [];
     if (isFaster(second, first, THRESHOLDS[sport].negativeSplit)) {
         return [{ type: 'negativeSplit', ...speeds }];

@@ -1,11 +1,12 @@
-import type { FindingType } from '../analysis/finding';
 import { MAX_COACH_NOTE_LENGTH } from '@/domain/schema';
+
+import type { FindingType } from '../analysis/finding';
 import { hasSplitCitation } from '../note-rules';
 import type { Statement } from './statements';
 import { selectVariant } from './templates';
 
 /** Strengths that are selected before any other. */
-const HEADLINE_TYPES: FindingType[] = [
+const PRIORITY_TYPES: FindingType[] = [
     'goalFinished',
     'gentleWalk',
     'aheadOfGoal',
@@ -16,13 +17,13 @@ const SUPPORTING_TYPES: FindingType[] = ['splitsOnTarget', 'steadyHeartRate'];
 /** Strengths that all say that the pace was on target. */
 const ON_TARGET_TYPES: FindingType[] = ['onTarget', 'nearTarget', 'timeInBand', 'splitsOnTarget'];
 
-function isHeadline({ type }: Statement): boolean {
-    return HEADLINE_TYPES.includes(type);
+function hasPriority({ type }: Statement): boolean {
+    return PRIORITY_TYPES.includes(type);
 }
 
 function selectOpening(statements: Statement[], seed: string): Statement | undefined {
-    const headline = statements.find(isHeadline);
-    if (headline) return headline;
+    const priorityStatement = statements.find(hasPriority);
+    if (priorityStatement) return priorityStatement;
 
     const candidates = statements.filter(
         ({ type, category }) => category === 'strength' && !SUPPORTING_TYPES.includes(type),
@@ -37,17 +38,17 @@ function selectSecondStrength(
     selected: (Statement | undefined)[],
     seed: string,
 ): Statement | undefined {
-    const isTargetPraised = selected.some(
+    const hasOnTargetStatement = selected.some(
         (statement) => statement && ON_TARGET_TYPES.includes(statement.type),
     );
     const candidates = statements.filter(
         (statement) =>
             statement.category === 'strength' &&
             !selected.includes(statement) &&
-            !(isTargetPraised && ON_TARGET_TYPES.includes(statement.type)),
+            !(hasOnTargetStatement && ON_TARGET_TYPES.includes(statement.type)),
     );
     if (candidates.length === 0) return undefined;
-    return candidates.find(isHeadline) ?? selectVariant(candidates, seed, 'secondStrength');
+    return candidates.find(hasPriority) ?? selectVariant(candidates, seed, 'secondStrength');
 }
 
 function joinSentences(statements: (Statement | undefined)[], advice: string): string {

@@ -1,6 +1,6 @@
 import { defineString } from 'firebase-functions/params';
 
-import type { LanguageModelSettings } from './coach';
+import type { LanguageModelSettings } from './language-model';
 
 const url = defineString('COACH_MODEL_URL', {
     description: 'A chat-completions endpoint; empty for composed notes',
