@@ -1,5 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
@@ -10,18 +11,31 @@ import { useControls, useDevSettings } from './controls-context';
 import { Section } from './section';
 import { useAction } from './use-action';
 
+type PickedFile = Pick<File, 'name' | 'text'>;
+
+/** expo-file-system has no picker in a browser. */
+function pickBrowserFile(): Promise<PickedFile | null> {
+    return new Promise((resolve) => {
+        const input = document.createElement('input');
+        input.type = 'file';
+        input.onchange = input.oncancel = () => resolve(input.files?.item(0) ?? null);
+        input.click();
+    });
+}
+
+/** Resolves to `null` if the user cancels. */
+async function pickFile(): Promise<PickedFile | null> {
+    return Platform.OS === 'web' ? pickBrowserFile() : (await File.pickFileAsync()).result;
+}
+
 function RouteSection(): ReactElement {
     const controls = useControls();
     const { file } = useStore(controls.state.trackFile);
     const { errorMessage, runAction } = useAction();
 
     async function pickTrackFile(): Promise<void> {
-        const { assets } = await getDocumentAsync();
-        if (!assets) return;
-
-        const [{ name, uri }] = assets;
-        const response = await fetch(uri);
-        await controls.loadTrackFile(name, await response.text());
+        const pickedFile = await pickFile();
+        if (pickedFile) await controls.loadTrackFile(pickedFile.name, await pickedFile.text());
     }
 
     if (file) {
