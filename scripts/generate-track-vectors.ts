@@ -8,17 +8,39 @@ import { replayTrackVector, type TrackVectorInput } from '@/domain/track/vectors
 
 import {
     addGpsNoise,
+    addReportedSpeeds,
     createStreetLegs,
     createTrack,
     displacePoints,
     filterPoints,
+    type PointWithSpeed,
+    type TrackLeg,
 } from '../tests/support/tracks';
+
+interface TrackWithSpeeds extends Track {
+    points: PointWithSpeed[];
+}
 
 const OUTPUT_PATH = path.join(__dirname, '../src/domain/track/vectors/tracks.json');
 const DURATION_SEC = 240;
 
 function createNoisyTrack(speedMps: number, seed: number): Track {
     return addGpsNoise(createTrack(createStreetLegs(DURATION_SEC, speedMps, seed)), { seed });
+}
+
+/** The speed is 4% too low, and absent for 8 s of every 50 s. */
+function createTrackWithSpeeds(legs: TrackLeg[], seed: number): TrackWithSpeeds {
+    const track = displacePoints(
+        addGpsNoise(createTrack(legs), { seed }),
+        { startSec: 38, endSec: 39 },
+        200,
+    );
+    const points = addReportedSpeeds(track.points, legs, {
+        seed,
+        standardDeviationMps: 0.25,
+        bias: -0.04,
+    }).map((point) => (point.t % 50 < 42 ? point : { ...point, speedMps: undefined }));
+    return { ...track, points };
 }
 
 function varyAccuracy(track: Track): Track {
@@ -51,7 +73,18 @@ const antimeridianRide = createTrack([{ durationSec: 160, speedMps: 12, headingD
     lng: 179.99,
 });
 
-const TRACKS: [name: string, type: WorkoutType, track: Track][] = [
+const runWithSpeeds = createTrackWithSpeeds(
+    [
+        { durationSec: 70, speedMps: 3 },
+        { durationSec: 25, speedMps: 0 },
+        { durationSec: 60, speedMps: 4 },
+        { durationSec: 3, speedMps: 4, isPaused: true },
+        { durationSec: 90, speedMps: 2.5 },
+    ],
+    9,
+);
+
+const TRACKS: [name: string, type: WorkoutType, track: TrackWithSpeeds][] = [
     ['a clean run', 'run', cleanRun],
     ['a noisy run', 'run', createNoisyTrack(3.2, 2)],
     ['a noisy ride', 'ride', createNoisyTrack(14, 3)],
@@ -72,6 +105,7 @@ const TRACKS: [name: string, type: WorkoutType, track: Track][] = [
     ],
     ['varying accuracy and missing altitudes', 'run', varyAccuracy(createNoisyTrack(3, 8))],
     ['a ride across the antimeridian', 'ride', antimeridianRide],
+    ['reported speeds with outliers, a stop and a pause', 'run', runWithSpeeds],
 ];
 
 const lines = TRACKS.map(([name, type, { points, pauses }]) => {
@@ -88,6 +122,7 @@ const lines = TRACKS.map(([name, type, { points, pauses }]) => {
                 hr,
                 accuracyM ?? null,
             ]),
+        reportedSpeedsMps: points.map(({ speedMps }) => speedMps ?? null),
     };
     return JSON.stringify({ name, expectedCheckpoints: replayTrackVector(input), ...input });
 });

@@ -57,6 +57,18 @@ test('moves along the street route at speedMps', async () => {
     expect(device.getRecording().stats.distanceM).toBeCloseTo(2000, -2);
 });
 
+test('reports speedMps with each fix of the street route', async () => {
+    const { device, state, simulator } = createSimulation();
+    const speedsMps = [];
+    state.settings.setState({ speedMps: 4 });
+    await device.recorder.startRecording({ type: 'run' });
+    device.services.location.watchForegroundPosition(({ speedMps }) => speedsMps.push(speedMps));
+
+    simulator.skipTime(3);
+
+    expect(speedsMps).toEqual([4, 4, 4]);
+});
+
 test('advances a recording by timeScale seconds per real second', async () => {
     const { device, state, runRealSeconds } = createSimulation();
     state.settings.setState({ timeScale: 60 });

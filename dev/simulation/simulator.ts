@@ -6,7 +6,7 @@ import type { FakeServices } from '../fake-services';
 import { createStreetRoute } from './street-route';
 import { TrackReplay } from './track-replay';
 
-type Reading = Omit<TrackPoint, 't'>;
+type Reading = Omit<TrackPoint, 't'> & { speedMps?: number };
 
 interface SimulatorDependencies {
     state: DevState;
@@ -107,10 +107,11 @@ export class Simulator {
             ...route.getPosition(routeDistanceM),
             hr: heartRateBpm,
             accuracyM: ROUTE_ACCURACY_M,
+            speedMps: stepM,
         });
     }
 
-    private emitReading({ lat, lng, altM, hr, accuracyM }: Reading): void {
+    private emitReading({ lat, lng, altM, hr, accuracyM, speedMps }: Reading): void {
         const { services, state } = this.dependencies;
         const { gpsSignal } = state.settings.getState();
         if (hr !== null) services.heartRate.emitMeasurement(hr);
@@ -123,6 +124,7 @@ export class Simulator {
                 lng,
                 altM,
                 accuracyM: gpsSignal === 'weak' ? WEAK_SIGNAL_ACCURACY_M : (accuracyM ?? null),
+                speedMps,
             },
         ]);
     }

@@ -147,7 +147,7 @@ export class ActiveRecording {
         const timedSamples = this.recordingClock.resolveSampleTimes(samples);
         const nowMs = this.recordingClock.getElapsedMs();
         for (const { sample, elapsedMs } of timedSamples) {
-            const { lat, lng, altM, accuracyM } = sample;
+            const { lat, lng, altM, accuracyM, speedMps } = sample;
             // The codec rejects a track with a non-finite coordinate.
             if (!Number.isFinite(lat) || !Number.isFinite(lng)) continue;
 
@@ -155,6 +155,7 @@ export class ActiveRecording {
             const hr = getBpm(nowMs - elapsedMs);
             const isAdded = this.track.addPoint(
                 roundTrackPoint({ t, lat, lng, altM, hr, accuracyM: accuracyM ?? undefined }),
+                speedMps,
             );
             if (isAdded) this.guidance.addSample(this.track.getLastSample());
             if ((accuracyM ?? 0) <= GPS_SIGNAL_ACCURACY_M) this.lastFixElapsedMs = elapsedMs;

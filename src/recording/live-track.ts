@@ -39,7 +39,7 @@ export class LiveTrack {
     }
 
     /** Returns false, and ignores `point`, if it is out of order, in a pause or over the limit. */
-    addPoint(point: TrackPoint): boolean {
+    addPoint(point: TrackPoint, reportedSpeedMps?: number): boolean {
         const { t } = point;
         if (t <= this.getLastPointSec() || t > this.getEndSec(t)) return false;
 
@@ -49,7 +49,7 @@ export class LiveTrack {
             this.pendingPauses.shift();
         }
         this.points.push(point);
-        this.accumulator.addPoint(point);
+        this.accumulator.addPoint(point, reportedSpeedMps);
         return true;
     }
 
@@ -88,7 +88,8 @@ export class LiveTrack {
     getLastSample(): GuidanceSample {
         const { durationSec, distanceM, movingSec } = this.accumulator.getStats();
         const altM = this.points.at(-1)?.altM ?? null;
-        return { activeSec: durationSec, distanceM, movingSec, altM };
+        const speedMps = this.accumulator.getLastPointSpeedMps();
+        return { activeSec: durationSec, distanceM, movingSec, altM, speedMps };
     }
 
     getCurrentSpeedMps(nowSec: number): number | null {

@@ -1,7 +1,13 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { FakeRecordingDevice } from '../../dev/fake-recording-device';
-import { addGpsNoise, createTrack, displacePoints } from '../../tests/support/tracks';
+import {
+    addGpsNoise,
+    addReportedSpeeds,
+    createTrack,
+    displacePoints,
+    replayPoints,
+} from '../../tests/support/tracks';
 
 const RUN = {
     label: 'work',
@@ -145,7 +151,8 @@ describe('pace alerts for a band of 300 to 330 s/km', () => {
     });
 
     test.each([10, 30])('ignores one fix %i m to the side', async (offsetM) => {
-        await device.replayPoints(
+        await replayPoints(
+            device,
             displacePoints(steadyTrack, { startSec: 50, endSec: 50 }, offsetM).points,
         );
 
@@ -153,9 +160,31 @@ describe('pace alerts for a band of 300 to 330 s/km', () => {
     });
 
     test('ignores the noise of a poor signal', async () => {
-        await device.replayPoints(addGpsNoise(steadyTrack, { seed: 1 }).points);
+        await replayPoints(device, addGpsNoise(steadyTrack, { seed: 1 }).points);
 
         expect(spokenTexts).toEqual([]);
+    });
+
+    describe('with a reported speed on a poor signal', () => {
+        const ON_TARGET_LEG = { durationSec: 600, speedMps: 1000 / 315 };
+
+        function replayLegs(legs, bias = 0) {
+            const { points } = addGpsNoise(createTrack(legs), { seed: 1 });
+            const speedError = { seed: 1, standardDeviationMps: 0.1, bias };
+            return replayPoints(device, addReportedSpeeds(points, legs, speedError));
+        }
+
+        test('alerts within 35 s of a change to 360 s/km', async () => {
+            await replayLegs([ON_TARGET_LEG, { durationSec: 35, speedMps: 1000 / 360 }]);
+
+            expect(spokenTexts).toEqual(['Speed up']);
+        });
+
+        test.each([-0.03, 0, 0.03])('does not alert on target with a bias of %d', async (bias) => {
+            await replayLegs([ON_TARGET_LEG], bias);
+
+            expect(spokenTexts).toEqual([]);
+        });
     });
 });
 

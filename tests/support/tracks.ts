@@ -2,6 +2,8 @@ import CheapRuler from 'cheap-ruler';
 
 import { roundTrackPoint, type Pause, type Track, type TrackPoint } from '@/domain/track';
 
+import type { FakeRecordingDevice } from '../../dev/fake-recording-device';
+
 const DEFAULT_ORIGIN: TrackOrigin = { lat: 40, lng: -105, altM: 100 };
 const DRIFT_CORRELATION_SEC = 30;
 
@@ -25,6 +27,20 @@ export interface GpsNoise {
     driftM?: number;
     /** Standard deviation of the independent error on each axis. */
     jitterM?: number;
+}
+
+/** The error of the speed that a receiver reports. */
+export interface SpeedError {
+    seed: number;
+    standardDeviationMps: number;
+    /** Defaults to 2 s. */
+    correlationSec?: number;
+    /** A fraction of the true speed. */
+    bias?: number;
+}
+
+export interface PointWithSpeed extends TrackPoint {
+    speedMps?: number;
 }
 
 /** A noise-free 1 Hz track, rounded to the codec's precision, with its first point at t = 0. */
@@ -75,9 +91,7 @@ export function createStreetLegs(durationSec: number, speedMps: number, seed: nu
 
 /** Adds first-order Gauss-Markov drift and white jitter. The defaults model a poor phone signal. */
 export function addGpsNoise(track: Track, { seed, driftM = 4, jitterM = 0.5 }: GpsNoise): Track {
-    const sampleUniform = createRandomGenerator(seed);
-    const sampleNormal = (): number =>
-        Math.sqrt(-2 * Math.log(1 - sampleUniform())) * Math.cos(2 * Math.PI * sampleUniform());
+    const sampleNormal = createNormalGenerator(seed);
 
     let driftsM = [0, 0, 0];
     let previousSec = -Infinity;
@@ -92,6 +106,41 @@ export function addGpsNoise(track: Track, { seed, driftM = 4, jitterM = 0.5 }: G
         return roundTrackPoint(offsetPoint({ ...point, altM }, eastM, northM));
     });
     return { ...track, points };
+}
+
+/** Adds to each point the speed of its leg with a first-order Gauss-Markov error. */
+export function addReportedSpeeds(
+    points: TrackPoint[],
+    legs: TrackLeg[],
+    { seed, standardDeviationMps, correlationSec = 2, bias = 0 }: SpeedError,
+): PointWithSpeed[] {
+    // The complement keeps the error independent of the position error with the same seed.
+    const sampleNormal = createNormalGenerator(~seed);
+    const decay = Math.exp(-1 / correlationSec);
+    const innovationMps = standardDeviationMps * Math.sqrt(1 - decay ** 2);
+
+    let errorMps = standardDeviationMps * sampleNormal();
+    const speedsMps = legs
+        .flatMap(({ durationSec, speedMps }) => Array<number>(durationSec).fill(speedMps))
+        .map((speedMps) => {
+            errorMps = decay * errorMps + innovationMps * sampleNormal();
+            return Number((speedMps * (1 + bias) + errorMps).toFixed(2));
+        });
+    return points.map((point) => ({ ...point, speedMps: speedsMps[point.t - 1] }));
+}
+
+/** Emits the first of `points` now and the rest at their intervals. Promises settle between. */
+export async function replayPoints(
+    device: FakeRecordingDevice,
+    points: PointWithSpeed[],
+): Promise<void> {
+    let previousSec = points[0].t;
+    for (const { t, lat, lng, altM, speedMps } of points) {
+        device.services.clock.advanceTime((t - previousSec) * 1000);
+        previousSec = t;
+        device.emitSample({ lat, lng, altM, speedMps });
+        await Promise.resolve();
+    }
 }
 
 export function offsetPoint(point: TrackPoint, eastM: number, northM: number): TrackPoint {
@@ -110,6 +159,13 @@ export function displacePoints(track: Track, { startSec, endSec }: Pause, eastM:
 
 export function filterPoints(track: Track, predicate: (point: TrackPoint) => boolean): Track {
     return { ...track, points: track.points.filter(predicate) };
+}
+
+/** Box-Muller: mean 0, standard deviation 1. */
+function createNormalGenerator(seed: number): () => number {
+    const sampleUniform = createRandomGenerator(seed);
+    return () =>
+        Math.sqrt(-2 * Math.log(1 - sampleUniform())) * Math.cos(2 * Math.PI * sampleUniform());
 }
 
 /** Mulberry32: uniform in [0, 1). */

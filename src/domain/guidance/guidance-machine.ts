@@ -1,7 +1,8 @@
 import type { WorkoutType } from '../schema';
 import type { Segment } from '../schema/plan';
 import { METERS_PER_UNIT } from '../units';
-import { getPaceStatus, PaceMonitor } from './pace-monitor';
+import { getPaceStatus, getTargetPaceSecPerKm } from './pace-band';
+import { PaceMonitor } from './pace-monitor';
 import { type GuidanceProgress, INITIAL_PROGRESS } from './progress';
 import { SegmentTimeline } from './segment-timeline';
 import { SplitCounter } from './split-counter';
@@ -10,7 +11,13 @@ import type { Cue, GuidanceSample, GuidanceState } from './types';
 const ENDING_SEC = 10;
 /** With less time remaining, the ending cue would delay the next segment's cue. */
 const MIN_ENDING_SEC = 5;
-const START_SAMPLE: GuidanceSample = { activeSec: 0, distanceM: 0, movingSec: 0, altM: null };
+const START_SAMPLE: GuidanceSample = {
+    activeSec: 0,
+    distanceM: 0,
+    movingSec: 0,
+    altM: null,
+    speedMps: null,
+};
 
 export interface GuidanceOptions {
     type: WorkoutType;
@@ -20,10 +27,6 @@ export interface GuidanceOptions {
     progress?: GuidanceProgress;
     activeSec?: number;
     lastSample?: GuidanceSample;
-}
-
-export function getTargetPaceSecPerKm(segment: Segment): number {
-    return (segment.targetLowSecPerKm + segment.targetHighSecPerKm) / 2;
 }
 
 /** Converts samples and time to cues; see docs/guidance.md. Each input has a constant cost. */

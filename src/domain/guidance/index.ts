@@ -1,5 +1,6 @@
 export { getDisplayedSpeedMps } from './displayed-speed';
-export { getTargetPaceSecPerKm, GuidanceMachine, type GuidanceOptions } from './guidance-machine';
+export { GuidanceMachine, type GuidanceOptions } from './guidance-machine';
+export { getTargetPaceSecPerKm } from './pace-band';
 export { guidanceProgressSchema, type GuidanceProgress } from './progress';
 export { computeSegmentTimes } from './segment-times';
 export type { Cue, GuidanceSample, GuidanceState, PaceStatus } from './types';

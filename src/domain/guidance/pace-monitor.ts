@@ -1,95 +1,62 @@
 import type { WorkoutType } from '../schema';
 import type { Segment } from '../schema/plan';
-import { DriftDetector } from './drift-detector';
-import { PaceWindow } from './pace-window';
-import type { GuidanceSample, PaceDeviation, PaceStatus } from './types';
+import { PositionThreshold, SpeedThreshold } from './drift-thresholds';
+import { getPaceStatus } from './pace-band';
+import { RollingPace } from './rolling-pace';
+import type { GuidanceSample, PaceDeviation } from './types';
 
-const MIN_DEVIATION_SEC = 15;
 const SILENCE_SEC = 60;
-const RECENT_PACE_SEC = 5;
-const MAX_RIDE_GRADE = 0.03;
-/** A longer time without new distance is a stop or a signal gap, and restarts the window. */
-const MAX_SAMPLE_INTERVAL_SEC = 5;
-/** The pace of a shorter window is too erratic to display. */
-const MIN_DISPLAYED_WINDOW_SEC = 3;
 
-export function getPaceStatus(
-    paceSecPerKm: number | null,
-    segment: Segment | null,
-): PaceStatus | null {
-    if (paceSecPerKm === null || segment === null) return null;
-    if (paceSecPerKm > segment.targetHighSecPerKm) return 'slow';
-    return paceSecPerKm < segment.targetLowSecPerKm ? 'fast' : 'onTarget';
-}
-
-/** The rolling pace and the rules of pace alerts. */
+/** Combines the paces from the receiver's speed and from positions, and decides on alerts. */
 export class PaceMonitor {
-    private readonly driftDetector = new DriftDetector();
-    private window: PaceWindow | null = null;
-    private status: PaceStatus | null = null;
-    private statusDurationSec = 0;
+    private readonly speedPace: RollingPace;
+    private readonly positionPace: RollingPace;
+    /** The integral of `speedMps` over time, up to `lastSpeedSec`. */
+    private speedDistanceM = 0;
+    private lastSpeedSec = 0;
     private lastAlertSec = -Infinity;
 
-    constructor(private readonly type: WorkoutType) {}
+    constructor(type: WorkoutType) {
+        this.speedPace = new RollingPace(type, new SpeedThreshold());
+        this.positionPace = new RollingPace(type, new PositionThreshold());
+    }
 
     /** The silence after an alert continues. */
     restartWindow(): void {
-        this.window = null;
-        this.status = null;
-        this.driftDetector.resetSums();
+        this.speedPace.restartWindow();
+        this.positionPace.restartWindow();
     }
 
     addSample(sample: GuidanceSample, segment: Segment | null): void {
-        // A rejected fix adds no distance either, so such a sample says nothing about the pace.
-        if (this.window !== null && sample.distanceM <= this.window.getLastSample().distanceM)
-            return;
+        this.positionPace.addSample(sample, segment);
+        if (sample.speedMps === null) return;
 
-        const window = this.getCurrentWindow(sample.activeSec);
-        if (window === null) {
-            this.restartWindow();
-            this.window = new PaceWindow(sample);
-            return;
-        }
-
-        const previous = window.getLastSample();
-        const intervalSec = sample.activeSec - previous.activeSec;
-        if (intervalSec <= 0) return;
-        window.addSample(sample);
-        if (segment === null) return;
-
-        this.driftDetector.addStep(sample.distanceM - previous.distanceM, intervalSec, segment);
-        const isSteep = this.type === 'ride' && Math.abs(window.getGrade()) > MAX_RIDE_GRADE;
-        const status = isSteep ? null : getPaceStatus(window.getPaceSecPerKm(), segment);
-        if (status !== this.status) this.statusDurationSec = 0;
-        this.status = status;
-        this.statusDurationSec += intervalSec;
+        this.speedDistanceM += sample.speedMps * (sample.activeSec - this.lastSpeedSec);
+        this.lastSpeedSec = sample.activeSec;
+        this.speedPace.addSample({ ...sample, distanceM: this.speedDistanceM }, segment);
     }
 
     getPaceSecPerKm(activeSec: number): number | null {
-        const window = this.getCurrentWindow(activeSec);
-        if (window === null || window.getDurationSec() < MIN_DISPLAYED_WINDOW_SEC) return null;
-        return window.getPaceSecPerKm();
+        return (
+            this.speedPace.getPaceSecPerKm(activeSec) ??
+            this.positionPace.getPaceSecPerKm(activeSec)
+        );
     }
 
     /** Returns the alert that is due at `activeSec`, if any, and starts the silence after it. */
     takeAlert(activeSec: number, segment: Segment): PaceDeviation | null {
-        const { status } = this;
-        if (status === null || status === 'onTarget' || segment.effort === 'walk') return null;
-        if (this.statusDurationSec < MIN_DEVIATION_SEC) return null;
-        if (activeSec - this.lastAlertSec <= SILENCE_SEC) return null;
-        if (!this.driftDetector.isConfirmed(status)) return null;
+        if (segment.effort === 'walk' || activeSec - this.lastAlertSec <= SILENCE_SEC) return null;
 
-        const recentPace = this.getCurrentWindow(activeSec)?.getPaceSecPerKm(RECENT_PACE_SEC);
-        if (getPaceStatus(recentPace ?? null, segment) !== status) return null;
+        // Positions confirm a deviation first if the speed is very noisy.
+        const deviation =
+            this.speedPace.findDeviation(activeSec, segment) ??
+            this.positionPace.findDeviation(activeSec, segment);
+        if (deviation === null) return null;
+        if (deviation !== getPaceStatus(this.getPaceSecPerKm(activeSec), segment)) return null;
 
         this.lastAlertSec = activeSec;
-        this.driftDetector.resetSums();
-        return status;
-    }
-
-    private getCurrentWindow(activeSec: number): PaceWindow | null {
-        if (this.window === null) return null;
-        const ageSec = activeSec - this.window.getLastSample().activeSec;
-        return ageSec <= MAX_SAMPLE_INTERVAL_SEC ? this.window : null;
+        this.speedPace.resetDrift();
+        this.positionPace.resetDrift();
+        return deviation;
     }
 }

@@ -3,6 +3,11 @@ import type { GuidanceSample } from './types';
 
 const WINDOW_SEC = 20;
 
+interface Movement {
+    distanceM: number;
+    durationSec: number;
+}
+
 /** The samples of the last WINDOW_SEC. Their `activeSec` and `distanceM` strictly increase. */
 export class PaceWindow {
     private readonly samples: GuidanceSample[];
@@ -24,6 +29,31 @@ export class PaceWindow {
         return this.getLastSample().activeSec - this.samples[0].activeSec;
     }
 
+    /** A step is the movement between two consecutive samples. */
+    getStepCount(): number {
+        return this.samples.length - 1;
+    }
+
+    /** `getStepCount` must be at least 1. */
+    getLastStep(): Movement {
+        return this.getMovement(this.getStepCount() - 1, this.getStepCount());
+    }
+
+    /**
+     * The absolute difference in speed between the last `stepCount` steps and the `stepCount` steps
+     * before them. Returns `null` if `stepCount` is 0 or the window has too few steps.
+     */
+    getSpeedChangeMps(stepCount: number): number | null {
+        const endIndex = this.getStepCount();
+        if (stepCount === 0 || endIndex < 2 * stepCount) return null;
+
+        const earlier = this.getMovement(endIndex - 2 * stepCount, endIndex - stepCount);
+        const later = this.getMovement(endIndex - stepCount, endIndex);
+        return Math.abs(
+            later.distanceM / later.durationSec - earlier.distanceM / earlier.durationSec,
+        );
+    }
+
     /** Returns `null` if the last `durationSec` contain only one sample. */
     getPaceSecPerKm(durationSec: number = WINDOW_SEC): number | null {
         const last = this.getLastSample();
@@ -42,5 +72,14 @@ export class PaceWindow {
         const last = this.getLastSample();
         if (first === last || first.altM === null || last.altM === null) return 0;
         return (last.altM - first.altM) / (last.distanceM - first.distanceM);
+    }
+
+    private getMovement(startIndex: number, endIndex: number): Movement {
+        const start = this.samples[startIndex];
+        const end = this.samples[endIndex];
+        return {
+            distanceM: end.distanceM - start.distanceM,
+            durationSec: end.activeSec - start.activeSec,
+        };
     }
 }

@@ -8,6 +8,8 @@ export interface GuidanceSample {
     distanceM: number;
     movingSec: number;
     altM: number | null;
+    /** The receiver's own measurement at this fix, calibrated; `null` if it is unusable. */
+    speedMps: number | null;
 }
 
 export type PaceStatus = 'slow' | 'onTarget' | 'fast';

@@ -11,7 +11,7 @@ const vectors = readdirSync(VECTOR_DIRECTORY).flatMap(
 /** The reference runner of the format that docs/guidance.md describes. */
 function runVector({ type, segments, steps }) {
     let machine = new GuidanceMachine({ type, segments });
-    const totals = { activeSec: 0, distanceM: 0, movingSec: 0, altM: 0 };
+    const totals = { activeSec: 0, distanceM: 0, movingSec: 0, altM: 0, speedMps: null };
     const cues = [];
 
     function advanceTime() {
@@ -24,6 +24,7 @@ function runVector({ type, segments, steps }) {
         paceSecPerKm,
         gradePercent = 0,
         jitterM = 0,
+        speedErrorsMps,
         delivery = 'live',
     }) {
         const stepM = paceSecPerKm === null ? 0 : 1000 / paceSecPerKm;
@@ -33,8 +34,11 @@ function runVector({ type, segments, steps }) {
             totals.movingSec += stepM > 0 ? 1 : 0;
             totals.altM += (stepM * gradePercent) / 100;
             const distanceM = totals.distanceM + (totals.activeSec % 2 === 0 ? jitterM : -jitterM);
+            const speedMps = speedErrorsMps
+                ? stepM + speedErrorsMps[second % speedErrorsMps.length]
+                : null;
             if (delivery === 'live' || delivery === 'batch')
-                machine.addSample({ ...totals, distanceM });
+                machine.addSample({ ...totals, distanceM, speedMps });
             if (delivery === 'live' || delivery === 'timeOnly') advanceTime();
         }
         if (delivery === 'batch') advanceTime();

@@ -33,6 +33,8 @@ export class Odometer {
     anchorX = 0;
     anchorY = 0;
     anchorSec = -1;
+    /** The time of the last accepted fix. */
+    fixSec = 0;
 
     /** The velocity between the last two fixes, unsmoothed. */
     hasVelocity = false;
@@ -40,7 +42,6 @@ export class Odometer {
     northMps = 0;
     readonly noise = new NoiseEstimator();
 
-    private fixSec = 0;
     private smoothedX = 0;
     private smoothedY = 0;
     /** The offset from the smoothed position to the last fix. */

@@ -1,6 +1,7 @@
 import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
 
 import { LiveRoute } from './live-route';
+import { SpeedFilter } from './speed-filter';
 import { TrackFilter } from './track-filter';
 import type { Pause, TrackPoint, WorkoutStats } from './types';
 
@@ -10,15 +11,18 @@ import type { Pause, TrackPoint, WorkoutStats } from './types';
  */
 export class TrackAccumulator {
     private readonly filter: TrackFilter;
+    private readonly speedFilter: SpeedFilter;
     private readonly route = new LiveRoute();
 
     constructor(type: WorkoutType) {
         this.filter = new TrackFilter(type);
+        this.speedFilter = new SpeedFilter(this.filter.odometer);
     }
 
-    addPoint(point: TrackPoint): void {
+    addPoint(point: TrackPoint, reportedSpeedMps?: number): void {
         if (!this.filter.addPoint(point)) return;
 
+        this.speedFilter.addSpeed(point.t, reportedSpeedMps);
         const { anchorSec, anchorX, anchorY, lineCount } = this.filter.odometer;
         if (anchorSec !== point.t) return;
         this.route.addVertex({ x: anchorX, y: anchorY, lineIndex: lineCount - 1 });
@@ -27,6 +31,7 @@ export class TrackAccumulator {
     /** Call it when `pause` has ended, before any later point is added. */
     addPause(pause: Pause): void {
         this.filter.addPause(pause);
+        this.speedFilter.endLine();
     }
 
     /** `endSec` is the elapsed time, pauses included. It defaults to the last point's `t`. */
@@ -36,7 +41,12 @@ export class TrackAccumulator {
 
     /** Returns null when stationary, or if no fix was accepted in the 10 s before `nowSec`. */
     getCurrentSpeedMps(nowSec: number): number | null {
-        return this.filter.odometer.getCurrentSpeedMps(nowSec);
+        return this.speedFilter.getCurrentSpeedMps(nowSec);
+    }
+
+    /** The calibrated `reportedSpeedMps` of the last point; null if it is absent or unusable. */
+    getLastPointSpeedMps(): number | null {
+        return this.speedFilter.speedMps;
     }
 
     getRouteShape(): NormalizedRoute {

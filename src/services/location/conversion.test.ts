@@ -33,6 +33,15 @@ describe('convertLocations', () => {
         },
     );
 
+    test.each([
+        { speed: 2.5, expected: 2.5 },
+        { speed: -1, expected: undefined },
+        { speed: 0, expected: undefined },
+        { speed: null, expected: undefined },
+    ])('converts speed $speed to $expected', ({ speed, expected }) => {
+        expect(convertLocations([createLocation({ speed })])[0].speedMps).toBe(expected);
+    });
+
     test('converts an accuracy of 0 to null', () => {
         expect(convertLocations([createLocation({ accuracy: 0 })])[0].accuracyM).toBeNull();
     });

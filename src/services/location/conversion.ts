@@ -13,6 +13,11 @@ function getAltitudeM({ altitude, altitudeAccuracy }: LocationObjectCoords): num
     return altitude;
 }
 
+/** Without a speed, iOS reports a negative value, and Android 0, as it does when stationary. */
+function getSpeedMps({ speed }: LocationObjectCoords): number | undefined {
+    return speed !== null && speed > 0 ? speed : undefined;
+}
+
 /** iOS marks invalid coordinates with a negative accuracy. */
 function hasValidCoordinates({ coords }: LocationObject): boolean {
     return coords.accuracy === null || coords.accuracy >= 0;
@@ -26,6 +31,7 @@ export function convertLocations(locations: LocationObject[]): LocationSample[] 
         altM: getAltitudeM(coords),
         // Android reports an unknown accuracy as 0.
         accuracyM: coords.accuracy === 0 ? null : coords.accuracy,
+        speedMps: getSpeedMps(coords),
     }));
 }
 

@@ -10,6 +10,8 @@ export interface LocationSample {
     lng: number;
     altM: number | null;
     accuracyM: number | null;
+    /** The speed that the receiver measured, usually from the Doppler shift, if it has one. */
+    speedMps?: number;
 }
 
 /** Text of the notification that Android shows while the foreground service runs. */

@@ -8,6 +8,8 @@ export interface TrackVectorInput {
     type: WorkoutType;
     /** `[t, lat, lng, altM, hr, accuracyM]` */
     samples: [number, number, number, number | null, number | null, number | null][];
+    /** One entry for each of `samples`. */
+    reportedSpeedsMps: (number | null)[];
     pauses: Pause[];
 }
 
@@ -25,17 +27,25 @@ function roundResult(value: number): number {
 }
 
 /** The reference runner of the vectors in this directory, which the Swift port also passes. */
-export function replayTrackVector({ type, samples, pauses }: TrackVectorInput): TrackCheckpoint[] {
+export function replayTrackVector({
+    type,
+    samples,
+    reportedSpeedsMps,
+    pauses,
+}: TrackVectorInput): TrackCheckpoint[] {
     const accumulator = new TrackAccumulator(type);
     const checkpoints: TrackCheckpoint[] = [];
     let pauseIndex = 0;
 
-    for (const [t, lat, lng, altM, hr, accuracyM] of samples) {
+    for (const [index, [t, lat, lng, altM, hr, accuracyM]] of samples.entries()) {
         while (pauseIndex < pauses.length && pauses[pauseIndex].startSec < t) {
             accumulator.addPause(pauses[pauseIndex]);
             pauseIndex += 1;
         }
-        accumulator.addPoint({ t, lat, lng, altM, hr, accuracyM: accuracyM ?? undefined });
+        accumulator.addPoint(
+            { t, lat, lng, altM, hr, accuracyM: accuracyM ?? undefined },
+            reportedSpeedsMps[index] ?? undefined,
+        );
         if (t % CHECKPOINT_INTERVAL_SEC !== 0) continue;
 
         const { distanceM, movingSec, elevGainM } = accumulator.getStats();
