@@ -1,9 +1,10 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { LocationPermission, LocationSample, LocationService, TrackingNotification } from '.';
 import type { Unsubscribe } from '../subscription';
+import { BackdatedFixWatcher } from './backdated-fix-watcher';
 import { convertLocations, convertPermission } from './conversion';
 import { SampleBuffer } from './sample-buffer';
 
@@ -16,6 +17,11 @@ const FIX_OPTIONS: Location.LocationOptions = {
 };
 
 const sampleBuffer = new SampleBuffer();
+const backdatedFixWatcher = new BackdatedFixWatcher({
+    watchPosition: (listener) =>
+        watchPosition({ ...FIX_OPTIONS, mayShowUserSettingsDialog: false }, listener),
+    onSample: (sample) => sampleBuffer.addSamples([sample]),
+});
 /** Android can prompt again after a first refusal; the app does so only in a later process. */
 let wasRequestRefused = false;
 
@@ -23,7 +29,10 @@ let wasRequestRefused = false;
 defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
     // iOS reports a temporary loss of signal as an error, and updates continue afterwards.
     if (error) return;
-    sampleBuffer.addSamples(convertLocations(data.locations));
+
+    const samples = convertLocations(data.locations);
+    backdatedFixWatcher.observeTaskSamples(samples);
+    sampleBuffer.addSamples(samples);
 });
 
 async function getPermission(): Promise<LocationPermission> {
@@ -39,7 +48,7 @@ async function requestPermission(): Promise<LocationPermission> {
     return getPermission();
 }
 
-async function startUpdates({ title, body }: TrackingNotification): Promise<void> {
+async function startTask({ title, body }: TrackingNotification): Promise<void> {
     // After a background relaunch the task is already registered, and Android refuses a new start.
     const hasStarted = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
     if (hasStarted && AppState.currentState !== 'active') return;
@@ -58,15 +67,24 @@ async function startUpdates({ title, body }: TrackingNotification): Promise<void
     });
 }
 
+async function startUpdates(notification: TrackingNotification): Promise<void> {
+    await startTask(notification);
+    if (Platform.OS === 'android') backdatedFixWatcher.startWatch();
+}
+
 async function stopUpdates(): Promise<void> {
+    backdatedFixWatcher.stopWatch();
     if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(TASK_NAME);
     }
 }
 
-function watchForegroundPosition(listener: (sample: LocationSample) => void): Unsubscribe {
+function watchPosition(
+    options: Location.LocationOptions,
+    listener: (sample: LocationSample) => void,
+): Unsubscribe {
     let isSubscribed = true;
-    const pendingSubscription = Location.watchPositionAsync(FIX_OPTIONS, (location) => {
+    const pendingSubscription = Location.watchPositionAsync(options, (location) => {
         if (isSubscribed) convertLocations([location]).forEach((sample) => listener(sample));
     }).catch((error: unknown) => {
         console.warn('watchPositionAsync failed', error);
@@ -80,6 +98,11 @@ function watchForegroundPosition(listener: (sample: LocationSample) => void): Un
 }
 
 export function createLocationAdapter(): LocationService {
+    // expo-location suspends the existing watches when the activity pauses, but not a later one.
+    AppState.addEventListener('change', (state) => {
+        if (state === 'background') backdatedFixWatcher.restartWatch();
+    });
+
     // A start and a stop each take two native calls. Interleaved, a stop could undo a later start.
     let lastOperation = Promise.resolve();
     const enqueueOperation = (operation: () => Promise<void>): Promise<void> => {
@@ -93,6 +116,6 @@ export function createLocationAdapter(): LocationService {
         startUpdates: (notification) => enqueueOperation(() => startUpdates(notification)),
         stopUpdates: () => enqueueOperation(stopUpdates),
         watchSamples: (listener) => sampleBuffer.watchSamples(listener),
-        watchForegroundPosition,
+        watchForegroundPosition: (listener) => watchPosition(FIX_OPTIONS, listener),
     };
 }
