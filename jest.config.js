@@ -1,17 +1,18 @@
-/** Packages that are published as ES modules, Flow or JSX, by the start of their names. */
-const UNTRANSPILED_PACKAGES = ['nanoid', 'cheap-ruler', 'd3-', 'internmap'];
-const UNTRANSPILED_NATIVE_PACKAGES = [
-    'react-native',
-    '@react-native',
-    'expo',
-    '@expo',
-    'standard-navigation',
-    '@shopify/flash-list',
+/** Packages that are published as ES modules, by the start of their names. */
+const ES_MODULE_PACKAGES = ['nanoid', 'cheap-ruler', 'd3-', 'internmap'];
+/** Packages that are published as ES modules, TypeScript or JSX, and need no Babel plugin. */
+const SWC_PACKAGES = [
+    ...ES_MODULE_PACKAGES,
+    '@?firebase',
     '@gorhom',
+    '@shopify/flash-list',
     'lucide-react-native',
-    'firebase',
-    '@firebase',
+    'react-native-(gesture-handler|reanimated|svg|worklets)',
 ];
+/** Packages that need babel-preset-expo, which removes Flow types and inlines the platform. */
+const BABEL_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation'];
+
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
 const SCREEN_TESTS = [
     '<rootDir>/{src,dev,tests/support}/**/*.test.tsx',
@@ -31,8 +32,9 @@ const nodeProject = {
     testMatch: [
         '<rootDir>/{src,dev,functions/src,tests/rules,tests/functions,tests/faults}/**/*.test.ts',
     ],
-    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-    transformIgnorePatterns: [createIgnorePattern(UNTRANSPILED_PACKAGES)],
+    // The widget layouts need Babel's plugin for the 'widget' directive.
+    transform: { '\\.tsx$': 'babel-jest', '\\.(ts|m?js)$': SWC_TRANSFORM },
+    transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)],
 };
 
 const createNativeProject = (platform, testMatch) => ({
@@ -43,15 +45,18 @@ const createNativeProject = (platform, testMatch) => ({
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/native-setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // SWC halves the time of a first run. The preset sends every other file to Babel.
+    transform: { [`/node_modules/(${SWC_PACKAGES.join('|')}).*\\.(m?js|tsx?)$`]: SWC_TRANSFORM },
     transformIgnorePatterns: [
-        createIgnorePattern([...UNTRANSPILED_PACKAGES, ...UNTRANSPILED_NATIVE_PACKAGES]),
+        createIgnorePattern([...SWC_PACKAGES, ...BABEL_PACKAGES]),
         '/node_modules/@react-native/babel-preset/',
     ],
 });
 
 module.exports = {
-    // The first test of a file loads the app, which takes over 60 s without a transform cache.
+    // Jest's default leaves one core free, which runs the files in series on a 2-core machine.
+    maxWorkers: '100%',
+    // The first test of a file loads the app, which is slow without a transform cache.
     testTimeout: 180_000,
     projects: [
         nodeProject,
