@@ -19,7 +19,7 @@ import {
 } from './purchase';
 import type { StoreTransaction } from './store-transaction';
 
-interface AccountEntitlement {
+interface UserEntitlement {
     userId: string;
     entitlement: Entitlement;
 }
@@ -42,7 +42,7 @@ async function computeFormerOwnerEntitlement(
     transaction: Transaction,
     userId: string,
     { originalTransactionId, purchaseDate }: StoreTransaction,
-): Promise<AccountEntitlement> {
+): Promise<UserEntitlement> {
     const stored = await readEntitlement(firestore, transaction, userId);
     const others = await readOtherPurchases(firestore, transaction, userId, originalTransactionId);
     const accessEndMs = Math.min(stored?.subscriptionExpiresAt ?? Infinity, purchaseDate);
@@ -57,7 +57,7 @@ async function updateOwnerEntitlement(
     userId: string,
     { originalTransactionId, transactionId }: StoreTransaction,
     purchase: Purchase,
-): Promise<AccountEntitlement> {
+): Promise<UserEntitlement> {
     const previousEntitlement = await readEntitlement(firestore, transaction, userId);
     const others = await readOtherPurchases(firestore, transaction, userId, originalTransactionId);
 
@@ -83,7 +83,7 @@ export function recordPurchase(
     dependencies: FunctionDependencies,
     storeTransaction: StoreTransaction,
     callerId: string | null,
-): Promise<AccountEntitlement | null> {
+): Promise<UserEntitlement | null> {
     const { firestore } = dependencies;
     const { originalTransactionId, appAccountToken } = storeTransaction;
     const purchaseRef = firestore.collection('purchases').doc(originalTransactionId);
