@@ -12,6 +12,9 @@ import {
 import { auth, createUser, firestore, PLAN_INPUT, readDocument } from './handler-environment';
 import { linkStrava } from './strava-environment';
 
+// The handlers log each Strava failure.
+jest.mock('firebase-functions/logger');
+
 let user;
 
 const getCollectionId = (path) => path.split('/').at(-2);

@@ -10,30 +10,36 @@ import { linkStrava } from './strava-environment';
 
 const WORKOUT_CHILD_PATHS = ['tracks/raw', 'splits/km', 'photos/0', 'media/0'];
 
-/** Every document under `parent`, including those whose own parent document is absent. */
-async function listAllDocuments(parent) {
-    const collections = await parent.listCollections();
-    const refs = (await Promise.all(collections.map((ref) => ref.listDocuments()))).flat();
-    if (refs.length === 0) return [];
-    const snapshots = await firestore.getAll(...refs);
-    const descendants = await Promise.all(refs.map(listAllDocuments));
-    return [...snapshots.filter(({ exists }) => exists), ...descendants.flat()];
+const DOCUMENTS_PATH = `projects/${firestore.projectId}/databases/(default)/documents`;
+
+async function sendEmulatorRequest(path, options) {
+    const response = await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/${path}`, {
+        ...options,
+        headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+    });
+    if (!response.ok) throw new Error(`${path} returned status ${response.status}`);
+    return response.json();
+}
+
+/** A query without a collection id also finds documents whose parent document is absent. */
+async function listAllDocuments() {
+    const results = await sendEmulatorRequest(`v1/${DOCUMENTS_PATH}:runQuery`, {
+        method: 'POST',
+        body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    });
+    return results.flatMap(({ document }) => document ?? []);
 }
 
 /** Scans every collection for the documents whose path or fields contain one of `ids`. */
 export async function findPathsContaining(...ids) {
-    const snapshots = await listAllDocuments(firestore);
-    return snapshots
-        .filter((snapshot) => {
-            const text = JSON.stringify([snapshot.ref.path, snapshot.data()]);
-            return ids.some((id) => text.includes(id));
-        })
-        .map(({ ref }) => ref.path);
+    const documents = await listAllDocuments();
+    return documents
+        .filter((document) => ids.some((id) => JSON.stringify(document).includes(id)))
+        .map(({ name }) => name.slice(`${DOCUMENTS_PATH}/`.length));
 }
 
 export async function deleteAllDocuments() {
-    const collections = await firestore.listCollections();
-    await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
+    await sendEmulatorRequest(`emulator/v1/${DOCUMENTS_PATH}`, { method: 'DELETE' });
 }
 
 function writeDocuments(paths) {

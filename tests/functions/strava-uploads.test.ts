@@ -10,6 +10,9 @@ import {
     saveWorkout,
 } from './strava-environment';
 
+// The handlers log each Strava failure.
+jest.mock('firebase-functions/logger');
+
 let user;
 let athlete;
 let workoutId;

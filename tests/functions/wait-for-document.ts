@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { readServerDocument } from '../support/server';
 
-const POLL_INTERVAL_MS = 200;
+const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 90_000;
 
 /** `predicate` receives the fields of the document, or `null` if it is absent. */

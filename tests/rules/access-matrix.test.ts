@@ -22,17 +22,26 @@ const { getFirestoreAs, seedDocument, seedDocuments } = setUpRulesEnvironment({
 });
 
 const SIGNED_OUT = null;
+const USER_IDS = [SIGNED_OUT, ...SIGNED_IN];
 const WORKOUT_ID = 'followers-workout';
 const WORKOUT_PATH = `workouts/${WORKOUT_ID}`;
 
-/** Sends the request as each user. `undoRequest` runs after each allowed request. */
-async function findAllowedUsers(sendRequest, undoRequest) {
+/** Sends the request as every user at once. */
+async function findAllowedUsers(sendRequest) {
+    const outcomes = await Promise.all(
+        USER_IDS.map((userId) => getOutcome(sendRequest(getFirestoreAs(userId), userId))),
+    );
+    return new Set(USER_IDS.filter((_, index) => outcomes[index] === 'allowed'));
+}
+
+/** For a request whose effect changes the next outcome. `undoRequest` follows each allowed one. */
+async function findAllowedUsersInSequence(sendRequest, undoRequest) {
     const allowedUserIds = new Set();
-    for (const userId of [SIGNED_OUT, ...SIGNED_IN]) {
+    for (const userId of USER_IDS) {
         const outcome = await getOutcome(sendRequest(getFirestoreAs(userId), userId));
         if (outcome === 'denied') continue;
         allowedUserIds.add(userId);
-        await undoRequest?.();
+        await undoRequest();
     }
     return allowedUserIds;
 }
@@ -80,7 +89,7 @@ describe.each(ACCESS_TABLE)('$path', ({ path, fields, filters, access }) => {
     test(formatTitle('create'), async () => {
         await removeDocument();
 
-        const userIds = await findAllowedUsers(writeDocument, removeDocument).finally(
+        const userIds = await findAllowedUsersInSequence(writeDocument, removeDocument).finally(
             restoreDocument,
         );
 
@@ -94,7 +103,7 @@ describe.each(ACCESS_TABLE)('$path', ({ path, fields, filters, access }) => {
     });
 
     test(formatTitle('delete'), async () => {
-        const userIds = await findAllowedUsers(
+        const userIds = await findAllowedUsersInSequence(
             (firestore) => deleteDoc(doc(firestore, path)),
             restoreDocument,
         );
@@ -153,7 +162,7 @@ test('allows only viewers to comment as themselves', async () => {
 });
 
 test('allows a follow request only from another user without a follow or a block', async () => {
-    const userIds = await findAllowedUsers(
+    const userIds = await findAllowedUsersInSequence(
         (firestore, userId) =>
             setDoc(doc(firestore, `follows/${userId}_owner`), createFollowDocument(userId)),
         () => seedDocuments({ 'follows/stranger_owner': null, 'follows/removed_owner': null }),

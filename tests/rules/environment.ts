@@ -3,39 +3,49 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+    connectFirestoreEmulator,
+    doc,
+    getFirestore,
+    setLogLevel,
+    writeBatch,
+} from 'firebase/firestore';
 
 import { getEmulatorSettings } from '../support/emulators';
 
 /** Loads firestore.rules into a project of the test file's own, by default empty for each test. */
 export function setUpRulesEnvironment({ shouldClearAfterEach = true } = {}) {
+    const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+    const { host, firestorePort } = getEmulatorSettings().emulators;
+    // One client for the file, because withSecurityRulesDisabled opens a connection at each call.
+    const seedApp = initializeApp({ projectId }, projectId);
+    const seedFirestore = getFirestore(seedApp);
+    connectFirestoreEmulator(seedFirestore, host, firestorePort, { mockUserToken: 'owner' });
     let environment;
     const firestoreByUserId = new Map();
 
     beforeAll(async () => {
         // The SDK logs each denied write.
         setLogLevel('silent');
-        const { host, firestorePort } = getEmulatorSettings().emulators;
         const rules = readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8');
         environment = await initializeTestEnvironment({
-            projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+            projectId,
             firestore: { host, port: firestorePort, rules },
         });
     });
     if (shouldClearAfterEach) afterEach(() => environment.clearFirestore());
-    afterAll(() => environment.cleanup());
+    afterAll(() => Promise.all([environment.cleanup(), deleteApp(seedApp)]));
 
     /** Bypasses the rules. A value of `null` deletes the document. */
-    const seedDocuments = (fieldsByPath) =>
-        environment.withSecurityRulesDisabled((context) => {
-            const firestore = context.firestore();
-            const batch = writeBatch(firestore);
-            for (const [documentPath, fields] of Object.entries(fieldsByPath)) {
-                if (fields) batch.set(doc(firestore, documentPath), fields);
-                else batch.delete(doc(firestore, documentPath));
-            }
-            return batch.commit();
-        });
+    function seedDocuments(fieldsByPath) {
+        const batch = writeBatch(seedFirestore);
+        for (const [documentPath, fields] of Object.entries(fieldsByPath)) {
+            if (fields) batch.set(doc(seedFirestore, documentPath), fields);
+            else batch.delete(doc(seedFirestore, documentPath));
+        }
+        return batch.commit();
+    }
 
     return {
         /** A `userId` of `null` is signed out. */
