@@ -237,6 +237,14 @@ describe('elevation gain', () => {
         expect(computeWorkoutStats(track, 'run').elevGainM).toBeLessThan(40);
     });
 
+    test('keeps a 300 m climb with 4 m of altitude drift within 5%', () => {
+        const track = createTrack([{ durationSec: 3000, speedMps: 2, climbRateMps: 0.1 }]);
+
+        const { elevGainM } = computeWorkoutStats(addGpsNoise(track, { seed: 1 }), 'run');
+
+        expect(Math.abs(elevGainM - 300)).toBeLessThan(15);
+    });
+
     test('does not treat a null altitude as 0 m', () => {
         const track = createTrack([{ durationSec: 60, speedMps: 3 }]);
         const points = track.points.with(30, { ...track.points[30], altM: null });
