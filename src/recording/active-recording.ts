@@ -121,10 +121,10 @@ export class ActiveRecording {
     }
 
     getFinishedRecording(): FinishedRecording {
-        const { points, pauses } = this.track.getData();
+        const { points, pauses, heartRateWithoutFix } = this.track.getData();
         const endSec = this.track.getEndSec(this.getElapsedSec());
         const segmentTimes = this.guidance.getSegmentTimes({ pauses, endSec });
-        const track = { points, pauses, endSec, segmentTimes };
+        const track = { points, pauses, endSec, segmentTimes, heartRateWithoutFix };
         return { ...this.metadata, source: 'phone', track };
     }
 
@@ -161,6 +161,13 @@ export class ActiveRecording {
             if ((accuracyM ?? 0) <= GPS_SIGNAL_ACCURACY_M) this.lastFixElapsedMs = elapsedMs;
         }
         this.writeJournal();
+    }
+
+    /** Returns whether `bpm` counts, which it does only while no fixes arrive to carry it. */
+    addHeartRateWithoutFix(bpm: number): boolean {
+        const isAdded = this.track.addHeartRateWithoutFix(this.getElapsedSec(), bpm);
+        if (isAdded) this.writeJournal();
+        return isAdded;
     }
 
     /** Journals the elapsed time, so that a recording without fixes keeps its duration. */

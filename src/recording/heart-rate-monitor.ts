@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Services } from '@/services';
 import type { HeartRateSensor } from '@/services/heart-rate';
-import type { Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/subscription';
 import type { StoredFormat, TypedStorage } from '@/storage/typed-storage';
 
 import { HeartRateHistory } from './heart-rate-history';
@@ -37,6 +37,7 @@ export class HeartRateMonitor {
     readonly store: StoreApi<HeartRateState>;
 
     private readonly history = new HeartRateHistory();
+    private readonly measurementListeners = new ListenerSet<[bpm: number]>();
     private readonly references = new Set<symbol>();
     private sensor: HeartRateSensor | null;
     private connection: SensorConnection | null = null;
@@ -85,6 +86,11 @@ export class HeartRateMonitor {
         };
     }
 
+    /** Unlike `store`, it also reports a measurement that equals the previous one. */
+    watchMeasurements(listener: (bpm: number) => void): Unsubscribe {
+        return this.measurementListeners.addListener(listener);
+    }
+
     /** Returns the heart rate `ageMs` before now, or `null` if no measurement applies to then. */
     getBpm(ageMs: number): number | null {
         return this.history.getBpmAt(this.getTimeMs() - ageMs);
@@ -124,6 +130,7 @@ export class HeartRateMonitor {
             onMeasurement: (bpm) => {
                 this.history.addMeasurement(this.getTimeMs(), bpm);
                 this.publishState();
+                this.measurementListeners.notifyListeners(bpm);
             },
             onClose: (error) => {
                 pairingListener?.onClose(error);

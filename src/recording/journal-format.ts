@@ -46,6 +46,10 @@ const pointTupleSchema = z.tuple([
 const chunkSchema = z.object({
     recordingId: z.string(),
     points: z.array(pointTupleSchema),
+    /** The totals of the whole recording at this write. */
+    heartRateWithoutFix: z
+        .object({ weightedSum: z.number(), totalSec: z.int(), maxHr: z.number() })
+        .optional(),
     checkpoint: checkpointSchema,
 });
 

@@ -56,7 +56,8 @@ export class Journal {
 
         this.openChunkIndex = (chunkIndexes.at(-1) ?? -1) + 1;
         this.openChunkOffset = points.length;
-        return { ...header, points, checkpoint };
+        const heartRateWithoutFix = chunks.at(-1)?.heartRateWithoutFix;
+        return { ...header, points, heartRateWithoutFix, checkpoint };
     }
 
     /** Writes only the open chunk, and the header if it changed. Never throws. */
@@ -98,12 +99,18 @@ export class Journal {
         }
     }
 
-    private writeOpenChunk({ metadata, points, checkpoint }: RecordingSnapshot): void {
+    private writeOpenChunk(snapshot: RecordingSnapshot): void {
+        const { metadata, points, heartRateWithoutFix, checkpoint } = snapshot;
         const chunkPoints = points.slice(
             this.openChunkOffset,
             this.openChunkOffset + CHUNK_POINT_COUNT,
         );
-        const chunk = { recordingId: metadata.id, points: chunkPoints.map(packPoint), checkpoint };
+        const chunk = {
+            recordingId: metadata.id,
+            points: chunkPoints.map(packPoint),
+            heartRateWithoutFix,
+            checkpoint,
+        };
         this.storage.writeValue(CHUNK_FORMAT, chunk, String(this.openChunkIndex));
     }
 }

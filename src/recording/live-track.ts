@@ -1,6 +1,13 @@
 import type { GuidanceSample } from '@/domain/guidance';
 import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
-import { TrackAccumulator, type Pause, type TrackPoint, type WorkoutStats } from '@/domain/track';
+import {
+    type HeartRateTotals,
+    MAX_HR_WEIGHT_SEC,
+    TrackAccumulator,
+    type Pause,
+    type TrackPoint,
+    type WorkoutStats,
+} from '@/domain/track';
 
 import { MAX_DURATION_SEC } from './limits';
 
@@ -10,6 +17,7 @@ export interface LiveTrackData {
     pauses: Pause[];
     /** The start of the current pause, if there is one. */
     pauseStartSec: number | null;
+    heartRateWithoutFix?: HeartRateTotals;
 }
 
 /** The points, pauses and statistics of a recording. It ends at MAX_DURATION_SEC. */
@@ -21,17 +29,22 @@ export class LiveTrack {
     private readonly pendingPauses: Pause[] = [];
     private pauseStartSec: number | null;
     private pausedSec = 0;
+    private heartRateWithoutFix?: HeartRateTotals;
+    private lastHeartRateSec = -1;
 
-    constructor(type: WorkoutType, { points, pauses, pauseStartSec }: LiveTrackData) {
+    constructor(type: WorkoutType, data: LiveTrackData) {
+        const { points, pauses, pauseStartSec, heartRateWithoutFix } = data;
         this.accumulator = new TrackAccumulator(type);
         this.pauseStartSec = pauseStartSec;
         pauses.forEach((pause) => this.addPause(pause));
         points.forEach((point) => this.addPoint(point));
+        if (heartRateWithoutFix) this.addHeartRateTotals(heartRateWithoutFix);
     }
 
     /** The arrays are not copies, so the cost is constant. */
     getData(): LiveTrackData {
-        return { points: this.points, pauses: this.pauses, pauseStartSec: this.pauseStartSec };
+        const { points, pauses, pauseStartSec, heartRateWithoutFix } = this;
+        return { points, pauses, pauseStartSec, heartRateWithoutFix };
     }
 
     isPaused(): boolean {
@@ -50,6 +63,16 @@ export class LiveTrack {
         }
         this.points.push(point);
         this.accumulator.addPoint(point, reportedSpeedMps);
+        return true;
+    }
+
+    /** Counts `hr` for the second `t`. Returns false in a pause, or if a point can carry `hr`. */
+    addHeartRateWithoutFix(t: number, hr: number): boolean {
+        const hasRecentFix = t - this.getLastPointSec() <= MAX_HR_WEIGHT_SEC;
+        if (this.isPaused() || hasRecentFix || t <= this.lastHeartRateSec) return false;
+
+        this.lastHeartRateSec = t;
+        this.addHeartRateTotals({ weightedSum: hr, totalSec: 1, maxHr: hr });
         return true;
     }
 
@@ -105,6 +128,16 @@ export class LiveTrack {
         this.pauses.push(pause);
         this.pendingPauses.push(pause);
         this.pausedSec += pause.endSec - pause.startSec;
+    }
+
+    private addHeartRateTotals(totals: HeartRateTotals): void {
+        const { weightedSum = 0, totalSec = 0, maxHr = 0 } = this.heartRateWithoutFix ?? {};
+        this.heartRateWithoutFix = {
+            weightedSum: weightedSum + totals.weightedSum,
+            totalSec: totalSec + totals.totalSec,
+            maxHr: Math.max(maxHr, totals.maxHr),
+        };
+        this.accumulator.addHeartRateTotals(totals);
     }
 
     private getLastPointSec(): number {

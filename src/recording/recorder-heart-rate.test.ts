@@ -1,4 +1,4 @@
-import { createChartSeries, analyzeTrack } from '@/domain/track';
+import { analyzeTrack, computeWorkoutStats, createChartSeries } from '@/domain/track';
 
 import { FakeRecordingDevice } from '../../dev/fake-recording-device';
 
@@ -49,6 +49,53 @@ describe('when the sensor disconnects at 60 s', () => {
 
         const heartRatesAfterStart = series.slice(1).map((sample) => sample.hr);
         expect([...new Set(heartRatesAfterStart)]).toEqual([150, null, 160]);
+    });
+});
+
+describe('without fixes', () => {
+    function runOnTreadmill(durationSec, bpm) {
+        device.collectSamples({ durationSec, speedMps: 0, bpm });
+    }
+
+    function finishStats() {
+        return computeWorkoutStats(finishTrack(), 'run');
+    }
+
+    beforeEach(async () => {
+        device.recorder.discardRecording();
+        await device.recorder.startRecording({ type: 'run' });
+        // The first 15 s belong to the first fix, which can still arrive.
+        runOnTreadmill(14, 90);
+    });
+
+    test('saves the average and the maximum', () => {
+        runOnTreadmill(300, 140);
+        runOnTreadmill(100, 160);
+
+        expect(finishStats()).toMatchObject({ avgHr: 145, maxHr: 160 });
+    });
+
+    test('weights the time with and without fixes equally', () => {
+        runOnTreadmill(600, 120);
+        device.simulateMovement({ durationSec: 600, speedMps: 3, bpm: 160 });
+
+        expect(finishStats().avgHr).toBe(140);
+    });
+
+    test('excludes a pause', () => {
+        runOnTreadmill(100, 140);
+        device.recorder.pauseRecording();
+        runOnTreadmill(100, 190);
+
+        expect(finishStats()).toMatchObject({ avgHr: 140, maxHr: 140 });
+    });
+
+    test('recovers the heart rate and the duration after the process ends', () => {
+        runOnTreadmill(100, 140);
+
+        device.relaunchApp(600);
+
+        expect(finishStats()).toMatchObject({ avgHr: 140, durationSec: 114 });
     });
 });
 

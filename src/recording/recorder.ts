@@ -30,7 +30,7 @@ export class Recorder {
     private isDisposed = false;
 
     constructor(private readonly dependencies: RecorderDependencies) {
-        const { services, getCuePreferences } = dependencies;
+        const { services, heartRateMonitor, getCuePreferences } = dependencies;
         const { clock, location, system } = services;
         this.locationUpdates = new LocationUpdates(location);
         this.cuePlayer = new CuePlayer(services, getCuePreferences);
@@ -44,6 +44,7 @@ export class Recorder {
         }
         this.subscriptions = [
             location.watchSamples((samples) => this.addSamples(samples)),
+            heartRateMonitor.watchMeasurements((bpm) => this.addHeartRate(bpm)),
             system.watchForeground(() => this.refreshState()),
         ];
         this.refreshState();
@@ -182,6 +183,11 @@ export class Recorder {
         const { heartRateMonitor } = this.dependencies;
         this.recording?.addSamples(samples, (ageMs) => heartRateMonitor.getBpm(ageMs));
         this.refreshState();
+    }
+
+    /** Without fixes, measurements take their place in advancing time with the screen locked. */
+    private addHeartRate(bpm: number): void {
+        if (this.recording?.addHeartRateWithoutFix(bpm)) this.refreshState();
     }
 
     private hasInterruptedSave(): boolean {

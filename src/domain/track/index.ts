@@ -11,7 +11,9 @@ export { createNormalizedRoute } from './normalized-route';
 export { createRouteShape, type RouteMarker, type RouteShape } from './route-shape';
 export { computeSplits } from './splits';
 export { TrackAccumulator } from './track-accumulator';
+export { MAX_HR_WEIGHT_SEC } from './track-filter';
 export type {
+    HeartRateTotals,
     Pause,
     TimeRange,
     Track,

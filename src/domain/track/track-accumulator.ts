@@ -3,7 +3,7 @@ import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
 import { LiveRoute } from './live-route';
 import { SpeedFilter } from './speed-filter';
 import { TrackFilter } from './track-filter';
-import type { Pause, TrackPoint, WorkoutStats } from './types';
+import type { HeartRateTotals, Pause, TrackPoint, WorkoutStats } from './types';
 
 /**
  * The live statistics and route of a recording. Pass points through `roundTrackPoint` first, so
@@ -32,6 +32,10 @@ export class TrackAccumulator {
     addPause(pause: Pause): void {
         this.filter.addPause(pause);
         this.speedFilter.endLine();
+    }
+
+    addHeartRateTotals(totals: HeartRateTotals): void {
+        this.filter.addHeartRateTotals(totals);
     }
 
     /** `endSec` is the elapsed time, pauses included. It defaults to the last point's `t`. */

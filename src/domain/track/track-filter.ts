@@ -3,10 +3,10 @@ import type { WorkoutType } from '@/domain/schema';
 import { ElevationFilter } from './elevation-filter';
 import { Odometer } from './odometer';
 import { OutlierFilter } from './outlier-filter';
-import type { Pause, Track, TrackPoint, WorkoutStats } from './types';
+import type { HeartRateTotals, Pause, Track, TrackPoint, WorkoutStats } from './types';
 
 /** Limits the weight of the first heart rate after a signal gap. */
-const MAX_HR_WEIGHT_SEC = 15;
+export const MAX_HR_WEIGHT_SEC = 15;
 
 /** The one source of live and saved statistics. Each point has a constant cost. */
 export class TrackFilter {
@@ -68,8 +68,17 @@ export class TrackFilter {
         this.elevationFilter.endLine();
     }
 
+    addHeartRateTotals({ weightedSum, totalSec, maxHr }: HeartRateTotals): void {
+        this.hrWeightedSum += weightedSum;
+        this.hrTotalSec += totalSec;
+        this.maxHr = Math.max(this.maxHr, maxHr);
+    }
+
     /** Adds the points and pauses in time order. `onPoint` runs after each point that counts. */
-    addTrack({ points, pauses }: Track, onPoint?: (point: TrackPoint) => void): void {
+    addTrack(track: Track, onPoint?: (point: TrackPoint) => void): void {
+        const { points, pauses, heartRateWithoutFix } = track;
+        if (heartRateWithoutFix) this.addHeartRateTotals(heartRateWithoutFix);
+
         const sortedPauses = [...pauses].sort((a, b) => a.startSec - b.startSec);
         let pauseIndex = 0;
         points.forEach((point) => {

@@ -20,6 +20,13 @@ export interface TimeRange {
 /** A point at `startSec` precedes the pause, and a point at `endSec` follows it. */
 export type Pause = TimeRange;
 
+export interface HeartRateTotals {
+    /** The sum of each heart rate times its duration in seconds. */
+    weightedSum: number;
+    totalSec: number;
+    maxHr: number;
+}
+
 export interface Track {
     points: TrackPoint[];
     pauses: Pause[];
@@ -27,6 +34,8 @@ export interface Track {
     endSec?: number;
     /** The actual start and end of each plan segment. */
     segmentTimes?: TimeRange[];
+    /** Counts towards `avgHr` and `maxHr` at the save. `encodeTrack` does not store it. */
+    heartRateWithoutFix?: HeartRateTotals;
 }
 
 export type WorkoutStats = Pick<
