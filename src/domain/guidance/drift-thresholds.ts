@@ -7,7 +7,7 @@ const THRESHOLD_PER_POSITION_NOISE = 17;
 
 const SPEED_THRESHOLD_SEC = 160;
 const SPEED_NOISE_SAMPLE_COUNT = 120;
-/** A change of pace is a few large samples, whereas noise persists, so later samples are clipped. */
+/** A change of pace is a few large samples, whereas noise persists, so samples are clipped. */
 const UNCLIPPED_SAMPLE_COUNT = 10;
 const MAX_SAMPLE_RATIO = 2;
 const MAX_SAMPLE_OFFSET_MPS = 0.01;

@@ -69,7 +69,7 @@ export class RollingPace {
         return window.getPaceSecPerKm();
     }
 
-    /** Returns a deviation only if it has lasted, exceeds the noise and continues at `activeSec`. */
+    /** Returns a deviation that has lasted, exceeds the noise and continues at `activeSec`. */
     findDeviation(activeSec: number, segment: Segment): PaceDeviation | null {
         const { status } = this;
         if (status === null || status === 'onTarget') return null;
