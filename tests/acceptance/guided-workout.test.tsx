@@ -1,19 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getVerseForDate } from '@/domain/verse';
+
 import {
     finishRecording,
-    launchSubscriber,
+    launchOnPlanDay,
     pressButton,
     startRecording,
     toggleSwitch,
 } from '../support/actions';
 import { closeApp, launchApp, simulateMovement } from '../support/render-app';
 import { deleteServerDocument } from '../support/server';
-import { startPlan } from '../support/subscription';
 
 const SPLIT_REFERENCE = /\bkilometers? \d/i;
 
-let device, session, userId;
+let device, planWorkout;
 
 /** Moves in steps of 1 s, so that cues are spoken before they become stale. */
 async function runAtPace(paceSecPerKm, durationSec) {
@@ -34,26 +35,14 @@ async function finishWorkout() {
 }
 
 beforeEach(async () => {
-    const app = await launchSubscriber();
-    device = app.device;
-    const { planWorkouts } = await startPlan(app.runtime, {
-        templateKey: 'faster-10k',
-        fitnessInput: { recent5kSec: 1800 },
-        daysPerWeek: 4,
-        longDay: 6,
-        startDate: '2055-01-06',
-    });
-    session = planWorkouts.find(
+    ({ device, planWorkout } = await launchOnPlanDay(
         ({ kind, segments }) => kind === 'intervals' && segments[1].durationSec >= 120,
-    );
-    userId = session.userId;
-    device.clock.setWallTime(Date.parse(`${session.date}T12:00Z`));
-    act(() => device.system.emitForeground());
+    ));
     await startRecording();
 });
 
 test('20 s at 30 s/km slower than an interval’s band gives one alert, then 60 s of silence', async () => {
-    const slowPaceSecPerKm = session.segments[1].targetHighSecPerKm + 30;
+    const slowPaceSecPerKm = planWorkout.segments[1].targetHighSecPerKm + 30;
     await pressButton('Skip segment');
 
     await runAtPace(slowPaceSecPerKm, 20);
@@ -69,7 +58,7 @@ test('pace alerts can be turned off during a recording', async () => {
     await pressButton('Back');
     await pressButton('Skip segment');
 
-    await runAtPace(session.segments[1].targetHighSecPerKm + 30, 20);
+    await runAtPace(planWorkout.segments[1].targetHighSecPerKm + 30, 20);
 
     expect(countPaceAlerts()).toBe(0);
 });
@@ -123,6 +112,16 @@ test('scripture plays once at the finish, and not when Summary is reopened', asy
     expect(device.audio.playedAssetIds).toHaveLength(1);
 });
 
+test('a muted phone shows the scripture as text', async () => {
+    device.audio.isMuted = true;
+    simulateMovement(device, { distanceM: 400, speedMps: 4 });
+
+    await finishRecording();
+
+    await screen.findByRole('button', { name: 'See my workout' });
+    expect(screen.getByText(getVerseForDate(planWorkout.date).text)).toBeVisible();
+});
+
 test('a muted phone plays the scripture only on request', async () => {
     device.audio.isMuted = true;
     await finishWorkout();
@@ -139,7 +138,7 @@ test('a muted phone plays the scripture only on request', async () => {
 
 test('a note that fails can be retried until its third attempt', async () => {
     // Without settings, the server cannot choose the units, so each attempt fails.
-    await deleteServerDocument(`settings/${userId}`);
+    await deleteServerDocument(`settings/${planWorkout.userId}`);
     await finishWorkout();
 
     await pressButton('Retry');

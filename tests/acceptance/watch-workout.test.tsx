@@ -1,23 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { launchSubscriber, pressButton } from '../support/actions';
-import { startPlan } from '../support/subscription';
+import { launchOnPlanDay, pressButton } from '../support/actions';
 
 let device;
 
 beforeEach(async () => {
-    const app = await launchSubscriber();
+    const app = await launchOnPlanDay(({ kind }) => kind === 'easy');
     device = app.device;
-    const { planWorkouts } = await startPlan(app.runtime, {
-        templateKey: 'faster-10k',
-        fitnessInput: { recent5kSec: 1800 },
-        daysPerWeek: 4,
-        longDay: 6,
-        startDate: '2055-01-06',
-    });
-    const { id, userId, date } = planWorkouts.find(({ kind }) => kind === 'easy');
-    device.clock.setWallTime(Date.parse(`${date}T12:00Z`));
-    act(() => device.system.emitForeground());
+    const { id, userId } = app.planWorkout;
 
     act(() => void device.watch.deliverWorkout({ userId, planWorkoutId: id }));
     await pressButton(/Today · Run/);

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { PlanWorkout } from '@/domain/schema';
 import type { AppRuntime } from '@/session';
 
 import {
@@ -9,7 +10,7 @@ import {
     simulateMovement,
     type TestDevice,
 } from './render-app';
-import { subscribeAthlete } from './subscription';
+import { startPlan, subscribeAthlete } from './subscription';
 
 type Name = string | RegExp;
 
@@ -104,4 +105,20 @@ export async function launchSubscriber() {
     const runtime = await launchApp(device);
     await subscribeAthlete(runtime);
     return { device, runtime };
+}
+
+/** Opens Home on the day of the first session of Faster 10K that satisfies `predicate`. */
+export async function launchOnPlanDay(predicate: (planWorkout: PlanWorkout) => boolean) {
+    const { device, runtime } = await launchSubscriber();
+    const { planWorkouts } = await startPlan(runtime, {
+        templateKey: 'faster-10k',
+        fitnessInput: { recent5kSec: 1800 },
+        daysPerWeek: 4,
+        longDay: 6,
+        startDate: '2055-01-06',
+    });
+    const planWorkout = planWorkouts.find(predicate);
+    device.clock.setWallTime(Date.parse(`${planWorkout.date}T12:00Z`));
+    act(() => device.system.emitForeground());
+    return { device, planWorkout };
 }
