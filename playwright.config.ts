@@ -1,11 +1,18 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './dev/scripts/support/prerequisites';
+import type { BrowserOptions } from './tests/support/browser';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const screenshotWidth = Number(process.env.SCREENSHOT_WIDTH ?? PHONE_VIEWPORT.width);
+/** Phones from 320 to 430 pt wide have the same aspect ratio. */
+const screenshotViewport = {
+    width: screenshotWidth,
+    height: Math.round((screenshotWidth * PHONE_VIEWPORT.height) / PHONE_VIEWPORT.width),
+};
+const screenshotFontScale = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
 
-export default defineConfig({
+export default defineConfig<BrowserOptions>({
     testMatch: '*.spec.ts',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
@@ -37,7 +44,11 @@ export default defineConfig({
         {
             name: 'screenshots',
             testDir: 'tests/screenshots',
-            use: { viewport: { ...PHONE_VIEWPORT, width: screenshotWidth }, deviceScaleFactor: 2 },
+            use: {
+                viewport: screenshotViewport,
+                deviceScaleFactor: 2,
+                fontScale: screenshotFontScale,
+            },
         },
     ],
 });

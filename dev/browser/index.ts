@@ -14,10 +14,12 @@ import { registerDevApp } from '../register-dev-app';
 import { createSimulatedServices } from '../simulation/simulated-services';
 import { popupAuthBrowser } from './auth-popup';
 import { openBrowserFileTable } from './file-table';
+import { installFontScaling } from './font-scaling';
 import { browserSharing } from './sharing';
 import { installBrowserWorkarounds } from './workarounds';
 
 installBrowserWorkarounds();
+installFontScaling();
 
 const keyValue = createKeyValueAdapter();
 const state = openDevState(keyValue);

@@ -7,16 +7,22 @@ import { readEmulatorPorts } from '../../dev/emulator-environment';
 import type { TestLoginKey } from '../../dev/test-logins';
 import { listAccessibilityViolations } from './accessibility';
 
-interface BrowserFixtures {
+export interface BrowserOptions {
     /** A console error that matches does not fail the test. Set it with `test.use`. */
     allowedConsoleError: RegExp | null;
-    /** Applies the phone's safe area and the emulator ports to a page, and watches its errors. */
+    /** The phone's text size, as a multiple of the default. */
+    fontScale: number;
+}
+
+interface BrowserFixtures {
+    /** Applies the safe area, text size and emulator ports to a page, and watches its errors. */
     preparePage(page: Page): Promise<void>;
     /** Opens a blank page in a new browser context, which shares no storage with `page`. */
     openSecondDevice(): Promise<Page>;
 }
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const DEFAULT_FONT_SIZE_PX = 16;
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_SCREENSHOT_ATTEMPT_COUNT = 6;
 const EXPECTED_CONSOLE_PATTERNS = [
@@ -82,10 +88,11 @@ function closeApp(page: Page) {
     return page.evaluate(() => globalThis.unwearyDev?.disposeRuntime());
 }
 
-export const test = baseTest.extend<BrowserFixtures>({
+export const test = baseTest.extend<BrowserOptions & BrowserFixtures>({
     allowedConsoleError: [null, { option: true }],
+    fontScale: [1, { option: true }],
 
-    async preparePage({ allowedConsoleError }, provide) {
+    async preparePage({ allowedConsoleError, fontScale }, provide) {
         const errorMessages: string[] = [];
         await provide(async (page) => {
             page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
@@ -103,6 +110,9 @@ export const test = baseTest.extend<BrowserFixtures>({
             const cdpSession = await page.context().newCDPSession(page);
             await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
                 insets: SAFE_AREA_INSETS,
+            });
+            await cdpSession.send('Page.setFontSizes', {
+                fontSizes: { standard: Math.round(DEFAULT_FONT_SIZE_PX * fontScale) },
             });
         });
         expect(errorMessages, 'console errors, warnings and page errors').toEqual([]);
