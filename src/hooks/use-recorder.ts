@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { RecorderState } from '@/recording';
+import type { RecorderState, Recording } from '@/recording';
 
 import { useIsForeground } from './use-is-foreground';
 import { useSession } from './use-session';
@@ -11,6 +12,19 @@ const REFRESH_INTERVAL_MS = 340;
 
 export function useRecorderState<Slice>(selectSlice: (state: RecorderState) => Slice): Slice {
     return useStore(useSession().recorder.store, selectSlice);
+}
+
+/**
+ * Re-renders only when a field of the selected slice changes. The caller's parent must unmount it
+ * when the recording ends.
+ */
+export function useRecording<Slice>(selectSlice: (recording: Recording) => Slice): Slice {
+    return useRecorderState(
+        useShallow(({ recording }) => {
+            if (!recording) throw new Error('useRecording requires a recording in progress');
+            return selectSlice(recording);
+        }),
+    );
 }
 
 /** Keeps the displayed time and the timed cues advancing while no fixes arrive. */

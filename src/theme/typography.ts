@@ -10,6 +10,9 @@ export const FONTS = {
     serif: 'Newsreader_400Regular',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
 
+/** Text follows the system's text size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+
 interface FontStyle extends Pick<TextStyle, 'letterSpacing' | 'fontVariant' | 'textTransform'> {
     fontFamily: string;
     fontSize: number;
@@ -46,6 +49,7 @@ export const typography = {
     number: createNumberStyle(24, 30),
     numberLarge: createNumberStyle(36, 44),
     numberDisplay: createNumberStyle(56, 66),
+    numberLiveCompact: createNumberStyle(80, 88),
     numberLive: createNumberStyle(112, 124),
     scripture: { fontFamily: FONTS.serif, fontSize: 20, lineHeight: 26 },
     scriptureMedium: { fontFamily: FONTS.serif, fontSize: 26, lineHeight: 34 },

@@ -22,7 +22,7 @@ export const record = {
         needsPermission: 'Allow location',
         lost: 'No GPS signal. Your time is still counting.',
     },
-    heartRateZone: 'Heart rate · Zone {{zone}}',
+    heartRateZone: 'Heart rate · Z{{zone}}',
     routePending: 'Your route appears as you move',
     storageError:
         'Your phone is out of space. Keep Unweary open and free some up before you finish.',

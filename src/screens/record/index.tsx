@@ -12,15 +12,15 @@ import { useLocationGuard } from './hooks/use-location-guard';
 import { openSavedWorkout } from './open-saved-workout';
 
 export function RecordScreen(): ReactElement {
-    const recording = useRecorderState((state) => state.recording);
+    const hasRecording = useRecorderState((state) => state.recording !== null);
     const countdown = useRecorderState((state) => state.countdown);
     const locationGuard = useLocationGuard();
     const [isSaved, setIsSaved] = useState(false);
     useHeartRateConnection();
 
-    function openSummary(workoutId: string): void {
+    function openSummary(workoutId: string, isPlanWorkout: boolean): void {
         setIsSaved(true);
-        openSavedWorkout(workoutId, Boolean(recording?.planWorkoutId));
+        openSavedWorkout(workoutId, isPlanWorkout);
     }
 
     // Without this, the Start button would show during the transition to Summary.
@@ -34,13 +34,7 @@ export function RecordScreen(): ReactElement {
         );
     }
     if (countdown) return <StartCountdown countdown={countdown} />;
-    if (!recording) return <RecordingSetup locationGuard={locationGuard} />;
+    if (!hasRecording) return <RecordingSetup locationGuard={locationGuard} />;
 
-    return (
-        <ActiveRecording
-            recording={recording}
-            locationGuard={locationGuard}
-            onSaved={openSummary}
-        />
-    );
+    return <ActiveRecording locationGuard={locationGuard} onSaved={openSummary} />;
 }

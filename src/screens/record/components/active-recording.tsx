@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
+import { useRecording } from '@/hooks/use-recorder';
 import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
 import { formatDistanceAndTime } from '@/locale/measurements';
-import type { Recording } from '@/recording';
 import { showToast } from '@/stores/toast';
 
 import type { LocationGuard } from '../hooks/use-location-guard';
@@ -13,22 +13,38 @@ import { InterruptedRecording } from './interrupted-recording';
 import { LiveRecording } from './live-recording';
 import type { RecordingActions } from './recording-controls';
 
-interface ActiveRecordingProps {
-    recording: Recording;
-    locationGuard: LocationGuard;
-    onSaved(workoutId: string): void;
+function DiscardSheet({ type, onClose }: { type: string; onClose(): void }): ReactElement {
+    const { t } = useTranslation();
+    const { recorder } = useSession();
+    const { units } = useSettings();
+    const details = useRecording(({ stats }) => formatDistanceAndTime(stats, units));
+
+    return (
+        <ConfirmSheet
+            title={t('record.discardSheet.title', { type })}
+            message={t('record.discardSheet.message', { details })}
+            confirmLabel={t('record.discardSheet.confirm', { type })}
+            cancelLabel={t('record.discardSheet.cancel')}
+            isDestructive
+            onConfirm={() => recorder.discardRecording()}
+            onClose={onClose}
+        />
+    );
 }
 
-export function ActiveRecording({
-    recording,
-    locationGuard,
-    onSaved,
-}: ActiveRecordingProps): ReactElement {
+interface ActiveRecordingProps {
+    locationGuard: LocationGuard;
+    onSaved(workoutId: string, isPlanWorkout: boolean): void;
+}
+
+export function ActiveRecording({ locationGuard, onSaved }: ActiveRecordingProps): ReactElement {
     const { t } = useTranslation();
     const { recorder, services } = useSession();
     const { units } = useSettings();
     const [openSheet, setOpenSheet] = useState<'discard' | 'tooShort' | null>(null);
-    const type = t(`workout.typeNoun.${recording.type}`);
+    const type = useRecording((recording) => t(`workout.typeNoun.${recording.type}`));
+    const isInterrupted = useRecording(({ status }) => status === 'interrupted');
+    const isPlanWorkout = useRecording(({ planWorkoutId }) => planWorkoutId !== null);
 
     const actions: RecordingActions = {
         pauseRecording() {
@@ -47,7 +63,7 @@ export function ActiveRecording({
                 if (result.outcome === 'tooShort') setOpenSheet('tooShort');
                 if (result.outcome !== 'saved') return;
                 services.haptics.playPattern('success');
-                onSaved(result.workoutId);
+                onSaved(result.workoutId, isPlanWorkout);
             } catch {
                 showToast(t('errors.saveFailed'));
             }
@@ -58,23 +74,13 @@ export function ActiveRecording({
 
     return (
         <>
-            {recording.status === 'interrupted' ? (
-                <InterruptedRecording recording={recording} actions={actions} />
+            {isInterrupted ? (
+                <InterruptedRecording actions={actions} />
             ) : (
-                <LiveRecording recording={recording} actions={actions} />
+                <LiveRecording actions={actions} />
             )}
             {openSheet === 'discard' && (
-                <ConfirmSheet
-                    title={t('record.discardSheet.title', { type })}
-                    message={t('record.discardSheet.message', {
-                        details: formatDistanceAndTime(recording.stats, units),
-                    })}
-                    confirmLabel={t('record.discardSheet.confirm', { type })}
-                    cancelLabel={t('record.discardSheet.cancel')}
-                    isDestructive
-                    onConfirm={() => recorder.discardRecording()}
-                    onClose={() => setOpenSheet(null)}
-                />
+                <DiscardSheet type={type} onClose={() => setOpenSheet(null)} />
             )}
             {openSheet === 'tooShort' && (
                 <ConfirmSheet

@@ -8,17 +8,16 @@ import { Grid } from '@/components/layout/grid';
 import { StackHeader } from '@/components/layout/headers';
 import { MetricCard } from '@/components/layout/metric';
 import { Screen } from '@/components/layout/screen';
+import { useRecording } from '@/hooks/use-recorder';
 import { useSettings } from '@/hooks/use-settings';
 import { describeDistance, describeDuration } from '@/locale/measurements';
 
-import type { RecordingViewProps } from './live-recording';
+import type { RecordingActions } from './recording-controls';
 
-export function InterruptedRecording({
-    recording: { type, stats },
-    actions,
-}: RecordingViewProps): ReactElement {
+export function InterruptedRecording({ actions }: { actions: RecordingActions }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
+    const { type, stats } = useRecording((recording) => recording);
 
     return (
         <Screen

@@ -11,7 +11,7 @@ import { StackHeader } from '@/components/layout/headers';
 import { Screen } from '@/components/layout/screen';
 import { Column } from '@/components/primitives/stack';
 import { getSport } from '@/domain/schema';
-import type { Recording } from '@/recording';
+import { useRecording } from '@/hooks/use-recorder';
 
 import { AudioCuesButton } from './audio-cues-button';
 import { MainMetric, MetricGrid } from './live-metrics';
@@ -23,28 +23,42 @@ import { SegmentCard } from './segment-card';
 /** The first fix can take a few seconds, which is not worth a warning. */
 const FIRST_FIX_TIMEOUT_SEC = 10;
 
-export interface RecordingViewProps {
-    recording: Recording;
-    actions: RecordingActions;
+function RecordingWarnings(): ReactElement {
+    const { t } = useTranslation();
+    const hasStorageError = useRecording((recording) => recording.hasStorageError);
+    const hasLostGps = useRecording(
+        ({ status, hasGpsSignal, stats }) =>
+            status === 'recording' && !hasGpsSignal && stats.durationSec > FIRST_FIX_TIMEOUT_SEC,
+    );
+
+    return (
+        <>
+            {hasStorageError && <Banner message={t('record.storageError')} />}
+            {hasLostGps && <Banner icon={LocateOff} message={t('record.gps.lost')} />}
+        </>
+    );
 }
 
-export function LiveRecording({ recording, actions }: RecordingViewProps): ReactElement {
+export function LiveRecording({ actions }: { actions: RecordingActions }): ReactElement {
     const { t } = useTranslation();
     const [showsRoute, setShowsRoute] = useState(false);
-    const { guidance } = recording;
-    const canSkip = guidance !== null && guidance.segmentIndex < guidance.segments.length;
-    const isPaused = recording.status === 'paused';
-    const hasLostGps =
-        !isPaused && !recording.hasGpsSignal && recording.stats.durationSec > FIRST_FIX_TIMEOUT_SEC;
+    const { type, isPaused, segments, segmentIndex } = useRecording(
+        ({ type, status, guidance }) => ({
+            type,
+            isPaused: status === 'paused',
+            segments: guidance?.segments,
+            segmentIndex: guidance?.segmentIndex ?? 0,
+        }),
+    );
+    const isGuided = segments !== undefined;
+    const segment = segments?.at(segmentIndex);
 
     return (
         <Screen
             hasRecordingBar={false}
             header={
                 <StackHeader
-                    title={
-                        isPaused ? t('record.status.paused') : t(`workout.type.${recording.type}`)
-                    }
+                    title={isPaused ? t('record.status.paused') : t(`workout.type.${type}`)}
                     backButton="minimize"
                     action={<AudioCuesButton />}
                 />
@@ -54,7 +68,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                     isPaused={isPaused}
                     actions={actions}
                     leftControl={
-                        guidance && (
+                        isGuided && (
                             <RoundControl
                                 label={t(showsRoute ? 'record.showPace' : 'record.showRoute')}
                                 icon={showsRoute ? Gauge : Route}
@@ -63,7 +77,7 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                         )
                     }
                     rightControl={
-                        canSkip && (
+                        segment && (
                             <RoundControl
                                 label={t('coaching.live.skip')}
                                 icon={SkipForward}
@@ -74,19 +88,24 @@ export function LiveRecording({ recording, actions }: RecordingViewProps): React
                 />
             }
         >
-            {recording.hasStorageError && <Banner message={t('record.storageError')} />}
-            {hasLostGps && <Banner icon={LocateOff} message={t('record.gps.lost')} />}
-            {guidance && <SegmentCard guidance={guidance} sport={getSport(recording.type)} />}
-            {guidance && showsRoute ? (
+            <RecordingWarnings />
+            {isGuided && (
+                <SegmentCard
+                    segments={segments}
+                    segmentIndex={segmentIndex}
+                    sport={getSport(type)}
+                />
+            )}
+            {isGuided && showsRoute ? (
                 <LiveRoute />
             ) : (
-                <Column justify="center" style={guidance && styles.guidedMetric}>
-                    <MainMetric recording={recording} />
-                    {guidance && <PaceGauge guidance={guidance} />}
+                <Column justify="center" style={isGuided && styles.guidedMetric}>
+                    <MainMetric />
+                    {segment && segment.effort !== 'walk' && <PaceGauge segment={segment} />}
                 </Column>
             )}
-            <MetricGrid recording={recording} />
-            {!guidance && <LiveRoute />}
+            <MetricGrid />
+            {!isGuided && <LiveRoute />}
         </Screen>
     );
 }

@@ -1,17 +1,17 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RouteCard } from '@/components/charts/route-card';
-import { useRecorderState } from '@/hooks/use-recorder';
+import { useRecording } from '@/hooks/use-recorder';
 import { useSession } from '@/hooks/use-session';
 
 const REDRAW_DISTANCE_M = 15;
 
-export const LiveRoute = memo(function LiveRoute(): ReactElement {
+export function LiveRoute(): ReactElement {
     const { t } = useTranslation();
     const { recorder } = useSession();
-    const redrawCount = useRecorderState(({ recording }) =>
-        Math.floor((recording?.stats.distanceM ?? 0) / REDRAW_DISTANCE_M),
+    const redrawCount = useRecording(({ stats }) =>
+        Math.floor(stats.distanceM / REDRAW_DISTANCE_M),
     );
 
     return (
@@ -20,4 +20,4 @@ export const LiveRoute = memo(function LiveRoute(): ReactElement {
             emptyMessage={t('record.routePending')}
         />
     );
-});
+}

@@ -8,8 +8,7 @@ import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import type { Segment } from '@/domain/schema';
 import { VALUE_PLACEHOLDER } from '@/domain/units';
-
-import type { GuidanceProps } from './segment-card';
+import { useRecording } from '@/hooks/use-recorder';
 
 /** The target band spans these percentages of the gauge. */
 const BAND_START = 33;
@@ -25,16 +24,15 @@ function getNeedlePercentage(
         [targetHighSecPerKm, targetLowSecPerKm],
         [BAND_START, BAND_END],
     )(paceSecPerKm);
-    return Math.min(98, Math.max(2, percentage));
+    return Math.min(98, Math.max(2, Math.round(percentage)));
 }
 
-export function PaceGauge({
-    guidance: { segments, segmentIndex, paceSecPerKm, paceStatus },
-}: GuidanceProps): ReactElement | null {
+export function PaceGauge({ segment }: { segment: Segment }): ReactElement {
     const { t } = useTranslation();
-    const segment = segments.at(segmentIndex);
-    if (!segment || segment.effort === 'walk') return null;
-
+    const paceStatus = useRecording(({ guidance }) => guidance?.paceStatus);
+    const needlePercentage = useRecording(({ guidance }) =>
+        guidance?.paceSecPerKm ? getNeedlePercentage(segment, guidance.paceSecPerKm) : null,
+    );
     const label = t('coaching.live.gaugeLabel', {
         status: paceStatus ? t(`coaching.live.paceStatus.${paceStatus}`) : VALUE_PLACEHOLDER,
     });
@@ -43,13 +41,8 @@ export function PaceGauge({
         <Column accessible role="img" aria-label={label} gap={3} style={styles.gauge}>
             <View style={styles.track}>
                 <View style={styles.band} />
-                {paceSecPerKm !== null && (
-                    <View
-                        style={[
-                            styles.needle,
-                            { left: `${getNeedlePercentage(segment, paceSecPerKm)}%` },
-                        ]}
-                    />
+                {needlePercentage !== null && (
+                    <View style={[styles.needle, { left: `${needlePercentage}%` }]} />
                 )}
             </View>
             <Row justify="space-between">

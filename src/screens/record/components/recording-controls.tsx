@@ -31,7 +31,13 @@ export function RoundControl({ label, onPress, ...circleProps }: RoundControlPro
     return (
         <Pressable onPress={onPress} style={styles.control}>
             <IconCircle diameter={SIDE_DIAMETER} {...circleProps} />
-            <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.4}>
+            <Text
+                variant="captionStrong"
+                color="textMuted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
+            >
                 {label}
             </Text>
         </Pressable>

@@ -7,7 +7,8 @@ import { SegmentChart } from '@/components/plan/segment-chart';
 import { IconCircle } from '@/components/primitives/icon-circle';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
-import type { Sport } from '@/domain/schema';
+import type { Segment, Sport } from '@/domain/schema';
+import { useRecording } from '@/hooks/use-recorder';
 import { useSettings } from '@/hooks/use-settings';
 import {
     describeDistance,
@@ -21,11 +22,9 @@ import {
     formatTargetRange,
     getSegmentName,
 } from '@/locale/plan-sessions';
-import type { Recording } from '@/recording';
 
-export interface GuidanceProps {
-    guidance: NonNullable<Recording['guidance']>;
-}
+/** A larger card would push the live pace off a small screen. */
+const MAX_FONT_SCALE = 1.3;
 
 function CompletionCard(): ReactElement {
     const { t } = useTranslation();
@@ -47,31 +46,68 @@ function CompletionCard(): ReactElement {
     );
 }
 
-export function SegmentCard({ guidance, sport }: GuidanceProps & { sport: Sport }): ReactElement {
+/** The time or the distance that is left of the current segment. */
+function RemainingLength(): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
-    const { segments, segmentIndex, remainingSec, remainingM } = guidance;
+    const remaining = useRecording(({ guidance }) => {
+        const remainingM = guidance?.remainingM ?? null;
+        return remainingM === null
+            ? describeDuration(guidance?.remainingSec ?? 0)
+            : describeDistance(remainingM, units);
+    });
+
+    return (
+        <Text
+            aria-label={t('coaching.live.remaining', { value: formatMeasurement(remaining) })}
+            variant="numberLarge"
+            color="onAccent"
+        >
+            {remaining.value}
+            <Text variant="captionStrong" color="onAccent">
+                {remaining.unit}
+            </Text>
+        </Text>
+    );
+}
+
+interface SegmentCardProps {
+    segments: Segment[];
+    /** `segments.length` after the last segment. */
+    segmentIndex: number;
+    sport: Sport;
+}
+
+export function SegmentCard({ segments, segmentIndex, sport }: SegmentCardProps): ReactElement {
+    const { t } = useTranslation();
+    const { units } = useSettings();
     const segment = segments.at(segmentIndex);
     if (!segment) return <CompletionCard />;
 
     const name = getSegmentName(segments, segmentIndex, sport);
     const nextSegment = segments.at(segmentIndex + 1);
-    const remaining =
-        remainingM === null
-            ? describeDuration(remainingSec ?? 0)
-            : describeDistance(remainingM, units);
 
     return (
         <Card fill="accent">
             <Row gap={2}>
                 <Column isFlexible>
-                    <Text variant="captionStrong" color="onAccent">
+                    <Text
+                        variant="captionStrong"
+                        color="onAccent"
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
                         {sport === 'ride' ? joinDetails([name, formatEffort(segment)]) : name}
                     </Text>
-                    <Text variant="heading" color="onAccent">
+                    <Text
+                        variant="heading"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        color="onAccent"
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
                         {formatTargetRange(segment, sport, units)}
                     </Text>
-                    <Text variant="caption" color="onAccent">
+                    <Text variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                         {nextSegment
                             ? t('coaching.live.next', {
                                   name: getSegmentName(segments, segmentIndex + 1, sport),
@@ -80,18 +116,7 @@ export function SegmentCard({ guidance, sport }: GuidanceProps & { sport: Sport 
                             : t('coaching.live.last')}
                     </Text>
                 </Column>
-                <Text
-                    aria-label={t('coaching.live.remaining', {
-                        value: formatMeasurement(remaining),
-                    })}
-                    variant="numberLarge"
-                    color="onAccent"
-                >
-                    {remaining.value}
-                    <Text variant="captionStrong" color="onAccent">
-                        {remaining.unit}
-                    </Text>
-                </Text>
+                <RemainingLength />
             </Row>
             {segments.length > 1 && (
                 <SegmentChart
