@@ -11,6 +11,7 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useColors } from '@/theme/colors-context';
 import { FONTS } from '@/theme/typography';
 
+import { RouteEndpoints } from './route-endpoints';
 import { fitRoute, type RouteGeometry } from './route-geometry';
 
 const PADDING = 26;
@@ -90,15 +91,7 @@ export function RouteMap({ lines, markers = [] }: RouteMapProps): ReactElement {
                             </G>
                         );
                     })}
-                    <Circle
-                        cx={geometry.start[0]}
-                        cy={geometry.start[1]}
-                        r={6}
-                        fill={colors.background}
-                        stroke={colors.text}
-                        strokeWidth={3}
-                    />
-                    <Circle cx={geometry.end[0]} cy={geometry.end[1]} r={6.5} fill={colors.text} />
+                    <RouteEndpoints start={geometry.start} end={geometry.end} />
                 </Svg>
             )}
         </View>

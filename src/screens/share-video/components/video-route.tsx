@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Svg } from 'react-native-svg';
+import { G, Path, Svg } from 'react-native-svg';
 
+import { RouteEndpoints } from '@/components/charts/route-endpoints';
 import { fitRoute, tracePartialRoute } from '@/components/charts/route-geometry';
 import type { NormalizedRoute } from '@/domain/schema';
 import { useColors } from '@/theme/colors-context';
@@ -24,15 +25,7 @@ export function VideoRoute({ lines, size, fraction }: VideoRouteProps): ReactEle
                 <Path d={path} stroke={colors.accent} strokeOpacity={0.18} strokeWidth={12} />
                 <Path d={path} stroke={colors.accent} strokeWidth={4} />
             </G>
-            <Circle
-                cx={geometry.start[0]}
-                cy={geometry.start[1]}
-                r={6}
-                fill={colors.background}
-                stroke={colors.text}
-                strokeWidth={3}
-            />
-            <Circle cx={end[0]} cy={end[1]} r={6.5} fill={colors.text} />
+            <RouteEndpoints start={geometry.start} end={end} />
         </Svg>
     );
 }
