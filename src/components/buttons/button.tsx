@@ -69,7 +69,7 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: theme.getSpacing(2),
-        paddingHorizontal: theme.getSpacing(4),
+        paddingHorizontal: theme.getSpacing(3.5),
         paddingVertical: theme.getSpacing(2),
         borderRadius: theme.radius.pill,
     }),

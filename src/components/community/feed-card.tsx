@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { SharedWorkout } from '@/crud/community';
 import type { Workout } from '@/domain/schema';
 import { computeSpeedMps, formatNumber } from '@/domain/units';
+import { useIsSmallPhone } from '@/hooks/use-is-small-phone';
 import { useSettings } from '@/hooks/use-settings';
 import {
     describeDistance,
@@ -34,24 +35,25 @@ function FeedMetrics({
 }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
+    const variant = useIsSmallPhone() ? 'subheading' : 'heading';
 
     return (
         <MetricRow>
             <Metric
                 label={t('workout.metric.distance')}
                 measurement={describeDistance(distanceM, units)}
-                variant="heading"
+                variant={variant}
             />
             <Metric
                 label={t('workout.metric.time')}
                 measurement={describeDuration(movingSec || durationSec)}
-                variant="heading"
+                variant={variant}
             />
             {type === 'hike' ? (
                 <Metric
                     label={t('community.feed.climb')}
                     measurement={describeElevation(elevGainM, units)}
-                    variant="heading"
+                    variant={variant}
                 />
             ) : (
                 <Metric
@@ -61,7 +63,7 @@ function FeedMetrics({
                         type,
                         units,
                     )}
-                    variant="heading"
+                    variant={variant}
                 />
             )}
         </MetricRow>

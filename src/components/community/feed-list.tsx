@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { SharedWorkout } from '@/crud/community';
 import type { LiveResult } from '@/hooks/use-live-query';
 import { useIsOnline } from '@/hooks/use-runtime';
+import { useTabScrollRef } from '@/hooks/use-tab-scroll-ref';
 
 import { LivePlaceholder } from '../feedback/live-placeholder';
 import { Spinner } from '../feedback/spinner';
@@ -18,9 +19,11 @@ interface FeedListProps {
 
 export function FeedList({ items, result, header }: FeedListProps): ReactElement {
     const isOnline = useIsOnline();
+    const listRef = useTabScrollRef<FlashListRef<SharedWorkout>>();
 
     return (
         <FlashList
+            ref={listRef}
             data={items}
             keyExtractor={({ workout }) => workout.id}
             renderItem={({ item }) => (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Person } from '@/crud/community';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Pressable } from '../primitives/pressable';
 import { Column, Row } from '../primitives/stack';
@@ -27,10 +28,12 @@ export function PersonRow({
     onPress = openProfile,
     children,
 }: PersonRowProps): ReactElement {
+    const isLargeText = useIsLargeText();
+
     return (
         <Row gap={2}>
             <Pressable onPress={() => onPress(person)} style={styles.person}>
-                <Avatar person={person} />
+                {!isLargeText && <Avatar person={person} />}
                 <Column isFlexible>
                     <Text variant="bodyStrong" numberOfLines={2}>
                         {person.displayName}
@@ -47,11 +50,14 @@ export function PersonRow({
     );
 }
 
-/** A `PersonRow` with the padding of a row in a `ListGroup`. */
-export function PersonListRow(props: PersonRowProps): ReactElement {
+/** A `PersonRow` in a `ListGroup`. At large text sizes, its action is below the name. */
+export function PersonListRow({ children, ...props }: PersonRowProps): ReactElement {
+    const isLargeText = useIsLargeText();
+
     return (
         <Column style={styles.listRow}>
-            <PersonRow {...props} />
+            <PersonRow {...props}>{!isLargeText && children}</PersonRow>
+            {isLargeText && <Row>{children}</Row>}
         </Column>
     );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+
 import { Pressable } from '../primitives/pressable';
 import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
@@ -18,6 +20,8 @@ export function SegmentedControl<Value>({
     value,
     onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+    const isLargeText = useIsLargeText();
+
     return (
         <Row role="radiogroup" aria-label={label} style={styles.control}>
             {options.map((option) => {
@@ -28,11 +32,18 @@ export function SegmentedControl<Value>({
                         role="radio"
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.option}
+                        style={[
+                            styles.option,
+                            isLargeText ? styles.wrappingOption : styles.equalOption,
+                        ]}
                     >
                         <Column
                             justify="center"
-                            style={[styles.pill, isSelected && styles.selected]}
+                            style={[
+                                styles.pill,
+                                isLargeText && styles.paddedPill,
+                                isSelected && styles.selected,
+                            ]}
                         >
                             <Text
                                 variant="bodyStrong"
@@ -54,12 +65,20 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create((theme) => ({
     control: {
+        flexWrap: 'wrap',
         paddingHorizontal: theme.getSpacing(1),
-        borderRadius: theme.radius.pill,
+        borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    option: { flex: 1, paddingVertical: theme.getSpacing(1) },
-    pill: { minHeight: theme.getSpacing(9), borderRadius: theme.radius.pill },
+    option: { paddingVertical: theme.getSpacing(1) },
+    equalOption: { flex: 1 },
+    wrappingOption: { flexGrow: 1 },
+    pill: {
+        minHeight: theme.getSpacing(9),
+        paddingHorizontal: theme.getSpacing(1),
+        borderRadius: theme.radius.pill,
+    },
+    paddedPill: { paddingHorizontal: theme.getSpacing(2.5) },
     selected: { backgroundColor: theme.colors.text },
     label: { fontSize: 14 },
 }));

@@ -41,6 +41,7 @@ export function StackHeader({
                     variant="bodyStrong"
                     align="center"
                     numberOfLines={1}
+                    maxFontSizeMultiplier={1.25}
                     style={styles.title}
                 >
                     {title}

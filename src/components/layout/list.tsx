@@ -4,6 +4,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { ColorName } from '@/theme/colors';
 
 import { Icon } from '../primitives/icon';
@@ -12,13 +13,18 @@ import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { Card } from './card';
 
-/** A card of rows with a separator between each pair. */
+/** Rows with a separator between each pair. */
+export function SeparatedRows({ children }: { children: ReactNode }): ReactNode {
+    return Children.map(Children.toArray(children), (row, index) => (
+        <View style={index > 0 && styles.separator}>{row}</View>
+    ));
+}
+
+/** A card of rows. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
     return (
         <Card style={styles.group}>
-            {Children.map(Children.toArray(children), (row, index) => (
-                <View style={index > 0 && styles.separator}>{row}</View>
-            ))}
+            <SeparatedRows>{children}</SeparatedRows>
         </Card>
     );
 }
@@ -47,9 +53,12 @@ export function ListRow({
     onPress,
     accessory = onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />,
 }: ListRowProps): ReactElement {
+    const isLargeText = useIsLargeText();
     const content = (
         <Row gap={3} style={styles.row}>
-            {icon && <Icon icon={icon} color={isDestructive ? 'danger' : iconColor} />}
+            {icon && !isLargeText && (
+                <Icon icon={icon} color={isDestructive ? 'danger' : iconColor} />
+            )}
             <Row isFlexible justify="space-between" style={styles.text}>
                 <Column style={styles.label}>
                     <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

@@ -8,6 +8,9 @@ import { Column, Row } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { Card } from './card';
 
+/** The longest word of a label must fit half of a 320 pt screen. */
+const MAX_CAPTION_SCALE = 1.6;
+
 export interface MetricProps {
     label: string;
     measurement: Measurement;
@@ -26,12 +29,17 @@ export function Metric({
             <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {measurement.value}
                 {measurement.unit !== undefined && (
-                    <Text variant="captionStrong" color="textMuted" style={styles.unit}>
+                    <Text
+                        variant="captionStrong"
+                        color="textMuted"
+                        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+                        style={styles.unit}
+                    >
                         {` ${measurement.unit}`}
                     </Text>
                 )}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
                 {label}
             </Text>
         </Column>

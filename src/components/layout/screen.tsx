@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -48,13 +48,20 @@ export function ScreenContent({ children }: { children?: ReactNode }): ReactElem
 export const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 
 interface ScreenProps extends ScreenFrameProps {
+    scrollViewRef?: Ref<ScrollView>;
     onScroll?: ScrollViewProps['onScroll'];
 }
 
-export function Screen({ onScroll, children, ...frameProps }: ScreenProps): ReactElement {
+export function Screen({
+    scrollViewRef,
+    onScroll,
+    children,
+    ...frameProps
+}: ScreenProps): ReactElement {
     return (
         <ScreenFrame {...frameProps}>
             <ScrollView
+                ref={scrollViewRef}
                 contentContainerStyle={SCROLL_CONTENT_STYLE}
                 alwaysBounceVertical={false}
                 showsVerticalScrollIndicator={false}

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+
 import { Pressable } from '../primitives/pressable';
 import { Column } from '../primitives/stack';
 import { Card } from './card';
@@ -21,10 +23,12 @@ export function ThumbnailCard({
     onPress,
     children,
 }: ThumbnailCardProps): ReactElement {
+    const isLargeText = useIsLargeText();
+
     return (
         <Pressable onPress={onPress}>
-            <Card style={styles.card}>
-                <View style={styles.thumbnail}>{thumbnail}</View>
+            <Card style={[styles.card, !isLargeText && styles.thumbnailPadding]}>
+                {!isLargeText && <View style={styles.thumbnail}>{thumbnail}</View>}
                 <Column isFlexible>{children}</Column>
                 {accessory}
             </Card>
@@ -38,9 +42,9 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         gap: theme.getSpacing(3),
         paddingVertical: theme.getSpacing(3),
-        paddingHorizontal: theme.getSpacing(3),
         paddingRight: theme.getSpacing(4),
     },
+    thumbnailPadding: { paddingLeft: theme.getSpacing(3) },
     thumbnail: {
         width: THUMBNAIL_SIZE,
         height: THUMBNAIL_SIZE,

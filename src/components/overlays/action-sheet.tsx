@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow } from '../layout/list';
+import { ListRow, SeparatedRows } from '../layout/list';
 import { Sheet } from './sheet';
 
 export interface SheetAction {
@@ -22,17 +22,19 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
     return (
         <Sheet title={title} onClose={onClose}>
             <View>
-                {actions.map(({ onPress, ...rowProps }) => (
-                    <ListRow
-                        key={rowProps.label}
-                        {...rowProps}
-                        accessory={null}
-                        onPress={() => {
-                            onClose();
-                            onPress();
-                        }}
-                    />
-                ))}
+                <SeparatedRows>
+                    {actions.map(({ onPress, ...rowProps }) => (
+                        <ListRow
+                            key={rowProps.label}
+                            {...rowProps}
+                            accessory={null}
+                            onPress={() => {
+                                onClose();
+                                onPress();
+                            }}
+                        />
+                    ))}
+                </SeparatedRows>
             </View>
         </Sheet>
     );

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow } from '../layout/list';
+import { ListRow, SeparatedRows } from '../layout/list';
 import { Icon } from '../primitives/icon';
 import { Pressable } from '../primitives/pressable';
 import { Sheet } from './sheet';
@@ -33,24 +33,28 @@ export function ChoiceSheet<Value>({
     return (
         <Sheet title={title} onClose={onClose}>
             <View role="radiogroup">
-                {choices.map(({ value, ...rowProps }) => (
-                    <Pressable
-                        key={String(value)}
-                        role="radio"
-                        aria-checked={value === selectedValue}
-                        onPress={() => {
-                            onClose();
-                            onChange(value);
-                        }}
-                    >
-                        <ListRow
-                            {...rowProps}
-                            accessory={
-                                value === selectedValue && <Icon icon={Check} color="accentText" />
-                            }
-                        />
-                    </Pressable>
-                ))}
+                <SeparatedRows>
+                    {choices.map(({ value, ...rowProps }) => (
+                        <Pressable
+                            key={String(value)}
+                            role="radio"
+                            aria-checked={value === selectedValue}
+                            onPress={() => {
+                                onClose();
+                                onChange(value);
+                            }}
+                        >
+                            <ListRow
+                                {...rowProps}
+                                accessory={
+                                    value === selectedValue && (
+                                        <Icon icon={Check} color="accentText" />
+                                    )
+                                }
+                            />
+                        </Pressable>
+                    ))}
+                </SeparatedRows>
             </View>
         </Sheet>
     );

@@ -82,7 +82,7 @@ export function Sheet({
                     onAccessibilityEscape={onClose}
                     style={styles.content}
                 >
-                    <Text role="heading" variant="heading" numberOfLines={3}>
+                    <Text role="heading" variant="heading">
                         {title}
                     </Text>
                     {children}

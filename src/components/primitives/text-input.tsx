@@ -3,6 +3,7 @@ import { TextInput as NativeTextInput, type TextInputProps } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useColors } from '@/theme/colors-context';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 /** An input in the body type style. It fills a row, which draws its background. */
 export function TextInput({
@@ -13,7 +14,7 @@ export function TextInput({
 
     return (
         <NativeTextInput
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accentText}
             style={[styles.input, style]}

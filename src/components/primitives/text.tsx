@@ -3,11 +3,10 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/colors-context';
-import { type TextVariant, typography } from '@/theme/typography';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/theme/typography';
 
-/** Text scales to 200%, but large variants stop at this size so that they fit a 320 pt screen. */
+/** Large variants stop scaling at this size, so that they fit a 320 pt screen. */
 const MAX_SCALED_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
     variant?: TextVariant;

@@ -46,5 +46,10 @@ export function NoWorkouts({ title, message }: { title: string; message: string 
 }
 
 const styles = StyleSheet.create((theme) => ({
-    container: { paddingHorizontal: theme.getSpacing(10), paddingVertical: theme.getSpacing(3) },
+    container: {
+        alignSelf: 'center',
+        minWidth: '75%',
+        maxWidth: '100%',
+        paddingVertical: theme.getSpacing(3),
+    },
 }));

@@ -69,7 +69,7 @@ export function SplitTable({
     return (
         <Card>
             <SectionHeader title={t('summary.splits.title')} />
-            <Row aria-hidden gap={1}>
+            <Row aria-hidden gap={1.5}>
                 <Cell isHeader column="name">
                     {t(`summary.splits.unit.${splits[0].unit}`)}
                 </Cell>
@@ -87,7 +87,7 @@ export function SplitTable({
                 )}
             </Row>
             {createSplitRows(splits, type).map((row, index) => (
-                <Row key={index} accessible role="group" aria-label={row.label} gap={1}>
+                <Row key={index} accessible role="group" aria-label={row.label} gap={1.5}>
                     <Cell column="name">{row.name}</Cell>
                     <Cell column="speed">{row.speed}</Cell>
                     <SpeedBar fraction={row.barFraction} isFastest={row.isFastest} />

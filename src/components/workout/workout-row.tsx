@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { LocalDate } from '@/domain/dates';
 import type { Workout } from '@/domain/schema';
 import { computeSpeedMps } from '@/domain/units';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsWorkoutPending, useStoredWorkout } from '@/hooks/use-workouts';
 import { useSettings } from '@/hooks/use-settings';
 import { formatRelativeDate } from '@/locale/dates';
@@ -34,6 +35,7 @@ export function WorkoutRow({
 }): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
+    const isLargeText = useIsLargeText();
     const isPending = useIsWorkoutPending(workout.id);
     const speedMps = computeSpeedMps(workout.distanceM, workout.movingSec);
     const measurements = speedMps
@@ -77,10 +79,16 @@ export function WorkoutRow({
                     t(`workout.type.${workout.type}`),
                 ])}
             </Text>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1}>
                 {workout.title}
             </Text>
-            <Text variant="caption">{joinDetails(measurements.map(formatMeasurement))}</Text>
+            <Text
+                variant="caption"
+                numberOfLines={isLargeText ? undefined : 1}
+                adjustsFontSizeToFit={!isLargeText}
+            >
+                {joinDetails(measurements.map(formatMeasurement))}
+            </Text>
         </ThumbnailCard>
     );
 }

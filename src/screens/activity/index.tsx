@@ -14,6 +14,7 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { Text } from '@/components/primitives/text';
 import { SplitTable } from '@/components/workout/split-table';
 import { StatGrid } from '@/components/workout/stat-grid';
+import { WorkoutTitle } from '@/components/workout/workout-title';
 import { createSplitsQuery, type SharedWorkout } from '@/crud/community';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useSettings } from '@/hooks/use-settings';
@@ -61,9 +62,7 @@ function Activity({ item }: { item: SharedWorkout }): ReactElement {
                 >
                     <ScreenContent>
                         <AuthorRow item={item} />
-                        <Text role="heading" variant="title">
-                            {workout.title}
-                        </Text>
+                        <WorkoutTitle title={workout.title} />
                         {workout.notes !== '' && <Text color="textMuted">{workout.notes}</Text>}
                         {workout.normalizedRoute.length > 0 && (
                             <RouteCard lines={workout.normalizedRoute} height={208} />

@@ -32,13 +32,15 @@ function TabButton({
     const isSelected = state.routes[state.index].name === routeName;
     const color = isSelected ? 'text' : 'textMuted';
 
+    function handlePress(): void {
+        // useScrollToTop listens for this event.
+        const target = state.routes.find(({ name }) => name === routeName)?.key;
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(routeName);
+    }
+
     return (
-        <Pressable
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-        >
+        <Pressable role="tab" aria-selected={isSelected} onPress={handlePress} style={styles.tab}>
             <Icon icon={icon} color={color} size={22} />
             <Text variant="tabLabel" color={color} maxFontSizeMultiplier={1.3}>
                 {t(labelKey)}

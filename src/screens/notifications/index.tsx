@@ -21,6 +21,7 @@ import {
     markNotificationsRead,
 } from '@/crud/community';
 import { useAccountWrite } from '@/hooks/use-account-write';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useServices } from '@/hooks/use-runtime';
 import { formatEventTime } from '@/locale/dates';
@@ -46,6 +47,7 @@ function useNewNotificationIds(notifications: CommunityNotification[]): string[]
 function NotificationList(): ReactElement {
     const { t } = useTranslation();
     const { clock } = useServices();
+    const isLargeText = useIsLargeText();
     const notifications = useLiveQuery(createNotificationsQuery);
     const newIds = useNewNotificationIds(notifications.value ?? []);
 
@@ -73,7 +75,7 @@ function NotificationList(): ReactElement {
                         }
                         style={styles.row}
                     >
-                        <Avatar person={actor} />
+                        {!isLargeText && <Avatar person={actor} />}
                         <Column isFlexible>
                             <Text>
                                 <Text variant="bodyStrong">{actor.displayName}</Text>{' '}

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Avatar } from '@/components/community/avatar';
 import { FeedList } from '@/components/community/feed-list';
@@ -92,7 +93,7 @@ export function ProfileScreen(): ReactElement {
         <>
             <Column gap={2} align="center">
                 <Avatar person={person} diameter={88} />
-                <Text role="heading" variant="heading" align="center">
+                <Text role="heading" variant="heading" align="center" style={styles.name}>
                     {person.displayName}
                 </Text>
                 {incomingStatus === 'accepted' && (
@@ -124,3 +125,7 @@ export function ProfileScreen(): ReactElement {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    name: { alignSelf: 'stretch' },
+});

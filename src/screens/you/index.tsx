@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -12,16 +12,18 @@ import { ListCell } from '@/components/layout/list-cell';
 import { ScreenFrame } from '@/components/layout/screen';
 import { NoWorkouts } from '@/components/workout/no-workouts';
 import { workoutTypeSchema } from '@/domain/schema';
+import { useTabScrollRef } from '@/hooks/use-tab-scroll-ref';
 import { useToday } from '@/hooks/use-today';
 
 import { HistoryRow } from './components/history-row';
 import { PersonalBests } from './components/personal-bests';
 import { TotalsCard } from './components/totals-card';
-import { useTrainingHistory } from './hooks/use-training-history';
+import { type HistoryItem, useTrainingHistory } from './hooks/use-training-history';
 
 export function YouScreen(): ReactElement {
     const { t } = useTranslation();
     const today = useToday();
+    const listRef = useTabScrollRef<FlashListRef<HistoryItem>>();
     const { type, selectType, weeks, items, personalBests } = useTrainingHistory();
 
     return (
@@ -43,6 +45,7 @@ export function YouScreen(): ReactElement {
             }
         >
             <FlashList
+                ref={listRef}
                 data={items}
                 keyExtractor={(item) => ('id' in item ? item.id : item.startDate)}
                 getItemType={(item) => ('id' in item ? 'workout' : 'week')}

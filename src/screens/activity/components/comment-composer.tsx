@@ -12,6 +12,7 @@ import { TextInput } from '@/components/primitives/text-input';
 import { addComment } from '@/crud/community';
 import { commentSchema, MAX_COMMENT_LENGTH } from '@/domain/schema';
 import { useAccountWrite } from '@/hooks/use-account-write';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 export function CommentComposer({
     workoutId,
@@ -70,6 +71,6 @@ export function CommentComposer({
 const styles = StyleSheet.create((theme, runtime) => ({
     composer: { borderRadius: theme.radius.large, backgroundColor: theme.colors.surface },
     input: { maxHeight: theme.getSpacing(32) },
-    emptyInput: { height: theme.getSpacing(12) * runtime.fontScale },
+    emptyInput: { height: theme.getSpacing(12) * Math.min(runtime.fontScale, MAX_FONT_SCALE) },
     sendButton: { padding: theme.getSpacing(1) },
 }));

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
+import { ButtonRow } from '@/components/buttons/button-row';
 import { Card } from '@/components/layout/card';
-import { Grid } from '@/components/layout/grid';
 import { ListRow } from '@/components/layout/list';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { claimWatchWorkout, discardWatchWorkout } from '@/crud/watch';
@@ -41,7 +41,7 @@ export function UnclaimedWorkoutCard(): ReactElement | null {
                     details,
                 ])}
             />
-            <Grid columnCount={2}>
+            <ButtonRow>
                 <Button
                     label={t('connections.watch.discard.action')}
                     variant="secondary"
@@ -53,7 +53,7 @@ export function UnclaimedWorkoutCard(): ReactElement | null {
                     isCompact
                     onPress={() => claimWorkout(workout.workoutId)}
                 />
-            </Grid>
+            </ButtonRow>
             {isConfirming && (
                 <ConfirmSheet
                     title={t('connections.watch.discard.title', { type })}

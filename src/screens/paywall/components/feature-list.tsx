@@ -10,6 +10,7 @@ import { Logo } from '@/components/brand/logo';
 import { Icon } from '@/components/primitives/icon';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { useIsSmallPhone } from '@/hooks/use-is-small-phone';
 
 const FEATURES = [
     { key: 'plans', icon: CalendarDays },
@@ -20,11 +21,12 @@ const FEATURES = [
 
 export function FeatureList(): ReactElement {
     const { t } = useTranslation();
+    const isSmallPhone = useIsSmallPhone();
 
     return (
         <Column gap={4} style={styles.list}>
             <Column gap={2}>
-                <Logo size={48} />
+                {!isSmallPhone && <Logo size={48} />}
                 <Text role="heading" variant="title">
                     {t('subscription.title')}
                 </Text>

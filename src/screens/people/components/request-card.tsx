@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
+import { ButtonRow } from '@/components/buttons/button-row';
 import { PersonRow } from '@/components/community/person-row';
 import { Card } from '@/components/layout/card';
-import { Grid } from '@/components/layout/grid';
 import { acceptFollowRequest, declineFollowRequest, type Person } from '@/crud/community';
 import { useAccountWrite } from '@/hooks/use-account-write';
 
@@ -16,7 +16,7 @@ export function RequestCard({ person }: { person: Person }): ReactElement {
     return (
         <Card>
             <PersonRow person={person} caption={t('community.people.requestHint')} />
-            <Grid columnCount={2}>
+            <ButtonRow>
                 <Button
                     label={t('community.people.decline')}
                     variant="secondary"
@@ -28,7 +28,7 @@ export function RequestCard({ person }: { person: Person }): ReactElement {
                     isCompact
                     onPress={() => acceptRequest(person.id)}
                 />
-            </Grid>
+            </ButtonRow>
         </Card>
     );
 }

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { formatLocalDate, getWeekday, type LocalDate } from '@/domain/dates';
 import { getStartableSession, listSwapTargets } from '@/domain/plan-schedule';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useSettings } from '@/hooks/use-settings';
 import { getSessionTitle } from '@/locale/plan-sessions';
 import { formatSessionSummary } from '@/locale/plan-summaries';
@@ -68,6 +69,7 @@ function RestRow({ schedule: { plan }, day }: ScheduleDayProps): ReactElement {
 function SessionRow({ schedule, day }: ScheduleDayProps): ReactElement {
     const { t } = useTranslation();
     const { units } = useSettings();
+    const isLargeText = useIsLargeText();
     const [isSwapping, setIsSwapping] = useState(false);
     const { sport } = schedule.plan;
     const isStartable = getStartableSession(schedule) === day;
@@ -88,8 +90,9 @@ function SessionRow({ schedule, day }: ScheduleDayProps): ReactElement {
                     <Text variant="caption" color={mutedColor}>
                         {formatSessionSummary(day, sport, units)}
                     </Text>
+                    {isLargeText && <StatusLabel status={day.currentStatus} />}
                 </Column>
-                <StatusLabel status={day.currentStatus} />
+                {!isLargeText && <StatusLabel status={day.currentStatus} />}
             </Pressable>
             {canSwap && (
                 <Pressable

@@ -126,8 +126,6 @@ export function FitnessCard({ sport, fitness }: FitnessCardProps): ReactElement 
 
 const styles = StyleSheet.create((theme, runtime) => ({
     input: {
-        flex: 1,
-        minWidth: 0,
         height: theme.typography.numberDisplay.lineHeight,
         padding: 0,
         fontFamily: theme.typography.numberDisplay.fontFamily,
@@ -135,7 +133,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
             theme.typography[runtime.screen.width < 360 ? 'numberLarge' : 'numberDisplay'].fontSize,
         letterSpacing: theme.typography.numberDisplay.letterSpacing,
         textAlign: 'center',
-        color: theme.colors.text,
     },
     error: { paddingVertical: theme.getSpacing(3) },
     levelButton: {

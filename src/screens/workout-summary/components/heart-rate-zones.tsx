@@ -20,6 +20,9 @@ const ZONES = [
     { name: 'maximum', color: 'danger' },
 ] as const;
 
+/** A zone's name, bar and time share one line. */
+const MAX_FONT_SCALE = 1.3;
+
 export function HeartRateZones({ analysis }: { analysis: TrackAnalysis }): ReactElement {
     const { t } = useTranslation();
     const maxHr = useMaxHr();
@@ -42,7 +45,12 @@ export function HeartRateZones({ analysis }: { analysis: TrackAnalysis }): React
                         aria-label={t('summary.zones.label', { ...zone, duration })}
                         gap={2}
                     >
-                        <Text variant="caption" color="textMuted" style={styles.name}>
+                        <Text
+                            variant="caption"
+                            color="textMuted"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                            style={styles.name}
+                        >
                             {t('summary.zones.title', zone)}
                         </Text>
                         <Column isFlexible>
@@ -53,7 +61,12 @@ export function HeartRateZones({ analysis }: { analysis: TrackAnalysis }): React
                                 ]}
                             />
                         </Column>
-                        <Text variant="captionStrong" align="right" style={styles.duration}>
+                        <Text
+                            variant="captionStrong"
+                            align="right"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                            style={styles.duration}
+                        >
                             {duration}
                         </Text>
                     </Row>
@@ -74,9 +87,9 @@ export function HeartRateZones({ analysis }: { analysis: TrackAnalysis }): React
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     container: { paddingTop: theme.getSpacing(2) },
-    name: { width: '30%' },
+    name: { width: theme.getSpacing(21) * Math.min(runtime.fontScale, MAX_FONT_SCALE) },
     bar: (color: ColorName) => ({
         minWidth: theme.getSpacing(2),
         height: theme.getSpacing(2),
@@ -87,6 +100,7 @@ const styles = StyleSheet.create((theme) => ({
     link: {
         minHeight: theme.size.touchTarget,
         justifyContent: 'center',
+        paddingVertical: theme.getSpacing(3),
         marginVertical: theme.getSpacing(-2),
     },
 }));

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
-import { Grid } from '@/components/layout/grid';
+import { ButtonRow } from '@/components/buttons/button-row';
+import { useIsSmallPhone } from '@/hooks/use-is-small-phone';
 
 export function SummaryActions({
     workoutId,
@@ -15,22 +16,24 @@ export function SummaryActions({
     isPlanWorkout: boolean;
 }): ReactElement {
     const { t } = useTranslation();
+    const isSmallPhone = useIsSmallPhone();
+    const showsIcons = !(isSmallPhone && isPlanWorkout);
 
     return (
-        <Grid columnCount={isPlanWorkout ? 2 : 1} gap={2}>
+        <ButtonRow>
             {isPlanWorkout && (
                 <Button
                     label={t('coaching.scripture.play')}
-                    icon={BookOpen}
+                    icon={showsIcons ? BookOpen : undefined}
                     variant="secondary"
                     onPress={() => router.navigate(`/workout/${workoutId}/scripture`)}
                 />
             )}
             <Button
                 label={t('video.title')}
-                icon={Clapperboard}
+                icon={showsIcons ? Clapperboard : undefined}
                 onPress={() => router.navigate(`/workout/${workoutId}/video`)}
             />
-        </Grid>
+        </ButtonRow>
     );
 }

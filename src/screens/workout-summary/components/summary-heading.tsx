@@ -7,6 +7,7 @@ import { ChoiceSheet } from '@/components/overlays/choice-sheet';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { listVisibilityChoices, VISIBILITY_ICONS } from '@/components/workout/visibility';
+import { WorkoutTitle } from '@/components/workout/workout-title';
 import type { Workout } from '@/domain/schema';
 import { useToday } from '@/hooks/use-today';
 import { useUpdateWorkoutMutation } from '@/hooks/use-workouts';
@@ -48,9 +49,7 @@ export function SummaryHeading({ workout }: { workout: Workout }): ReactElement 
                 {formatWorkoutCaption(workout, today)}
             </Text>
             <Row justify="space-between" style={styles.titleRow}>
-                <Text role="heading" variant="title" style={styles.title}>
-                    {workout.title}
-                </Text>
+                <WorkoutTitle title={workout.title} />
                 <VisibilityButton workout={workout} />
             </Row>
         </Column>
@@ -59,5 +58,4 @@ export function SummaryHeading({ workout }: { workout: Workout }): ReactElement 
 
 const styles = StyleSheet.create((theme) => ({
     titleRow: { flexWrap: 'wrap', columnGap: theme.getSpacing(2) },
-    title: { flexShrink: 1 },
 }));

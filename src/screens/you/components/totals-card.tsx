@@ -80,6 +80,7 @@ export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElemen
 const styles = StyleSheet.create((theme) => ({
     allTime: {
         flexWrap: 'wrap',
+        columnGap: theme.getSpacing(3),
         paddingTop: theme.getSpacing(3),
         borderTopWidth: 1,
         borderTopColor: theme.colors.surfaceRaised,
