@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, type ApiErrorCode } from '@/api';
 import { i18n } from '@/locale';
+import { SignInStorageError } from '@/session/sign-in';
 
 import { Banner } from './banner';
 
@@ -14,6 +15,7 @@ function getErrorCode(error: Error): ApiErrorCode {
 }
 
 export function getApiErrorMessage(error: Error): string {
+    if (error instanceof SignInStorageError) return i18n.t('errors.saveFailed');
     return i18n.t(`errors.api.${getErrorCode(error)}`);
 }
 

@@ -9,6 +9,8 @@ export const coaching = {
         unrequested: 'Find out what went well and what to work on next.',
         request: 'Get my note',
         locked: 'New coach notes come with a subscription.',
+        refused:
+            'We couldn’t start your note. Notes need an active subscription and a workout from your plan.',
         upgrade: 'After every plan workout, with a subscription',
     },
     scripture: { title: 'Workout complete', play: 'Play scripture', close: 'See my workout' },

@@ -21,6 +21,7 @@ export const plans = {
         startsOn: 'Starts {{date}}',
         frozen: 'Your plan is on hold',
         frozenDescription: 'Renew to pick up where you left off',
+        frozenRaceDescription: 'Renew to keep training for your race',
         ended: 'Your plan has ended',
         completeDescription: 'See how far you’ve come',
     },
@@ -69,6 +70,12 @@ export const plans = {
         actions: 'Plan actions',
         browse: 'Browse other plans',
         frozen: 'Your subscription has ended, so this plan is on hold. Renew and it picks up where you left off.',
+        frozenRace:
+            'Your subscription has ended, so this plan is on hold. Your race date stays fixed, so workouts that pass before you renew are skipped.',
+        resumed:
+            'Welcome back. Your race date hasn’t moved, so we skipped the workouts you were away for.',
+        resumedWithLoadJump:
+            'Your race date hasn’t moved, so we skipped the workouts you were away for. The {{distance}} on {{date}} is a big step up from what you’ve done in this plan. If you haven’t kept training, cut it short or plan for a later race.',
         ended: 'This plan has no workouts left. If you did the goal, open its day to link your workout.',
         renew: 'Renew',
         abandon: {

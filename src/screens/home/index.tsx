@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import {
     OfflineBanner,
@@ -11,10 +12,12 @@ import { TabHeader } from '@/components/layout/headers';
 import { MetricCard } from '@/components/layout/metric';
 import { Screen } from '@/components/layout/screen';
 import { useSettings } from '@/hooks/use-settings';
+import { useTabScrollRef } from '@/hooks/use-tab-scroll-ref';
 import { useToday } from '@/hooks/use-today';
 import { describeDistanceProgress } from '@/locale/measurements';
 
 import { LatestWorkouts } from './components/latest-workouts';
+import { LoadJumpBanner } from './components/load-jump-banner';
 import { NotificationsButton } from './components/notifications-button';
 import { PlanCard } from './components/plan-card';
 import { StepsCard } from './components/steps-card';
@@ -23,15 +26,17 @@ import { VerseCard } from './components/verse-card';
 import { WeekStrip } from './components/week-strip';
 import { useCurrentWeek } from './hooks/use-current-week';
 
-export function TodayScreen(): ReactElement {
+export function HomeScreen(): ReactElement {
     const { t } = useTranslation();
     const today = useToday();
     const { units } = useSettings();
     const week = useCurrentWeek(today);
+    const scrollViewRef = useTabScrollRef<ScrollView>();
 
     return (
         <Screen
             isTab
+            scrollViewRef={scrollViewRef}
             header={
                 <TabHeader title={t('home.title')}>
                     <NotificationsButton />
@@ -44,6 +49,7 @@ export function TodayScreen(): ReactElement {
             <UnclaimedWorkoutCard />
             <WeekStrip days={week.days} />
             <PlanCard />
+            <LoadJumpBanner />
             <VerseCard key={today} today={today} />
             <Grid columnCount={2}>
                 <MetricCard

@@ -37,7 +37,11 @@ export function getPlanCardText(schedule: PlanSchedule | null, units: Units): Pl
         return {
             overline: name,
             title: i18n.t('plans.home.frozen'),
-            description: i18n.t('plans.home.frozenDescription'),
+            description: i18n.t(
+                plan.hasRaceDate
+                    ? 'plans.home.frozenRaceDescription'
+                    : 'plans.home.frozenDescription',
+            ),
         };
     if (schedule.isComplete)
         return {

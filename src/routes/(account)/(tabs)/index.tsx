@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/screens/home';
+export { HomeScreen as default } from '@/screens/home';

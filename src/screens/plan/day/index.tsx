@@ -119,7 +119,7 @@ function PlanDay({ schedule, day }: ScheduleDayProps): ReactElement {
                         : getSessionPurpose(day, plan.sport)}
                 </Text>
             </Column>
-            {isFrozen && <FrozenBanner />}
+            {isFrozen && <FrozenBanner plan={plan} />}
             {day.workoutId !== null && <StoredWorkoutRow workoutId={day.workoutId} today={today} />}
             <ProfileCard segments={day.segments} />
             {!isFrozen && day.status !== 'done' && <DayActions schedule={schedule} day={day} />}

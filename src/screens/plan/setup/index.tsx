@@ -33,6 +33,7 @@ function PlanSetup({ templateKey }: { templateKey: TemplateKey }): ReactElement 
         longDay,
         restDay,
         startDate,
+        hasRaceDate: schedule.anchor === 'race',
     };
     const easierKey = suggestEasierTemplate(templateKey, fitnessInput);
 

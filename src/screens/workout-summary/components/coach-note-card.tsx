@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ParseKeys } from 'i18next';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,14 @@ import { Icon } from '@/components/primitives/icon';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 
-import { useCoachNote } from '../hooks/use-coach-note';
+import { type CoachNoteState, useCoachNote } from '../hooks/use-coach-note';
+
+const ACTION_KEYS: Partial<Record<CoachNoteState, ParseKeys>> = {
+    failed: 'common.retry',
+    refused: 'common.retry',
+    unrequested: 'coaching.note.request',
+    locked: 'plans.calendar.renew',
+};
 
 function StatusRow({ message, children }: { message: string; children: ReactNode }): ReactElement {
     return (
@@ -28,6 +36,7 @@ function StatusRow({ message, children }: { message: string; children: ReactNode
 export function CoachNoteCard({ workoutId }: { workoutId: string }): ReactElement {
     const { t } = useTranslation();
     const { state, text, requestNote } = useCoachNote(workoutId);
+    const actionKey = ACTION_KEYS[state];
 
     return (
         <Card>
@@ -42,28 +51,12 @@ export function CoachNoteCard({ workoutId }: { workoutId: string }): ReactElemen
                     {state === 'offline' && <Icon icon={CloudOff} color="textMuted" />}
                 </StatusRow>
             )}
-            {state === 'failed' && (
+            {actionKey && (
                 <Button
-                    label={t('common.retry')}
+                    label={t(actionKey)}
                     variant="secondary"
                     isCompact
-                    onPress={requestNote}
-                />
-            )}
-            {state === 'unrequested' && (
-                <Button
-                    label={t('coaching.note.request')}
-                    variant="secondary"
-                    isCompact
-                    onPress={requestNote}
-                />
-            )}
-            {state === 'locked' && (
-                <Button
-                    label={t('plans.calendar.renew')}
-                    variant="secondary"
-                    isCompact
-                    onPress={() => router.navigate('/paywall')}
+                    onPress={state === 'locked' ? () => router.navigate('/paywall') : requestNote}
                 />
             )}
         </Card>

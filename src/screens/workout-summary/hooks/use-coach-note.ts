@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import {
     getCoachNote,
     isCoachNoteQueued,
+    isCoachNoteRefused,
     requestCoachNote,
     syncCoachNote,
 } from '@/crud/coach-note';
@@ -11,10 +12,11 @@ import { useLocalMutation, useLocalQuery } from '@/hooks/use-local-query';
 import { useIsOnline } from '@/hooks/use-runtime';
 import { useSession, useSyncState } from '@/hooks/use-session';
 import { useEntitlementStatus } from '@/hooks/use-subscription';
+import { coachNoteRefusalFormat } from '@/storage/coach-note-refusals';
 import { coachNoteFormat } from '@/storage/formats';
 
 export type CoachNoteState =
-    'ready' | 'pending' | 'offline' | 'failed' | 'exhausted' | 'unrequested' | 'locked';
+    'ready' | 'pending' | 'offline' | 'failed' | 'refused' | 'exhausted' | 'unrequested' | 'locked';
 
 interface CoachNoteView {
     state: CoachNoteState;
@@ -33,6 +35,11 @@ export function useCoachNote(workoutId: string): CoachNoteView {
         formats: [coachNoteFormat],
         readData: () => getCoachNote(session, workoutId),
     });
+    const isRefused = useLocalQuery({
+        queryKey: ['coachNoteRefusal', workoutId],
+        formats: [coachNoteRefusalFormat],
+        readData: () => isCoachNoteRefused(session, workoutId),
+    });
     const { mutate: requestNote } = useLocalMutation(() => requestCoachNote(session, workoutId));
     const isReady = note?.status === 'ready';
 
@@ -47,6 +54,7 @@ export function useCoachNote(workoutId: string): CoachNoteView {
         if (!note && !isMissingOnServer && isOnline) return 'pending';
         if (note && note.attemptCount >= MAX_COACH_NOTE_ATTEMPT_COUNT) return 'exhausted';
         if (!isSubscriber) return 'locked';
+        if (isRefused) return 'refused';
         return note ? 'failed' : 'unrequested';
     }
 
