@@ -1,20 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../dev/test-logins';
 import { expect, test, updateDevSettings } from '../support/browser';
 import {
-    acceptFollowRequest,
     clickButton,
     clickTab,
     connectStrava,
     finishRecording,
-    requestFollow,
     runAndStop,
     sendComment,
     shareOpenWorkout,
     signUp,
+    signUpWithFollower,
     startFirst5kPlan,
     startRecording,
 } from '../support/browser-steps';
@@ -47,12 +44,8 @@ test('a ride recorded offline reaches Strava and gets a comment', async ({
     openSecondDevice,
 }) => {
     test.slow();
-    const cyclistName = `Cyclist ${randomUUID().slice(0, 8)}`;
     const friend = await openSecondDevice();
-    await signUp(cyclist, cyclistName);
-    await signUp(friend, 'Test Friend');
-    await requestFollow(friend, cyclistName);
-    await acceptFollowRequest(cyclist);
+    await signUpWithFollower(cyclist, friend);
     await connectStrava(cyclist);
     await cyclist.getByRole('switch', { name: 'Send workouts to Strava' }).click();
     await clickButton(cyclist, 'Back');

@@ -128,10 +128,21 @@ export async function requestFollow(page: Page, displayName: string) {
 }
 
 /** Starts on Home. */
-export async function acceptFollowRequest(page: Page) {
+async function acceptFollowRequest(page: Page) {
     await clickButton(page, 'Notifications, unread');
     await clickButton(page, /asked to follow you/);
     await clickButton(page, 'Accept');
+}
+
+/** Creates two accounts, of which `follower` follows `followee`. `follower` ends on the feed. */
+export async function signUpWithFollower(followee: Page, follower: Page) {
+    const followeeName = `Followee ${randomUUID().slice(0, 8)}`;
+    await signUp(followee, followeeName);
+    await signUp(follower, 'Test Follower');
+    await requestFollow(follower, followeeName);
+    await acceptFollowRequest(followee);
+    await clickButton(followee, 'Back');
+    await clickButton(followee, 'Back');
 }
 
 /** Starts on the feed, and comments on its first workout without comments. */
