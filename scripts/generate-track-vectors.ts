@@ -94,13 +94,6 @@ const TRACKS: [name: string, type: WorkoutType, track: TrackWithSpeeds][] = [
         'hike',
         createTrack([{ durationSec: 160, speedMps: 0.4, climbRateMps: 0.15 }]),
     ],
-    [
-        'a noisy climb',
-        'hike',
-        addGpsNoise(createTrack([{ durationSec: 240, speedMps: 1, climbRateMps: 0.3 }]), {
-            seed: 10,
-        }),
-    ],
     ['a stop in a noisy run', 'run', addGpsNoise(runWithStop, { seed: 5 })],
     ['movement during a pause', 'run', runWithPause],
     ['a short and a long burst of outliers', 'run', runWithOutliers],

@@ -7,11 +7,7 @@ const MIN_RISE_M = 1;
 const NOISE_FLOOR_M = 0.25;
 const SMOOTHING_SEC_PER_NOISE_M = 20;
 /** A wider band loses real hills on a noisy signal; docs/track.md has the trade-off. */
-const DEAD_BAND_PER_NOISE = 1.75;
-const FLAT_DEAD_BAND_PER_NOISE = 4;
-/** Drift alone produces a relief of up to about this multiple of the noise. */
-const MAX_FLAT_RELIEF_PER_NOISE = 1.7;
-const RELIEF_SMOOTHING_SEC = 300;
+const DEAD_BAND_PER_NOISE = 2.2;
 /** Stronger filtering would remove real hills. */
 const MAX_NOISE_M = 2;
 
@@ -25,9 +21,6 @@ export class ElevationFilter {
     private climbRateMps: number | null = null;
     private smoothedAltM = 0;
     private deadBandAltM = 0;
-    private baselineAltM = 0;
-    /** The recent mean distance of `smoothedAltM` from its moving average, `baselineAltM`. */
-    private reliefM = 0;
 
     private readonly window = new Array<number>(WINDOW_SIZE).fill(0);
     private windowIndex = 0;
@@ -55,7 +48,6 @@ export class ElevationFilter {
         this.climbRateMps = null;
         this.smoothedAltM = altM;
         this.deadBandAltM = altM;
-        this.baselineAltM = altM;
         this.window.fill(altM);
         this.windowSumM = WINDOW_SIZE * altM;
         this.referenceAltM = altM;
@@ -77,20 +69,11 @@ export class ElevationFilter {
         this.smoothedAltM += gain * (altM - this.smoothedAltM);
 
         // GPS altitude also drifts too slowly for smoothing to remove; the dead band absorbs that.
-        // It also trims every real hill, so it is wide only where drift can explain the relief.
-        this.updateRelief(intervalSec);
-        const isFlat = this.reliefM < MAX_FLAT_RELIEF_PER_NOISE * totalNoiseM;
-        const deadBandM = (isFlat ? FLAT_DEAD_BAND_PER_NOISE : DEAD_BAND_PER_NOISE) * noiseM;
+        const deadBandM = DEAD_BAND_PER_NOISE * noiseM;
         const offsetM = this.smoothedAltM - this.deadBandAltM;
         if (offsetM > deadBandM) this.deadBandAltM = this.smoothedAltM - deadBandM;
         else if (offsetM < -deadBandM) this.deadBandAltM = this.smoothedAltM + deadBandM;
         return this.deadBandAltM;
-    }
-
-    private updateRelief(intervalSec: number): void {
-        const gain = intervalSec / (intervalSec + RELIEF_SMOOTHING_SEC);
-        this.baselineAltM += gain * (this.smoothedAltM - this.baselineAltM);
-        this.reliefM += gain * (Math.abs(this.smoothedAltM - this.baselineAltM) - this.reliefM);
     }
 
     private addToGain(altM: number): void {
