@@ -2,7 +2,6 @@ import CheapRuler from 'cheap-ruler';
 
 import type { FinishedRecording } from '@/crud/workout';
 import type { Segment } from '@/domain/schema/plan';
-import type { TrackPoint } from '@/domain/track';
 import { type CuePreferences, HeartRateMonitor, Recorder, type Recording } from '@/recording';
 import type { KeyValueStore } from '@/services/key-value';
 import type { LocationSample } from '@/services/location';
@@ -59,17 +58,6 @@ export class FakeRecordingDevice {
     async startGuidedRun(segments: Segment[] | null): Promise<void> {
         this.planSegments = segments;
         await this.recorder.startRecording({ type: 'run', planWorkoutId: 'plan-workout' });
-    }
-
-    /** Emits the first of `points` now and the rest at their intervals. Promises settle between. */
-    async replayPoints(points: TrackPoint[]): Promise<void> {
-        let previousSec = points[0].t;
-        for (const { t, lat, lng, altM } of points) {
-            this.services.clock.advanceTime((t - previousSec) * 1000);
-            previousSec = t;
-            this.emitSample({ lat, lng, altM });
-            await Promise.resolve();
-        }
     }
 
     /** Returns a fix at the current time and position. */

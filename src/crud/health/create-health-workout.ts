@@ -1,7 +1,5 @@
 import type { Workout } from '@/domain/schema';
-import type { Track, TrackPoint } from '@/domain/track';
-import { Odometer } from '@/domain/track/odometer';
-import { OutlierFilter } from '@/domain/track/outlier-filter';
+import { listAcceptedFixes, type Track, type TrackPoint } from '@/domain/track';
 import type { HealthWorkout } from '@/services/health';
 
 /** On iOS each heart rate costs one native call. */
@@ -34,8 +32,7 @@ export function createHealthWorkout(
         ({ t }) =>
             t < endSec && !track.pauses.some((pause) => t > pause.startSec && t < pause.endSec),
     );
-    const outlierFilter = new OutlierFilter(type, new Odometer());
-    const fixes = points.filter((point) => outlierFilter.addFix(point));
+    const fixes = listAcceptedFixes(points, type);
 
     return {
         id,

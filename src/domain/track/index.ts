@@ -1,3 +1,4 @@
+export { listAcceptedFixes } from './accepted-fixes';
 export { analyzeTrack, computeWorkoutStats } from './analysis';
 export { computeBestEfforts } from './best-efforts';
 export { createChartSeries, type ChartSample } from './chart-series';

@@ -4,9 +4,7 @@ import { z } from 'zod';
 
 import { createGpx } from '@/domain/gpx';
 import type { Workout, WorkoutType } from '@/domain/schema';
-import type { Track } from '@/domain/track';
-import { Odometer } from '@/domain/track/odometer';
-import { OutlierFilter } from '@/domain/track/outlier-filter';
+import { listAcceptedFixes, type Track } from '@/domain/track';
 
 import { sendRequest, type StravaSettings } from './request';
 
@@ -41,8 +39,7 @@ function convertUpload(upload: z.infer<typeof uploadResponseSchema>): UploadResu
 
 /** Strava computes the distance from the points, so a rejected fix would lengthen the activity. */
 function removeRejectedFixes(track: Track, type: WorkoutType): Track {
-    const outlierFilter = new OutlierFilter(type, new Odometer());
-    return { ...track, points: track.points.filter((point) => outlierFilter.addFix(point)) };
+    return { ...track, points: listAcceptedFixes(track.points, type) };
 }
 
 export async function createUpload(
