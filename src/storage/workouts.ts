@@ -1,5 +1,6 @@
 import type { CoachNote, Workout } from '@/domain/schema';
 
+import { coachNoteRefusalFormat } from './coach-note-refusals';
 import {
     coachNoteFormat,
     deletedWorkoutFormat,
@@ -39,6 +40,7 @@ export function removeWorkout(storage: TypedStorage, workoutId: string): void {
     }
     storage.removeValue(trackFormat, workoutId);
     storage.removeValue(coachNoteFormat, workoutId);
+    storage.removeValue(coachNoteRefusalFormat, workoutId);
     storage.removeValue(pendingVerseFormat, workoutId);
     storage.removeValue(sourceSnapshotFormat, getOwnPhotosKey(workoutId));
 }

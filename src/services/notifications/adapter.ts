@@ -9,9 +9,11 @@ const CHANNEL_ID = 'reminders';
 
 function convertPermission({
     granted,
+    status,
     canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-    if (granted) return 'granted';
+    // Android 13 reports `granted` with a denied `status` if the app's notifications are turned off.
+    if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
     return canAskAgain ? 'undetermined' : 'denied';
 }
 
