@@ -12,6 +12,9 @@ import { startProcess } from './support/processes';
 import { runScript } from './support/script';
 import { createTemporaryDirectory } from './support/temporary-directory';
 
+/** In a run of a few minutes, the optimising compiler costs more CPU time than it saves. */
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const jestReportSchema = z.object({
     numPassedTests: z.int(),
     numFailedTests: z.int(),
@@ -27,7 +30,7 @@ async function printTestCounts(reportPath: string): Promise<void> {
 
 runScript(async () => {
     const ports = await findFreeEmulatorPorts();
-    await startEmulators({ host: LOOPBACK_HOST, ...ports });
+    await startEmulators({ host: LOOPBACK_HOST, ...ports }, { env: { JAVA_TOOL_OPTIONS } });
 
     const reportPath = path.join(createTemporaryDirectory(), 'report.json');
     const jestArgs = ['--json', `--outputFile=${reportPath}`, ...process.argv.slice(2)];

@@ -15,6 +15,8 @@ import { createTemporaryDirectory } from './temporary-directory';
 
 export interface EmulatorOptions {
     shouldWatchFunctions?: boolean;
+    /** Added to the environment of the emulators. */
+    env?: Record<string, string>;
     /** Receives each line that the emulators print after they are ready. */
     onOutput?(line: string): void;
 }
@@ -119,6 +121,7 @@ export async function startEmulators(
                 FUNCTIONS_DISCOVERY_TIMEOUT: '60',
                 METADATA_SERVER_DETECTION: 'none',
                 NO_UPDATE_NOTIFIER: '1',
+                ...options.env,
             },
         },
     );
