@@ -6,8 +6,7 @@ const MIN_RISE_M = 1;
 /** Terrain and a barometer's resolution explain second differences up to this size. */
 const NOISE_FLOOR_M = 0.25;
 const SMOOTHING_SEC_PER_NOISE_M = 20;
-/** A wider band loses real hills on a noisy signal; docs/track.md has the trade-off. */
-const DEAD_BAND_PER_NOISE = 2.2;
+const DEAD_BAND_PER_NOISE = 2;
 /** Stronger filtering would remove real hills. */
 const MAX_NOISE_M = 2;
 
