@@ -40,8 +40,8 @@ export function useLatestWorkouts(count: number): Workout[] {
     });
 }
 
-/** Newest first. Without `dateRange`, the whole history. */
-export function useWorkoutSummaries(dateRange?: DateRange): WorkoutSummary[] {
+/** Newest first. */
+export function useWorkoutSummaries(dateRange: DateRange): WorkoutSummary[] {
     const session = useSession();
 
     return useLocalQuery({

@@ -163,7 +163,7 @@ export function createAppRuntime({
     const stopDeletionMonitor = startDeletionMonitor(deletionDependencies);
     const stopWatchContext =
         services.watch && startWatchContext({ services, deviceStorage, store }, services.watch);
-    const stopWidgets = startWidgets({ widgets: services.widgets, services, store });
+    const stopWidgets = startWidgets({ widgets: services.widgets, services, deviceStorage, store });
     const stopLiveActivity = startLiveActivity({
         liveActivity: services.liveActivity,
         services,

@@ -11,7 +11,7 @@ import {
     planWorkoutsFormat,
     settingsFormat,
 } from '@/storage/formats';
-import { openAccountStorage } from '@/storage/typed-storage';
+import { openAccountStorage, openDeviceStorage } from '@/storage/typed-storage';
 import { removeWorkout, storeWorkouts } from '@/storage/workouts';
 
 import { createFakeServices } from '../../dev/fake-services';
@@ -27,7 +27,7 @@ async function launchApp(services = createFakeServices()) {
     const session = { storage, services, outbox: { listPayloads: () => [] } };
     const store = createStore(() => ({ session }));
     const widgets = new FakeWidgets();
-    startWidgets({ widgets, services, store });
+    startWidgets({ widgets, services, deviceStorage: openDeviceStorage(services.keyValue), store });
     await flushPromises();
     return { services, storage, store, widgets };
 }
@@ -56,7 +56,12 @@ test('publishes every widget at launch', async () => {
     const services = createFakeServices();
     const widgets = new FakeWidgets();
 
-    startWidgets({ widgets, services, store: createStore(() => ({ session: null })) });
+    startWidgets({
+        widgets,
+        services,
+        deviceStorage: openDeviceStorage(services.keyValue),
+        store: createStore(() => ({ session: null })),
+    });
     await flushPromises();
 
     expect(widgets.changedKinds).toEqual(['verse', 'plan', 'week', 'steps', 'latest']);

@@ -18,7 +18,7 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 import { TaskRunner } from '@/services/task-runner';
 import type { WidgetService } from '@/services/widgets';
 import { entitlementFormat, settingsFormat, workoutFormat } from '@/storage/formats';
-import type { StoredFormat } from '@/storage/typed-storage';
+import type { StoredFormat, TypedStorage } from '@/storage/typed-storage';
 import {
     type StepReading,
     stepReadingSchema,
@@ -28,6 +28,7 @@ import { WIDGET_KINDS, type WidgetKind, type WidgetTimeline } from '@/widgets/co
 import { TIMELINE_DAY_COUNT, TimelineBuilder } from '@/widgets/timeline';
 
 import type { AppState } from './app-runtime';
+import { watchStoredInputs } from './stored-inputs';
 
 /** Stored because a background process cannot always read the health store. */
 const stepReadingFormat: StoredFormat<StepReading> = {
@@ -47,6 +48,7 @@ const INPUT_FORMATS = [
 interface WidgetDependencies {
     widgets: WidgetService;
     services: Pick<Services, 'clock' | 'health' | 'system'>;
+    deviceStorage: TypedStorage;
     store: StoreApi<AppState>;
 }
 
@@ -92,7 +94,12 @@ function serializeWidget(timeline: WidgetTimeline, kind: WidgetKind): string {
  * Publishes the timeline when its inputs change. Listeners only queue the work, so one batch of
  * writes causes one update, and a failure cannot reach the writer.
  */
-export function startWidgets({ widgets, services, store }: WidgetDependencies): Unsubscribe {
+export function startWidgets({
+    widgets,
+    services,
+    deviceStorage,
+    store,
+}: WidgetDependencies): Unsubscribe {
     const { clock, system } = services;
     const runner = new TaskRunner('publishTimeline');
     const builder = new TimelineBuilder();
@@ -140,16 +147,10 @@ export function startWidgets({ widgets, services, store }: WidgetDependencies): 
         }
     }
 
-    function watchInputs(): Unsubscribe | undefined {
-        return store.getState().session?.storage.watchChanges((formatName) => {
-            if (INPUT_FORMATS.some(({ name }) => name === formatName)) queueUpdate();
-        });
-    }
-
-    let unwatchInputs = watchInputs();
     void refreshWidgets();
 
     return combineSubscriptions(
+        watchStoredInputs({ deviceStorage, store }, INPUT_FORMATS, queueUpdate),
         system.watchForeground(() => void refreshWidgets()),
         system.watchBackground(() => void refreshWidgets()),
         widgets.registerBackgroundRefresh(async () => {
@@ -158,14 +159,10 @@ export function startWidgets({ widgets, services, store }: WidgetDependencies): 
             return getTimeline();
         }),
         store.subscribe(({ session }, previous) => {
-            if (session === previous.session) return;
-            unwatchInputs?.();
-            unwatchInputs = watchInputs();
-            void refreshWidgets();
+            if (session !== previous.session) void refreshWidgets();
         }),
         () => {
             isStopped = true;
-            unwatchInputs?.();
         },
     );
 }

@@ -24,7 +24,8 @@ export function YouScreen(): ReactElement {
     const { t } = useTranslation();
     const today = useToday();
     const listRef = useTabScrollRef<FlashListRef<HistoryItem>>();
-    const { type, selectType, weeks, items, personalBests } = useTrainingHistory();
+    const { type, selectType, allTimeTotals, personalBests, weeks, items, loadMore } =
+        useTrainingHistory();
 
     return (
         <ScreenFrame
@@ -47,6 +48,7 @@ export function YouScreen(): ReactElement {
             <FlashList
                 ref={listRef}
                 data={items}
+                onEndReached={loadMore}
                 keyExtractor={(item) => ('id' in item ? item.id : item.startDate)}
                 getItemType={(item) => ('id' in item ? 'workout' : 'week')}
                 renderItem={({ item }) => <HistoryRow item={item} today={today} />}
@@ -63,7 +65,13 @@ export function YouScreen(): ReactElement {
                             value={type}
                             onChange={selectType}
                         />
-                        <TotalsCard key={type} type={type} weeks={weeks} today={today} />
+                        <TotalsCard
+                            key={type}
+                            type={type}
+                            weeks={weeks}
+                            allTimeTotals={allTimeTotals}
+                            today={today}
+                        />
                         <PersonalBests personalBests={personalBests} />
                     </ListCell>
                 }

@@ -1,4 +1,3 @@
-import { addDays, type LocalDate } from '@/domain/dates';
 import { parseDistanceKm, parseRaceTimeSec } from '@/domain/plan';
 import {
     type FitnessInput,
@@ -10,7 +9,11 @@ import {
 } from '@/domain/schema';
 import { formatDistance, formatDuration, METERS_PER_UNIT } from '@/domain/units';
 
-const RECENT_RIDE_DAY_COUNT = 30;
+interface RecordedWorkouts {
+    /** The runs that hold a personal best. */
+    bestRuns: WorkoutSummary[];
+    recentWorkouts: WorkoutSummary[];
+}
 
 /** How the one fitness value of a sport is typed and shown. Values are in the unit of `name`. */
 export interface FitnessField {
@@ -21,7 +24,7 @@ export interface FitnessField {
     parseValue(text: string): number | null;
     formatValue(value: number): string;
     /** An infinite result means that no workout qualifies. */
-    findRecordedValue(workouts: WorkoutSummary[], today: LocalDate): number;
+    findRecordedValue(workouts: RecordedWorkouts): number;
 }
 
 export function getFitnessField(sport: Sport, units: Units): FitnessField {
@@ -33,8 +36,8 @@ export function getFitnessField(sport: Sport, units: Units): FitnessField {
             step: 30,
             parseValue: parseRaceTimeSec,
             formatValue: formatDuration,
-            findRecordedValue: (workouts) =>
-                Math.min(...workouts.flatMap(({ bestEffortsSec }) => bestEffortsSec['5k'] ?? [])),
+            findRecordedValue: ({ bestRuns }) =>
+                Math.min(...bestRuns.flatMap(({ bestEffortsSec }) => bestEffortsSec['5k'] ?? [])),
         };
     }
 
@@ -50,11 +53,8 @@ export function getFitnessField(sport: Sport, units: Units): FitnessField {
         step: 5 * kmPerUnit,
         parseValue: (text) => parseDistanceKm(text, units),
         formatValue: (distanceKm) => formatDistance(distanceKm * METERS_PER_UNIT.km, units, 0),
-        findRecordedValue(workouts, today) {
-            const startDate = addDays(today, -RECENT_RIDE_DAY_COUNT);
-            const rides = workouts.filter(
-                ({ type, localDate }) => type === 'ride' && localDate >= startDate,
-            );
+        findRecordedValue({ recentWorkouts }) {
+            const rides = recentWorkouts.filter(({ type }) => type === 'ride');
             return Math.max(...rides.map(({ distanceM }) => distanceM / METERS_PER_UNIT.km));
         },
     };

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '@/domain/dates';
 import { type FitnessInput, fitnessInputSchema, type Sport } from '@/domain/schema';
 import { useSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-today';
-import { useWorkoutSummaries } from '@/hooks/use-workouts';
+import { useHistoryOverview, useWorkoutSummaries } from '@/hooks/use-workouts';
 
 import { getFitnessField } from './fitness-fields';
+
+const RECENT_DAY_COUNT = 30;
 
 export interface FitnessState {
     text: string;
@@ -23,8 +26,12 @@ export function useFitnessInput(sport: Sport): FitnessState {
     const { t } = useTranslation();
     const { name, range, defaultValue, step, parseValue, formatValue, findRecordedValue } =
         getFitnessField(sport, useSettings().units);
-    const workouts = useWorkoutSummaries();
     const today = useToday();
+    const bestRuns = useHistoryOverview('run').bestWorkouts;
+    const recentWorkouts = useWorkoutSummaries({
+        startDate: addDays(today, -RECENT_DAY_COUNT),
+        endDate: today,
+    });
 
     function clampValue(value: number): number {
         return Math.min(range.max, Math.max(range.min, value));
@@ -35,7 +42,7 @@ export function useFitnessInput(sport: Sport): FitnessState {
     }
 
     const [{ text, value }, setState] = useState(() => {
-        const recordedValue = findRecordedValue(workouts, today);
+        const recordedValue = findRecordedValue({ bestRuns, recentWorkouts });
         const initialValue = Number.isFinite(recordedValue)
             ? clampValue(recordedValue)
             : defaultValue;

@@ -1,22 +1,21 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/layout/list';
 import { listPersonalBests } from '@/domain/history';
 import type { Workout } from '@/domain/schema';
 import { useSettings } from '@/hooks/use-settings';
-import { useWorkoutSummaries } from '@/hooks/use-workouts';
+import { useHistoryOverview } from '@/hooks/use-workouts';
 import { describePersonalBest, formatMeasurement } from '@/locale/measurements';
 
 /** The personal bests that `workout` holds. */
 export function Achievements({ workout: { id, type } }: { workout: Workout }): ReactElement | null {
     const { t } = useTranslation();
     const { units } = useSettings();
-    const workouts = useWorkoutSummaries();
-    const personalBests = useMemo(
-        () => listPersonalBests(workouts, type).filter(({ workout }) => workout.id === id),
-        [workouts, type, id],
+    const { bestWorkouts } = useHistoryOverview(type);
+    const personalBests = listPersonalBests(bestWorkouts, type).filter(
+        ({ workout }) => workout.id === id,
     );
     if (personalBests.length === 0) return null;
 

@@ -8,7 +8,7 @@ import { Metric, MetricRow } from '@/components/layout/metric';
 import { Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { formatLocalDate, getWeekStartDate, type LocalDate } from '@/domain/dates';
-import { computeTotals, listRecentWeeks, type TrainingWeek } from '@/domain/history';
+import { computeTotals, listRecentWeeks, type Totals, type TrainingWeek } from '@/domain/history';
 import type { WorkoutType } from '@/domain/schema';
 import { useSettings } from '@/hooks/use-settings';
 import {
@@ -24,15 +24,15 @@ const WEEK_COUNT = 12;
 interface TotalsCardProps {
     type: WorkoutType;
     weeks: TrainingWeek[];
+    allTimeTotals: Totals;
     today: LocalDate;
 }
 
-export function TotalsCard({ type, weeks, today }: TotalsCardProps): ReactElement {
+export function TotalsCard({ type, weeks, allTimeTotals, today }: TotalsCardProps): ReactElement {
     const { t } = useTranslation();
     const { units, firstWeekday } = useSettings();
     const recentWeeks = listRecentWeeks(weeks, getWeekStartDate(today, firstWeekday), WEEK_COUNT);
     const recentTotals = computeTotals(recentWeeks.flatMap(({ workouts }) => workouts));
-    const allTimeTotals = computeTotals(weeks.flatMap(({ workouts }) => workouts));
     const distancesM = recentWeeks.map(({ workouts }) => computeTotals(workouts).distanceM);
     const axisDates = [recentWeeks[0].startDate, recentWeeks[WEEK_COUNT / 2].startDate, today];
 
