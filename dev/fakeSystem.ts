@@ -4,6 +4,7 @@ import type { SystemService } from '@/services/system';
 export class FakeSystem implements SystemService {
     settingsOpenCount = 0;
     colorSchemeOverride: 'light' | 'dark' | null = null;
+    isKeptAwake = false;
 
     private readonly foregroundListeners = new ListenerSet();
     private readonly backgroundListeners = new ListenerSet();
@@ -18,6 +19,15 @@ export class FakeSystem implements SystemService {
 
     overrideColorScheme(colorScheme: 'light' | 'dark' | null): void {
         this.colorSchemeOverride = colorScheme;
+    }
+
+    async keepAwakeDuring(task: () => Promise<void>): Promise<void> {
+        this.isKeptAwake = true;
+        try {
+            await task();
+        } finally {
+            this.isKeptAwake = false;
+        }
     }
 
     watchForeground(listener: () => void): Unsubscribe {

@@ -53,6 +53,15 @@ test('reports the progress after each workout', async () => {
     expect(onProgress.mock.calls.map(([{ exportedCount }]) => exportedCount)).toEqual([0, 1, 2]);
 });
 
+test('keeps the screen awake while it writes', async () => {
+    const account = createAccount({ workoutCount: 1, durationSec: 10 });
+    const onProgress = jest.fn(() => account.services.system.isKeptAwake);
+
+    await exportFiles(account, { onProgress });
+
+    expect(onProgress).toHaveLastReturnedWith(true);
+});
+
 test('can be cancelled during a workout', async () => {
     const account = createAccount({ workoutCount: 1, durationSec: 3600 });
     const controller = new AbortController();

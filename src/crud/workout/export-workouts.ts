@@ -109,9 +109,11 @@ export function exportWorkout(account: AccountContext, workout: Workout): Promis
 
 /** Opens the share sheet with a ZIP of GPX files. It rejects rather than omit a workout. */
 export function exportAllWorkouts(account: AccountContext, options: ExportOptions): Promise<void> {
-    return account.services.sharing.shareFile({
+    const { sharing, system } = account.services;
+    return sharing.shareFile({
         name: 'unweary-workouts.zip',
         mimeType: 'application/zip',
-        writeContents: (appendBytes) => writeArchive(account, appendBytes, options),
+        writeContents: (appendBytes) =>
+            system.keepAwakeDuring(() => writeArchive(account, appendBytes, options)),
     });
 }

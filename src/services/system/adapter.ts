@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, sendIntent } from 'expo-linking';
 import { Appearance, AppState, type AppStateStatus, Platform } from 'react-native';
 
@@ -11,6 +12,16 @@ function watchAppState(expectedState: AppStateStatus, listener: () => void): Uns
     return () => subscription.remove();
 }
 
+/** On Android both calls reject without a current activity, which must not fail `task`. */
+async function keepAwakeDuring(task: () => Promise<void>): Promise<void> {
+    await activateKeepAwakeAsync().catch(console.warn);
+    try {
+        await task();
+    } finally {
+        await deactivateKeepAwake().catch(console.warn);
+    }
+}
+
 export function createSystemAdapter(): SystemService {
     return {
         openAppSettings: openSettings,
@@ -20,6 +31,7 @@ export function createSystemAdapter(): SystemService {
                 : openSettings(),
         overrideColorScheme: (colorScheme) =>
             Appearance.setColorScheme(colorScheme ?? 'unspecified'),
+        keepAwakeDuring,
         watchForeground: (listener) => watchAppState('active', listener),
         watchBackground: (listener) => watchAppState('background', listener),
     };

@@ -7,6 +7,8 @@ export interface SystemService {
     openLocationSettings(): Promise<void>;
     /** Sets the colour scheme of this app's system views; `null` follows the device. */
     overrideColorScheme(colorScheme: 'light' | 'dark' | null): void;
+    /** Stops the screen from locking, which would suspend the app, until `task` settles. */
+    keepAwakeDuring(task: () => Promise<void>): Promise<void>;
     /** Calls `listener` each time the app returns to the foreground. */
     watchForeground(listener: () => void): Unsubscribe;
     watchBackground(listener: () => void): Unsubscribe;
