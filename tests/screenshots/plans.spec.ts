@@ -77,6 +77,27 @@ test('frozen plan', async ({ page }) => {
     await captureState(page, 'plan-frozen', /^Renew$/);
 });
 
+test('race plan after a lapse', async ({ page }) => {
+    await signInAs(page, 'subscriber');
+    await page.getByText('Week 4 of 10').waitFor();
+    // Offline, so that the server's plan does not replace the edited one.
+    await updateDevSettings(page, { isOffline: true });
+    await page.evaluate(() => {
+        for (const [key, json] of Object.entries(localStorage)) {
+            if (key.includes('planWorkouts/'))
+                localStorage.setItem(key, json.replaceAll('"done"', '"skipped"'));
+            if (!key.includes('plan/')) continue;
+            const envelope = JSON.parse(json);
+            envelope.value.resumeDate = new Date().toLocaleDateString('en-CA');
+            localStorage.setItem(key, JSON.stringify(envelope));
+        }
+    });
+    await page.reload();
+    await captureState(page, 'home-plan-resumed', 'Browse other plans');
+    await page.goto('/plan');
+    await captureState(page, 'plan-resumed', 'Browse other plans');
+});
+
 test('guided workout', async ({ page }) => {
     await signInAs(page, 'subscriber');
     await clickButton(page, 'Start today’s workout');

@@ -38,10 +38,21 @@ test('recording', async ({ page }) => {
     await captureState(page, 'summary-unsynced', 'Saved on this phone');
     await clickButton(page, 'Back');
     await captureState(page, 'home-offline', 'will sync later');
+
+    await page.evaluate(() => {
+        for (const key of Object.keys(localStorage))
+            if (key.includes('outboxEntry/')) localStorage.setItem(key, 'unreadable');
+    });
+    await page.reload();
+    await captureState(page, 'home-unreadable-writes', 'can’t be synced');
 });
 
 test('countdown', async ({ page }) => {
     await clickTab(page, 'Record');
+    // A stopped clock holds the countdown at 3.
+    await page.evaluate(() => {
+        unwearyDev.runtime.services.clock.getMonotonicTimeMs = () => 0;
+    });
     await clickButton(page, 'Start');
     await captureState(page, 'record-countdown', 'Cancel');
 });

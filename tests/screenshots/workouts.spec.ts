@@ -10,7 +10,8 @@ test('summary', async ({ page }) => {
     await clickButton(page, /^Visible to/);
     await captureState(page, 'summary-visibility', 'They see notes and photos');
     await page.getByRole('radio', { checked: true }).click();
-    await captureState(page, 'summary-splits', /\/mi avg/);
+    await captureState(page, 'summary-zones', 'Z1 Recovery');
+    await captureState(page, 'summary-pace', /\/mi avg/);
     await captureState(page, 'summary-charts', /gained/);
     await clickButton(page, 'More actions');
     await captureState(page, 'summary-actions', 'Delete workout');

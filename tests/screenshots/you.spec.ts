@@ -4,6 +4,7 @@ import { captureState, clickButton, clickTab } from '../support/browser-steps';
 test('history', async ({ page }) => {
     await signInAs(page, 'runner');
     await clickTab(page, 'You');
+    await page.getByRole('radio', { name: 'Run' }).click();
     await captureState(page, 'you', 'Personal bests');
     await clickButton(page, /1 mile/);
     await captureState(page, 'summary-personal-best', 'Your fastest mile');
@@ -30,7 +31,7 @@ test('settings', async ({ page }) => {
     await clickButton(page, 'Settings');
     await captureState(page, 'settings', 'Units');
     await clickButton(page, 'Export my workouts');
-    await captureState(page, 'settings-export', 'Cancel');
+    await captureState(page, 'settings-export', 'All done');
     await page.goto('/settings');
     await clickButton(page, /^Sign out/);
     await captureState(page, 'settings-sign-out', 'Cancel');
