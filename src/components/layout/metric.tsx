@@ -69,7 +69,6 @@ const styles = StyleSheet.create((theme) => ({
     unit: { letterSpacing: 0 },
     card: {
         flexGrow: 1,
-        justifyContent: 'center',
         paddingVertical: theme.getSpacing(3.5),
         paddingRight: theme.getSpacing(2),
     },

@@ -38,7 +38,7 @@ export function OfferPicker({ offers, selectedId, onSelect }: OfferPickerProps):
         return <Banner icon={Info} message={t('subscription.noOffers')} />;
 
     return (
-        <Row role="radiogroup" aria-label={t('subscription.offers')} gap={3}>
+        <Row role="radiogroup" aria-label={t('subscription.offers')} gap={3} align="stretch">
             {offers.data.map(({ id, period, displayPrice }) => (
                 <Pressable
                     key={id}
@@ -62,6 +62,11 @@ export function OfferPicker({ offers, selectedId, onSelect }: OfferPickerProps):
 
 const styles = StyleSheet.create((theme) => ({
     offer: { flex: 1 },
-    card: { paddingVertical: theme.getSpacing(4), borderWidth: 2, borderColor: 'transparent' },
+    card: {
+        flexGrow: 1,
+        paddingVertical: theme.getSpacing(4),
+        borderWidth: 2,
+        borderColor: 'transparent',
+    },
     selected: { borderColor: theme.colors.accent },
 }));

@@ -51,6 +51,7 @@ export function PaceGauge({ segment }: { segment: Segment }): ReactElement {
                         key={status}
                         variant={status === paceStatus ? 'captionStrong' : 'caption'}
                         color={status === paceStatus ? STATUS_COLORS[status] : 'textMuted'}
+                        maxFontSizeMultiplier={1.4}
                     >
                         {t(`coaching.live.paceStatus.${status}`)}
                     </Text>
