@@ -180,6 +180,27 @@ describe('pace alerts for a band of 300 to 330 s/km', () => {
             expect(spokenTexts).toEqual(['Speed up']);
         });
 
+        test('does not alert on target if the receiver repeats a stale speed', async () => {
+            const { points } = createTrack([ON_TARGET_LEG]);
+
+            await replayPoints(
+                device,
+                points.map((point) => ({ ...point, speedMps: 2.5 })),
+            );
+
+            expect(spokenTexts).toEqual([]);
+        });
+
+        test('does not alert on target after one impossible speed', async () => {
+            const speedError = { seed: 1, standardDeviationMps: 0.05 };
+            const track = createTrack([ON_TARGET_LEG]);
+            const points = addReportedSpeeds(track.points, [ON_TARGET_LEG], speedError);
+
+            await replayPoints(device, points.with(60, { ...points[60], speedMps: 80 }));
+
+            expect(spokenTexts).toEqual([]);
+        });
+
         test.each([-0.03, 0, 0.03])('does not alert on target with a bias of %d', async (bias) => {
             await replayLegs([ON_TARGET_LEG], bias);
 

@@ -2,6 +2,10 @@ import { MIN_MOVING_SPEED_MPS, type Odometer } from './odometer';
 
 const MAX_INTERVAL_SEC = 5;
 const SMOOTHING_SEC = 4;
+/** A measurement varies, so a value that repeats more often than this is stale. */
+const MAX_REPEAT_COUNT = 3;
+/** A larger multiple of the odometer's speed is an error, which would distort the calibration. */
+const MAX_SPEED_RATIO = 3;
 /** Position error is a fraction of a percent of the distance covered in this time. */
 const CALIBRATION_SEC = 600;
 /** Both sums start here, so that the position error of the first fixes has little weight. */
@@ -23,6 +27,8 @@ export class SpeedFilter {
     speedMps: number | null = null;
 
     private lastFix: SpeedFix | null = null;
+    private lastReportedMps: number | undefined;
+    private repeatCount = 0;
     private odometerSumM = INITIAL_CALIBRATION_M;
     private reportedSumM = INITIAL_CALIBRATION_M;
 
@@ -30,6 +36,8 @@ export class SpeedFilter {
 
     /** Call it after the point at `t` has been offered to the odometer. */
     addSpeed(t: number, reportedMps: number | undefined): void {
+        this.repeatCount = reportedMps === this.lastReportedMps ? this.repeatCount + 1 : 0;
+        this.lastReportedMps = reportedMps;
         if (reportedMps === undefined || !this.isSpeedUsable(t, reportedMps)) {
             this.speedMps = null;
             return;
@@ -65,10 +73,13 @@ export class SpeedFilter {
 
     /** The fix must be accepted, and both the receiver and the odometer must show movement. */
     private isSpeedUsable(t: number, reportedMps: number): boolean {
+        const odometerMps = this.odometer.getCurrentSpeedMps(t);
+        if (odometerMps === null || this.odometer.fixSec !== t) return false;
+
         return (
+            this.repeatCount <= MAX_REPEAT_COUNT &&
             reportedMps >= MIN_MOVING_SPEED_MPS &&
-            this.odometer.fixSec === t &&
-            this.odometer.getCurrentSpeedMps(t) !== null
+            reportedMps <= MAX_SPEED_RATIO * odometerMps
         );
     }
 
