@@ -1,7 +1,8 @@
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer, type Transaction } from 'firebase/firestore';
 
-import { parseMediaPath, parseWorkoutId } from '@/domain/community';
+import { parseMediaPath, parsePhotoSlot } from '@/domain/community';
 import { type Media, mediaSchema } from '@/domain/schema';
+import type { ClockService } from '@/services/clock';
 import type { FileService } from '@/services/files';
 import { type MediaStore, SlotConflictError } from '@/services/media';
 import type { MediaCache } from '@/storage/media-cache';
@@ -9,13 +10,17 @@ import type { MediaCache } from '@/storage/media-cache';
 import type { AccountApi } from './account-api';
 import { ApiError } from './api-error';
 import { addSchemaVersion, addUpdatedAt, parseDocument } from './documents';
+import { getPhotoRef } from './photos';
 import { deleteMatchingDocument } from './write-document';
 
 /** The largest image takes this long at about 25 kbit/s. A removal reads the image too. */
 const MEDIA_TIMEOUT_MS = 300_000;
+/** Exceeds the timeouts of a photo's upload, so an older image without a photo is abandoned. */
+const RESERVATION_TIMEOUT_MS = 3_600_000;
 
 export interface MediaStoreDependencies {
     api: AccountApi;
+    clock: ClockService;
     files: FileService;
     cache: MediaCache;
 }
@@ -33,33 +38,51 @@ async function downloadBase64(api: AccountApi, path: string): Promise<string> {
     return media.data;
 }
 
-/** Resolves to false, and writes nothing, if `path` is a photo's and its slot has another image. */
-function writeImage(api: AccountApi, path: string, base64: string): Promise<boolean> {
+/** Whether `path` is a photo's, and another image has its slot and is listed or still reserves it. */
+async function hasSlotConflict(
+    { api, clock }: MediaStoreDependencies,
+    transaction: Transaction,
+    path: string,
+): Promise<boolean> {
+    const photoSlot = parsePhotoSlot(path);
+    if (photoSlot === null) return false;
+
     const { documentPath, imageId } = parseMediaPath(path);
-    const reference = doc(api.firestore, documentPath);
-    const isPhoto = parseWorkoutId(path) !== null;
+    const image = await transaction.get(doc(api.firestore, documentPath));
+    if (!image.exists() || image.get('imageId') === imageId) return false;
+
+    const ageMs = clock.getWallTimeMs() - image.get('updatedAt').toMillis();
+    if (ageMs < RESERVATION_TIMEOUT_MS) return true;
+
+    const photo = await transaction.get(getPhotoRef(api, photoSlot));
+    return photo.exists();
+}
+
+/** A repeated write renews the reservation of a photo's slot. */
+async function writeImage(
+    dependencies: MediaStoreDependencies,
+    path: string,
+    base64: string,
+): Promise<void> {
+    const { api } = dependencies;
+    const { documentPath, imageId } = parseMediaPath(path);
     const media: Media = { imageId, data: base64 };
-    return api.runTransaction(async (transaction) => {
-        if (isPhoto) {
-            const snapshot = await transaction.get(reference);
-            if (snapshot.exists()) return snapshot.get('imageId') === imageId;
-        }
-        transaction.set(reference, addSchemaVersion(addUpdatedAt(media)));
+    const isStored = await api.runTransaction(async (transaction) => {
+        if (await hasSlotConflict(dependencies, transaction, path)) return false;
+
+        transaction.set(doc(api.firestore, documentPath), addSchemaVersion(addUpdatedAt(media)));
         return true;
     }, MEDIA_TIMEOUT_MS);
+    if (!isStored) throw new SlotConflictError(path);
 }
 
 /** Keeps each image in a Firestore document, so the rules of its workout or profile apply to it. */
-export function createFirestoreMediaStore({
-    api,
-    files,
-    cache,
-}: MediaStoreDependencies): MediaStore {
+export function createFirestoreMediaStore(dependencies: MediaStoreDependencies): MediaStore {
+    const { api, files, cache } = dependencies;
     return {
         async upload(localUri, path) {
             const base64 = await files.readBase64(localUri);
-            const isStored = await writeImage(api, path, base64);
-            if (!isStored) throw new SlotConflictError(path);
+            await writeImage(dependencies, path, base64);
             // A full disk must not repeat a completed upload.
             await Promise.allSettled([cache.storeImage(path, base64)]);
         },

@@ -6,6 +6,7 @@ import {
 } from 'firebase/firestore';
 
 import { MAX_PHOTO_COUNT, type Photo, photoSchema } from '@/domain/schema';
+import { SlotConflictError } from '@/services/media';
 import type { Unsubscribe } from '@/services/subscription';
 
 import type { AccountApi } from './account-api';
@@ -19,7 +20,7 @@ function getPhotosRef(api: AccountApi, workoutId: string): CollectionReference {
     return collection(api.firestore, 'workouts', workoutId, 'photos');
 }
 
-function getPhotoRef(
+export function getPhotoRef(
     api: AccountApi,
     { workoutId, slot }: Pick<Photo, 'workoutId' | 'slot'>,
 ): DocumentReference {
@@ -44,10 +45,16 @@ export async function downloadPhotos(api: AccountApi, workoutId: string): Promis
     return snapshots.flatMap((snapshot) => parseDocument(snapshot, photoSchema) ?? []);
 }
 
-export function setPhoto(api: AccountApi, photo: Photo): Promise<void> {
-    return api.runTransaction(async (transaction) => {
-        transaction.set(getPhotoRef(api, photo), addSchemaVersion(addUpdatedAt(photo)));
+/** Idempotent. Rejects with `SlotConflictError` if another photo has the slot. */
+export async function createPhoto(api: AccountApi, photo: Photo): Promise<void> {
+    const isStored = await api.runTransaction(async (transaction) => {
+        const snapshot = await transaction.get(getPhotoRef(api, photo));
+        if (snapshot.exists()) return snapshot.get('id') === photo.id;
+
+        transaction.set(snapshot.ref, addSchemaVersion(addUpdatedAt(photo)));
+        return true;
     });
+    if (!isStored) throw new SlotConflictError(photo.storagePath);
 }
 
 /** Does nothing if another photo has taken the slot. */

@@ -1,5 +1,6 @@
 import type { AccountApi, MediaStoreFactory } from '@/api';
 import { parseWorkoutId } from '@/domain/community';
+import type { Services } from '@/services';
 import { type FileDirectory, type FileService, removeAllFiles } from '@/services/files';
 import { workoutFormat } from '@/storage/formats';
 import { MediaCache } from '@/storage/media-cache';
@@ -25,12 +26,12 @@ export async function removeAccountMedia(files: FileService, userId: string): Pr
 
 export function openAccountMedia(
     api: AccountApi,
-    files: FileService,
+    { clock, files }: Pick<Services, 'clock' | 'files'>,
     createMediaStore: MediaStoreFactory,
 ): AccountMedia {
     const uploads = new MediaDirectory(openUploadDirectory(files, api.userId));
     const cache = new MediaCache(new MediaDirectory(openCacheDirectory(files, api.userId)));
-    return { uploads, cache, store: createMediaStore({ api, files, cache }) };
+    return { uploads, cache, store: createMediaStore({ api, clock, files, cache }) };
 }
 
 /**

@@ -28,7 +28,7 @@ export function startAccountSync(
     const { network, system } = services;
     const syncStore = createSyncStore(storage);
     const sources = new SourceRegistry(api, new SourceCache(storage), services.clock);
-    const media = openAccountMedia(api, services.files, createMediaStore);
+    const media = openAccountMedia(api, services, createMediaStore);
     const operationContext: OperationContext = { api, storage, services, sources, media };
     const outbox = new Outbox({
         context: operationContext,

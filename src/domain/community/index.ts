@@ -1,2 +1,9 @@
-export { getAvatarPath, getFollowId, getPhotoPaths, parseMediaPath, parseWorkoutId } from './paths';
+export {
+    getAvatarPath,
+    getFollowId,
+    getPhotoPaths,
+    parseMediaPath,
+    parsePhotoSlot,
+    parseWorkoutId,
+} from './paths';
 export { createSearchKeys, getSearchTerms, matchesSearch } from './search';

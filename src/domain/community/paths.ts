@@ -30,6 +30,12 @@ export function parseMediaPath(mediaPath: string): { documentPath: string; image
     };
 }
 
+/** Returns the slot of a path from `getPhotoPaths`, or `null` for any other path. */
+export function parsePhotoSlot(mediaPath: string): Pick<Photo, 'workoutId' | 'slot'> | null {
+    const match = /^workouts\/([^/]+)\/media\/(\d+)/.exec(mediaPath);
+    return match && { workoutId: match[1], slot: Number(match[2]) };
+}
+
 /** Returns the workout of a MediaStore path or a source key, or `null` if it has none. */
 export function parseWorkoutId(path: string): string | null {
     const [collectionName, workoutId] = path.split('/');

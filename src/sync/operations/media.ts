@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { ApiError, deletePhoto, downloadPhotos, patchProfile, PHOTO_SLOTS, setPhoto } from '@/api';
+import {
+    ApiError,
+    createPhoto,
+    deletePhoto,
+    downloadPhotos,
+    patchProfile,
+    PHOTO_SLOTS,
+} from '@/api';
 import { getPhotoPaths } from '@/domain/community';
 import type { Photo } from '@/domain/schema';
 import { SlotConflictError } from '@/services/media';
@@ -47,7 +54,7 @@ async function uploadPhoto(context: OperationContext, localPhoto: Photo): Promis
         try {
             await uploadImage(context, localPhoto.storagePath, photo.storagePath);
             await uploadImage(context, localPhoto.thumbnailPath, photo.thumbnailPath);
-            await setPhoto(context.api, photo);
+            await createPhoto(context.api, photo);
             return photo;
         } catch (error) {
             if (!(error instanceof SlotConflictError)) throw error;
@@ -56,17 +63,16 @@ async function uploadPhoto(context: OperationContext, localPhoto: Photo): Promis
     throw new ApiError('refused', `workoutId ${localPhoto.workoutId} has no free photo slot`);
 }
 
-/** A photo without a document can have images in any free slot, from an interrupted upload. */
+/** An interrupted upload can have left images of the photo in any slot that no other photo has. */
 async function removePhoto({ api, media }: OperationContext, localPhoto: Photo): Promise<Photo> {
     const serverPhotos = await downloadPhotos(api, localPhoto.workoutId);
-    const uploadedPhoto = serverPhotos.find(({ id }) => id === localPhoto.id);
-    const placements = uploadedPhoto ? [uploadedPhoto] : listPlacements(localPhoto, serverPhotos);
-    for (const { storagePath, thumbnailPath } of placements) {
+    const otherPhotos = serverPhotos.filter(({ id }) => id !== localPhoto.id);
+    for (const { storagePath, thumbnailPath } of listPlacements(localPhoto, otherPhotos)) {
         await media.store.remove(thumbnailPath);
         // Last, because it releases the slot.
         await media.store.remove(storagePath);
     }
-    const photo = uploadedPhoto ?? localPhoto;
+    const photo = serverPhotos.find(({ id }) => id === localPhoto.id) ?? localPhoto;
     await deletePhoto(api, photo);
     return photo;
 }
