@@ -1,13 +1,4 @@
-export { HeartRateMonitor, type HeartRateState } from './heart-rate-monitor';
-export { isWorkoutTooShort, MAX_DURATION_SEC } from './limits';
+export { HeartRateMonitor } from './heart-rate-monitor';
 export { LocationPermissionError } from './location-updates';
 export { Recorder } from './recorder';
-export type {
-    Countdown,
-    CuePreferences,
-    FinishResult,
-    RecorderState,
-    Recording,
-    RecordingStatus,
-    StartOptions,
-} from './types';
+export type { Countdown, CuePreferences, RecorderState, Recording } from './types';

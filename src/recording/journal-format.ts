@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { guidanceProgressSchema } from '@/domain/guidance';
 import { workoutSchema } from '@/domain/schema';
 import { segmentSchema } from '@/domain/schema/plan';
-import type { TrackPoint } from '@/domain/track';
+import { heartRateTotalsSchema, type TrackPoint } from '@/domain/track';
 import type { StoredFormat } from '@/storage/typed-storage';
 
 const metadataSchema = workoutSchema.pick({
@@ -47,9 +47,7 @@ const chunkSchema = z.object({
     recordingId: z.string(),
     points: z.array(pointTupleSchema),
     /** The totals of the whole recording at this write. */
-    heartRateWithoutFix: z
-        .object({ weightedSum: z.number(), totalSec: z.int(), maxHr: z.number() })
-        .optional(),
+    heartRateWithoutFix: heartRateTotalsSchema.optional(),
     checkpoint: checkpointSchema,
 });
 

@@ -30,7 +30,7 @@ export class LiveTrack {
     private pauseStartSec: number | null;
     private pausedSec = 0;
     private heartRateWithoutFix?: HeartRateTotals;
-    private lastHeartRateSec = -1;
+    private lastHeartRateSec = 0;
 
     constructor(type: WorkoutType, data: LiveTrackData) {
         const { points, pauses, pauseStartSec, heartRateWithoutFix } = data;
@@ -66,13 +66,21 @@ export class LiveTrack {
         return true;
     }
 
-    /** Counts `hr` for the second `t`. Returns false in a pause, or if a point can carry `hr`. */
+    /**
+     * Counts `hr` for the time since the previous measurement, except the MAX_HR_WEIGHT_SEC after a
+     * point, which the next point's heart rate covers. Returns whether any time counts.
+     */
     addHeartRateWithoutFix(t: number, hr: number): boolean {
-        const hasRecentFix = t - this.getLastPointSec() <= MAX_HR_WEIGHT_SEC;
-        if (this.isPaused() || hasRecentFix || t <= this.lastHeartRateSec) return false;
+        const startSec = Math.max(
+            this.lastHeartRateSec,
+            this.getLastPointSec() + MAX_HR_WEIGHT_SEC,
+            this.pauses.at(-1)?.endSec ?? 0,
+        );
+        if (this.isPaused() || t <= startSec) return false;
 
+        const totalSec = Math.min(t - startSec, MAX_HR_WEIGHT_SEC);
         this.lastHeartRateSec = t;
-        this.addHeartRateTotals({ weightedSum: hr, totalSec: 1, maxHr: hr });
+        this.addHeartRateTotals({ weightedSum: hr * totalSec, totalSec, maxHr: hr });
         return true;
     }
 

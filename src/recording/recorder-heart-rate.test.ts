@@ -82,6 +82,14 @@ describe('without fixes', () => {
         expect(finishStats().avgHr).toBe(140);
     });
 
+    test('weights a measurement by the time since the previous one', () => {
+        runOnTreadmill(100, 120);
+        device.services.clock.advanceTime(9000);
+        runOnTreadmill(1, 175);
+
+        expect(finishStats().avgHr).toBe(125);
+    });
+
     test('excludes a pause', () => {
         runOnTreadmill(100, 140);
         device.recorder.pauseRecording();

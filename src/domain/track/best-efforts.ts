@@ -1,7 +1,7 @@
 import type { BestEffortKey, Workout } from '@/domain/schema';
 import { METERS_PER_UNIT } from '@/domain/units';
 
-import { findIndexAtDistance } from './sample-search';
+import { findSampleIndex } from './sample-search';
 import type { TrackAnalysis, TrackSample } from './types';
 
 const EFFORTS: { key: BestEffortKey; effortM: number }[] = [
@@ -30,7 +30,7 @@ function findFastestWindowSec(samples: TrackSample[], effortM: number): number {
     let afterStartIndex = 1;
     let after = samples[afterStartIndex];
     const sampleCount = samples.length;
-    for (let index = findIndexAtDistance(samples, effortM); index < sampleCount; index++) {
+    for (let index = findSampleIndex(samples, 'distanceM', effortM); index < sampleCount; index++) {
         const end = samples[index];
         const startM = end.distanceM - effortM;
         while (after.distanceM <= startM) after = samples[++afterStartIndex];

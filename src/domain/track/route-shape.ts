@@ -8,7 +8,7 @@ import {
     normalizePoint,
     simplifyLines,
 } from './geometry';
-import { findIndexAtDistance } from './sample-search';
+import { findSampleIndex } from './sample-search';
 import type { PlanePoint, TrackAnalysis, TrackSample } from './types';
 
 const ROUTE_LIMITS = { maxLineCount: 150, maxPointCount: 600 };
@@ -50,7 +50,7 @@ export function createRouteShape(analysis: TrackAnalysis, units: Units): RouteSh
 }
 
 function findPointAtDistance(vertices: TrackSample[], distanceM: number): PlanePoint {
-    const index = findIndexAtDistance(vertices, distanceM);
+    const index = findSampleIndex(vertices, 'distanceM', distanceM);
     const to = vertices[index];
     if (index === 0 || to.distanceM <= distanceM) return to;
 

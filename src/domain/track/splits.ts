@@ -2,7 +2,7 @@ import type { Split, Units } from '@/domain/schema';
 import { METERS_PER_UNIT } from '@/domain/units';
 
 import { interpolateValue } from './geometry';
-import { findIndexAtDistance } from './sample-search';
+import { findSampleIndex } from './sample-search';
 import type { TrackAnalysis, TrackSample } from './types';
 
 /** A shorter remainder has no meaningful pace, so it joins the last full split. */
@@ -22,7 +22,7 @@ export function computeSplits({ samples, stats }: TrackAnalysis, units: Units): 
     for (let index = 1; index <= splitCount; index++) {
         const isLast = index === splitCount;
         const endM = index * unitM;
-        const endIndex = isLast ? samples.length - 1 : findIndexAtDistance(samples, endM);
+        const endIndex = isLast ? samples.length - 1 : findSampleIndex(samples, 'distanceM', endM);
         const endMovingSec = isLast
             ? stats.movingSec
             : interpolateMovingSec(samples[endIndex - 1], samples[endIndex], endM);

@@ -1,9 +1,10 @@
 import type { NormalizedRoute, WorkoutType } from '@/domain/schema';
 
+import type { HeartRateTotals } from './heart-rate-totals';
 import { LiveRoute } from './live-route';
 import { SpeedFilter } from './speed-filter';
 import { TrackFilter } from './track-filter';
-import type { HeartRateTotals, Pause, TrackPoint, WorkoutStats } from './types';
+import type { Pause, TrackPoint, WorkoutStats } from './types';
 
 /**
  * The live statistics and route of a recording. Pass points through `roundTrackPoint` first, so

@@ -1,9 +1,10 @@
 import type { WorkoutType } from '@/domain/schema';
 
 import { ElevationFilter } from './elevation-filter';
+import type { HeartRateTotals } from './heart-rate-totals';
 import { Odometer } from './odometer';
 import { OutlierFilter } from './outlier-filter';
-import type { HeartRateTotals, Pause, Track, TrackPoint, WorkoutStats } from './types';
+import type { Pause, Track, TrackPoint, WorkoutStats } from './types';
 
 /** Limits the weight of the first heart rate after a signal gap. */
 export const MAX_HR_WEIGHT_SEC = 15;

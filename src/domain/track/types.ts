@@ -1,5 +1,7 @@
 import type { Workout } from '@/domain/schema';
 
+import type { HeartRateTotals } from './heart-rate-totals';
+
 export interface TrackPoint {
     /** Whole seconds from the start, pauses included. */
     t: number;
@@ -19,13 +21,6 @@ export interface TimeRange {
 
 /** A point at `startSec` precedes the pause, and a point at `endSec` follows it. */
 export type Pause = TimeRange;
-
-export interface HeartRateTotals {
-    /** The sum of each heart rate times its duration in seconds. */
-    weightedSum: number;
-    totalSec: number;
-    maxHr: number;
-}
 
 export interface Track {
     points: TrackPoint[];

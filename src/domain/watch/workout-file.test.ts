@@ -1,11 +1,16 @@
 import { getWatchWorkoutTrack, parseWatchWorkoutFile, parseWatchWorkoutFileName } from '.';
 import planWorkout from '../../../tests/watch/fixtures/plan-workout.json';
 import signedOutWorkout from '../../../tests/watch/fixtures/signed-out-workout.json';
+import treadmillWorkout from '../../../tests/watch/fixtures/treadmill-workout.json';
+import { computeWorkoutStats } from '../track';
 
 // FormatTests.swift checks that the watch encodes exactly these fixtures.
-test.each([planWorkout, signedOutWorkout])('decodes the watch’s encoding of $id', (file) => {
-    expect(parseWatchWorkoutFile(JSON.stringify(file))).toEqual({ status: 'valid', file });
-});
+test.each([planWorkout, signedOutWorkout, treadmillWorkout])(
+    'decodes the watch’s encoding of $id',
+    (file) => {
+        expect(parseWatchWorkoutFile(JSON.stringify(file))).toEqual({ status: 'valid', file });
+    },
+);
 
 test.each([
     ['an empty file', ''],
@@ -30,6 +35,12 @@ test('converts samples to a track', () => {
         endSec: 90,
         segmentTimes: [{ startSec: 0, endSec: 90 }],
     });
+});
+
+test('a workout without samples has the average and maximum of heartRateWithoutFix', () => {
+    const stats = computeWorkoutStats(getWatchWorkoutTrack(treadmillWorkout), 'run');
+
+    expect(stats).toMatchObject({ avgHr: 145, maxHr: 160 });
 });
 
 test('omits segmentTimes from the track of an unguided workout', () => {

@@ -4,7 +4,7 @@
 import { z } from 'zod';
 
 import { recordIdSchema, workoutTypeSchema } from '../schema';
-import type { Track } from '../track';
+import { heartRateTotalsSchema, type Track } from '../track';
 import { WATCH_FORMAT_VERSION } from './version';
 
 /** A workout id can contain hyphens, and a transfer id cannot. */
@@ -40,6 +40,8 @@ export const watchWorkoutFileSchema = z.object({
     endSec: timeSecSchema,
     /** One range for each started plan segment; empty for an unguided workout. */
     segmentTimes: z.array(timeRangeSchema),
+    /** Absent if `samples` carry every heart rate. */
+    heartRateWithoutFix: heartRateTotalsSchema.optional(),
     /** If true, the phone does not write the workout to the health store. */
     isHealthSaved: z.boolean(),
     /** If true, the phone does not play the verse automatically. */
@@ -80,7 +82,7 @@ export function parseWatchWorkoutFile(text: string): WatchWorkoutFileResult {
 }
 
 export function getWatchWorkoutTrack(file: WatchWorkoutFile): Track {
-    const { samples, pauses, endSec, segmentTimes } = file;
+    const { samples, pauses, endSec, segmentTimes, heartRateWithoutFix } = file;
     return {
         points: samples.map(([t, lat, lng, altM, hr, accuracyM]) => ({
             t,
@@ -93,5 +95,6 @@ export function getWatchWorkoutTrack(file: WatchWorkoutFile): Track {
         pauses,
         endSec,
         segmentTimes: segmentTimes.length > 0 ? segmentTimes : undefined,
+        heartRateWithoutFix,
     };
 }

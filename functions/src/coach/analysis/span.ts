@@ -1,5 +1,5 @@
 import type { Sport } from '@/domain/schema/plan';
-import type { TrackSample } from '@/domain/track';
+import { findSampleIndex, type SampleAxis, type TrackSample } from '@/domain/track';
 
 /** The distance error that a phone's GPS can add to a span, and again at each stop in it. */
 const DISTANCE_ERROR_M = 15;
@@ -38,22 +38,8 @@ export interface Span extends Pacing {
     avgHr: number | null;
 }
 
-type SampleAxis = 't' | 'distanceM';
-
 export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
     return items.reduce((total, item) => total + getValue(item), 0);
-}
-
-/** Binary search for the first sample that reaches `value`; the last one if none does. */
-function findSampleIndex(samples: TrackSample[], axis: SampleAxis, value: number): number {
-    let lowIndex = 0;
-    let highIndex = samples.length - 1;
-    while (lowIndex < highIndex) {
-        const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-        if (samples[middleIndex][axis] < value) lowIndex = middleIndex + 1;
-        else highIndex = middleIndex;
-    }
-    return lowIndex;
 }
 
 function sliceSamples(
