@@ -86,6 +86,17 @@ describe('a plan with a race date', () => {
         ]);
     });
 
+    test('skips the race if it passed during the lapse', async () => {
+        user.setTime('2027-03-05T12:00Z');
+
+        await user.verifyPurchase(createPeriod('9', '2027-03-05', '2027-04-05'));
+
+        expect(await user.readPlanWorkout('race_055')).toMatchObject({
+            date: '2027-02-28',
+            status: 'skipped',
+        });
+    });
+
     test('stores the date of the renewal', async () => {
         await user.verifyPurchase(RESUBSCRIPTION);
 

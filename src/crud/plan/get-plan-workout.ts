@@ -6,7 +6,7 @@ import { readPlanRecords } from './read-plan-records';
 /** `createPlanRecords` appends it to the plan's id. */
 const DAY_INDEX_SUFFIX = /_\d+$/;
 
-export interface PlanWorkoutRecords {
+interface PlanWorkoutRecords {
     plan: Plan;
     planWorkout: PlanWorkout;
 }

@@ -5,4 +5,3 @@ export { resumePlan } from './resume';
 export { getResumeNotice } from './resume-notice';
 export type { ResumeNotice } from './resume-notice';
 export { getEntitlementStatus, getFreezeDate, getPlanWorkoutStatus } from './status';
-export type { EntitlementStatus } from './status';

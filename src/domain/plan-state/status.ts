@@ -1,7 +1,7 @@
 import { getLocalDate, type LocalDate } from '../dates';
 import type { Entitlement, Plan, PlanWorkout, PlanWorkoutStatus } from '../schema';
 
-export type EntitlementStatus = 'free' | 'active' | 'lapsed';
+type EntitlementStatus = 'free' | 'active' | 'lapsed';
 
 /** `isSubscriber` alone is insufficient: the server clears it some time after the expiry. */
 export function getEntitlementStatus(
