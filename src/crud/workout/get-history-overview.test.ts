@@ -1,4 +1,6 @@
+import { workoutMonthsFormat } from '@/storage/formats';
 import { openAccountStorage } from '@/storage/typed-storage';
+import { readMonths } from '@/storage/workout-index';
 import { removeWorkout, storeWorkouts } from '@/storage/workouts';
 
 import { InstrumentedKeyValue } from '../../../tests/sync/support/instrumented-key-value';
@@ -38,6 +40,16 @@ test('has the totals, personal bests and months of one type', () => {
 
 test('is computed on a full disk', () => {
     keyValue.isDiskFull = true;
+
+    expect(getRunOverview().totals.workoutCount).toBe(3);
+});
+
+test('counts each month once after a rebuild of the index removes the newest month', () => {
+    const store = keyValue.openStore('account-owner');
+    // An interrupted save leaves a month without an index value.
+    storage.writeValue(workoutMonthsFormat, ['2027-02', ...readMonths(storage)]);
+    store.set('workoutIndex/2026-12', '{');
+    getRunOverview();
 
     expect(getRunOverview().totals.workoutCount).toBe(3);
 });

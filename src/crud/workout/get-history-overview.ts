@@ -17,6 +17,8 @@ function getCachedOverview(
     if (cachedOverview) return cachedOverview;
 
     const overview = extendOverview(EMPTY_OVERVIEW, readSummaries(storage, earlierMonths), type);
+    // Reading an unreadable month rebuilds the index, which can change the earlier months.
+    if (readMonths(storage).slice(1).join() !== earlierMonths.join()) return overview;
     try {
         storage.writeValue(historyOverviewFormat, overview, type);
     } catch {

@@ -2,9 +2,20 @@ import { downloadEncodedTrack } from '@/api';
 import { decodeTrack, type Track } from '@/domain/track';
 import { trackFormat } from '@/storage/formats';
 import { addTrackToCache, readEncodedTrack } from '@/storage/track-cache';
+import type { TypedStorage } from '@/storage/typed-storage';
 import { isWorkoutDeleted } from '@/storage/workouts';
 
 import type { AccountContext } from '../account-context';
+
+/** A full disk must not fail a read. The next read downloads the track again. */
+function tryCacheTrack(storage: TypedStorage, workoutId: string, encodedTrack: string): void {
+    try {
+        addTrackToCache(storage, workoutId);
+        storage.writeValue(trackFormat, encodedTrack, workoutId);
+    } catch (error) {
+        console.warn(`Caching the track of workoutId ${workoutId} failed`, error);
+    }
+}
 
 /** Rejects with `ApiError` if the track is not local and the download fails. */
 export async function loadTrack(
@@ -16,9 +27,6 @@ export async function loadTrack(
 
     const downloadedTrack = await downloadEncodedTrack(api, workoutId);
     const track = decodeTrack(downloadedTrack);
-    if (!isWorkoutDeleted(storage, workoutId)) {
-        addTrackToCache(storage, workoutId);
-        storage.writeValue(trackFormat, downloadedTrack, workoutId);
-    }
+    if (!isWorkoutDeleted(storage, workoutId)) tryCacheTrack(storage, workoutId, downloadedTrack);
     return track;
 }
