@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { FakeRecordingDevice } from '../../dev/fake-recording-device';
+import journalV1 from './fixtures/journal-v1.json';
 
 let device;
 
@@ -14,6 +15,25 @@ function expectStats({ distanceM, durationSec }) {
         durationSec,
     });
 }
+
+test('recovers a version 1 journal that lacks heartRateWithoutFix', () => {
+    Object.entries(journalV1).forEach(([key, value]) =>
+        device.accountStore.set(key, JSON.stringify(value)),
+    );
+
+    device.relaunchApp(600);
+    device.recorder.finishRecording();
+
+    expect(device.savedRecordings[0].track).toEqual({
+        points: Array(24).fill(expect.objectContaining({ hr: 150 })),
+        pauses: [{ startSec: 36, endSec: 45 }],
+        endSec: 81,
+        segmentTimes: [
+            { startSec: 0, endSec: 69 },
+            { startSec: 69, endSec: 81 },
+        ],
+    });
+});
 
 describe('a relaunch 10 minutes after 5 km', () => {
     beforeEach(async () => {
