@@ -25,7 +25,7 @@ const transactionSchema = z.object({ id: z.string(), signedTransaction: z.string
 
 const subscriptionSchema = z.object({
     productId: z.string(),
-    payerId: z.string().optional(),
+    appAccountToken: z.string().optional(),
     expiresAtMs: z.number(),
     signedAtMs: z.number(),
     transaction: transactionSchema,
@@ -36,7 +36,7 @@ export const billingStateSchema = z.object({
     subscriptions: z.record(z.string(), subscriptionSchema.optional()).default({}),
     unfinishedTransactions: z.array(transactionSchema).default([]),
     pendingOfferId: z.string().nullable().default(null),
-    pendingPayerId: z.string().optional(),
+    pendingAppAccountToken: z.string().optional(),
 });
 
 export type BillingState = z.infer<typeof billingStateSchema>;
@@ -71,14 +71,18 @@ export class FakeBilling implements BillingService {
         return this.offers;
     }
 
-    async purchase(offerId: string, userId: string): Promise<PurchaseResult> {
+    async purchase(offerId: string, appAccountToken: string): Promise<PurchaseResult> {
         await this.waitForDelay();
         const offer = this.getOffer(offerId);
         const status = this.purchaseOutcome;
         if (status === 'failed') throw new Error('purchaseOutcome is "failed"');
-        if (status === 'purchased') return { status, transaction: this.startPeriod(offer, userId) };
+        if (status === 'purchased')
+            return { status, transaction: this.startPeriod(offer, appAccountToken) };
         if (status === 'pending')
-            this.state.setState({ pendingOfferId: offerId, pendingPayerId: userId });
+            this.state.setState({
+                pendingOfferId: offerId,
+                pendingAppAccountToken: appAccountToken,
+            });
         return { status };
     }
 
@@ -105,9 +109,9 @@ export class FakeBilling implements BillingService {
     }
 
     approvePendingPurchase(): void {
-        const { pendingOfferId, pendingPayerId } = this.state.getState();
+        const { pendingOfferId, pendingAppAccountToken } = this.state.getState();
         if (pendingOfferId === null) throw new Error('No purchase is pending');
-        const transaction = this.startPeriod(this.getOffer(pendingOfferId), pendingPayerId);
+        const transaction = this.startPeriod(this.getOffer(pendingOfferId), pendingAppAccountToken);
         this.listeners.notifyListeners(transaction);
     }
 
@@ -116,8 +120,11 @@ export class FakeBilling implements BillingService {
         expiresAtMs = Math.min(Date.now(), this.clock.getWallTimeMs()) - LAPSE_MARGIN_MS,
     ): void {
         // A seeded subscription was not bought on this device.
-        const { productId = SUBSCRIPTION_PRODUCT_IDS.year, payerId } = this.getSubscription() ?? {};
-        this.listeners.notifyListeners(this.addTransaction(productId, expiresAtMs, payerId));
+        const { productId = SUBSCRIPTION_PRODUCT_IDS.year, appAccountToken } =
+            this.getSubscription() ?? {};
+        this.listeners.notifyListeners(
+            this.addTransaction(productId, expiresAtMs, appAccountToken),
+        );
     }
 
     private getSubscription(): z.infer<typeof subscriptionSchema> | undefined {
@@ -130,16 +137,16 @@ export class FakeBilling implements BillingService {
         return offer;
     }
 
-    private startPeriod({ id, period }: Offer, payerId?: string): StoreTransaction {
+    private startPeriod({ id, period }: Offer, appAccountToken?: string): StoreTransaction {
         const startMs = Math.max(Date.now(), this.clock.getWallTimeMs());
         this.state.setState({ pendingOfferId: null });
-        return this.addTransaction(id, startMs + PERIOD_DURATIONS_MS[period], payerId);
+        return this.addTransaction(id, startMs + PERIOD_DURATIONS_MS[period], appAccountToken);
     }
 
     private addTransaction(
         productId: string,
         expiresAtMs: number,
-        payerId?: string,
+        appAccountToken?: string,
     ): StoreTransaction {
         // The server applies the receipt that was signed last, also within one millisecond.
         const signedAtMs = Math.max(Date.now(), (this.getSubscription()?.signedAtMs ?? 0) + 1);
@@ -149,10 +156,10 @@ export class FakeBilling implements BillingService {
             purchaseDate: signedAtMs,
             expiresDate: expiresAtMs,
             signedDate: signedAtMs,
-            payerId,
+            appAccountToken,
         });
         const transaction = { id: nanoid(), signedTransaction };
-        const subscription = { productId, payerId, expiresAtMs, signedAtMs, transaction };
+        const subscription = { productId, appAccountToken, expiresAtMs, signedAtMs, transaction };
 
         this.state.setState(({ subscriptions, unfinishedTransactions }) => ({
             subscriptions: { ...subscriptions, [this.storeAccountId]: subscription },

@@ -7,8 +7,7 @@ export interface FakeReceipt {
     /** Of the receipts for one `originalTransactionId`, the one signed last applies. */
     signedDate: number;
     revocationDate?: number;
-    /** The user id from which the verifier derives `appAccountToken`. */
-    payerId?: string;
+    appAccountToken?: string;
 }
 
 /** Returns a `signedTransaction` that only the dev functions accept. */

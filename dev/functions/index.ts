@@ -13,6 +13,7 @@ const app = initializeApp();
 
 export const {
     deleteWorkout,
+    issueAppAccountToken,
     verifyPurchase,
     createPlan,
     editPlan,

@@ -3,7 +3,6 @@ import { SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
 import { FakeBilling } from '../fakeBilling';
 import { verifyFakeReceipt } from './verify-fake-receipt';
 
-const USER_ID = 'abc';
 const APP_ACCOUNT_TOKEN = 'ba7816bf-8f01-8fea-8141-40de5dae2223';
 
 let billing;
@@ -13,7 +12,10 @@ beforeEach(() => {
 });
 
 test("a fake purchase has its payer's appAccountToken", async () => {
-    const { transaction } = await billing.purchase(SUBSCRIPTION_PRODUCT_IDS.year, USER_ID);
+    const { transaction } = await billing.purchase(
+        SUBSCRIPTION_PRODUCT_IDS.year,
+        APP_ACCOUNT_TOKEN,
+    );
 
     const { appAccountToken } = await verifyFakeReceipt(transaction.signedTransaction);
 
@@ -22,7 +24,7 @@ test("a fake purchase has its payer's appAccountToken", async () => {
 
 test("an approved pending purchase has its payer's appAccountToken", async () => {
     billing.purchaseOutcome = 'pending';
-    await billing.purchase(SUBSCRIPTION_PRODUCT_IDS.year, USER_ID);
+    await billing.purchase(SUBSCRIPTION_PRODUCT_IDS.year, APP_ACCOUNT_TOKEN);
     billing.approvePendingPurchase();
     const [transaction] = await billing.listUnfinishedTransactions();
 

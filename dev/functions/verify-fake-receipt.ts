@@ -1,6 +1,3 @@
-import { z } from 'zod';
-
-import { computeAppAccountToken } from '../../functions/src/subscriptions/app-account-token';
 import {
     parsePayload,
     type StoreTransaction,
@@ -8,9 +5,7 @@ import {
     VerificationError,
 } from '../../functions/src/subscriptions/store-transaction';
 
-const fakeReceiptSchema = storeTransactionSchema
-    .omit({ transactionId: true, appAccountToken: true })
-    .extend({ payerId: z.string().optional() });
+const fakeReceiptSchema = storeTransactionSchema.omit({ transactionId: true });
 
 function parseJson(text: string): unknown {
     try {
@@ -22,10 +17,6 @@ function parseJson(text: string): unknown {
 
 /** The receipts of a purchase share one transactionId, so a later one can shorten the expiry. */
 export async function verifyFakeReceipt(signedTransaction: string): Promise<StoreTransaction> {
-    const { payerId, ...receipt } = parsePayload(fakeReceiptSchema, parseJson(signedTransaction));
-    return {
-        ...receipt,
-        transactionId: receipt.originalTransactionId,
-        appAccountToken: payerId && computeAppAccountToken(payerId),
-    };
+    const receipt = parsePayload(fakeReceiptSchema, parseJson(signedTransaction));
+    return { ...receipt, transactionId: receipt.originalTransactionId };
 }

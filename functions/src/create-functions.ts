@@ -27,6 +27,7 @@ import {
 } from './strava/authorization';
 import { uploadToStrava } from './strava/request-upload';
 import { handleWebhookRequest } from './strava/webhook';
+import { issueAppAccountToken } from './subscriptions/app-account-token';
 import { verifyPurchase } from './subscriptions/verify-purchase';
 import { createTaskFunction, type TaskFunction } from './tasks/create-task-function';
 import { deleteWorkout } from './workouts/delete-workout';
@@ -51,6 +52,7 @@ export function createFunctions(
         deleteWorkout: createCallable('deleteWorkout', (_, userId, { workoutId }) =>
             deleteWorkout(dependencies, userId, workoutId),
         ),
+        issueAppAccountToken: createCallable('issueAppAccountToken', issueAppAccountToken),
         verifyPurchase: createCallable('verifyPurchase', (_, userId, { signedTransaction }) =>
             verifyPurchase(dependencies, userId, signedTransaction),
         ),

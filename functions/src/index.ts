@@ -29,6 +29,7 @@ const dependencies: FunctionDependencies = {
 
 export const {
     deleteWorkout,
+    issueAppAccountToken,
     verifyPurchase,
     createPlan,
     editPlan,

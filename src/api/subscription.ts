@@ -1,7 +1,7 @@
 import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 
-import { type Entitlement, entitlementSchema } from '@/domain/schema';
+import { appAccountTokenRecordSchema, type Entitlement, entitlementSchema } from '@/domain/schema';
 import type { Unsubscribe } from '@/services/subscription';
 import { type AccountEntitlement, accountEntitlementSchema } from '@/storage/formats';
 
@@ -11,6 +11,12 @@ import { type DocumentObserver, watchDocument } from './watch-document';
 const otherAccountErrorSchema = z.object({
     cause: z.object({ code: z.literal('functions/already-exists') }),
 });
+
+/** Resolves to the token by which the server credits a purchase to this account. */
+export async function issueAppAccountToken(api: AccountApi): Promise<string> {
+    const response = await api.callFunction('issueAppAccountToken', {});
+    return appAccountTokenRecordSchema.parse(response).appAccountToken;
+}
 
 /** Resolves to `null` if the purchase belongs to another account. */
 export async function verifyPurchase(

@@ -79,7 +79,7 @@ export async function populateAccount(user) {
     const sent = await addInteractions(user, friend);
     await user.callFunction('blockUser', { userId: blockedUser.userId });
     await blockedUser.callFunction('blockUser', { userId });
-    await user.verifyPurchase();
+    await user.verifyPurchase(await user.callFunction('issueAppAccountToken'));
     await user.createPlan();
     await writeDocuments([`users/${userId}/coachNotes/${received.workoutId}`]);
     await user.callFunction('deleteWorkout', { workoutId: await addWorkout(user) });

@@ -10,7 +10,6 @@ import { handleNotification } from '../../functions/src/app-store/handle-notific
 import { verifyAppStoreTransaction } from '../../functions/src/app-store/signed-data';
 import { createNoteWriter } from '../../functions/src/coach';
 import { createFunctions } from '../../functions/src/create-functions';
-import { computeAppAccountToken } from '../../functions/src/subscriptions/app-account-token';
 import { getEmulatorSettings } from '../support/emulators';
 import { createAppStore } from './app-store';
 import { createTaskQueue } from './task-queue';
@@ -88,7 +87,6 @@ export function createUser() {
 
     return {
         userId,
-        appAccountToken: computeAppAccountToken(userId),
         originalTransactionId,
         dependencies,
         functions,

@@ -37,7 +37,6 @@ describe('verifyPurchase', () => {
             stravaLinked: true,
             schemaVersion: 1,
             userId: user.userId,
-            appAccountToken: user.appAccountToken,
             updatedAt: expect.objectContaining({ seconds: expect.any(Number) }),
         });
     });

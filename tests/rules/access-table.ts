@@ -102,6 +102,7 @@ export const ACCESS_TABLE = [
     { path: 'stravaTokens/owner', fields: SERVER_DOCUMENT, access: {} },
     { path: 'stravaStates/owner', fields: SERVER_DOCUMENT, access: {} },
     { path: 'deletedUsers/marker-1', fields: SERVER_DOCUMENT, access: {} },
+    { path: 'appAccountTokens/owner', fields: SERVER_DOCUMENT, access: {} },
     { path: 'purchases/1000', fields: SERVER_DOCUMENT, access: {} },
     { path: 'contentReports/owner_report-1', fields: SERVER_DOCUMENT, access: {} },
     {

@@ -70,7 +70,7 @@ async function runFunctionQueries(firestore) {
     await recordPurchase(dependencies, { originalTransactionId: '1', transactionId: '1' }, 'user');
     await firestore.runTransaction(async (transaction) => {
         const repository = new PlanRepository(firestore, transaction, 'user');
-        await findPayerId(firestore, transaction, 'token', []);
+        await findPayerId(firestore, transaction, 'token');
         await repository.readActivePlan();
         await repository.queryPlanWorkouts('planId', 'plan');
         await repository.queryPlanWorkouts('workoutId', 'workout');

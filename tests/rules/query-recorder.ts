@@ -63,7 +63,8 @@ export const adminFirestore = {
     collectionGroup: (collectionId) => createQuery(collectionId, 'COLLECTION_GROUP'),
     doc: createDocumentRef,
     recursiveDelete: async () => {},
-    runTransaction: (update) => update({ get: (target) => target.get(), set: () => {} }),
+    runTransaction: (update) =>
+        update({ get: (target) => target.get(), set: () => {}, delete: () => {} }),
 };
 
 /** Replaces the module `firebase/firestore`. */

@@ -47,6 +47,14 @@ async function reconnectDevice() {
     await device.waitUntilSynced();
 }
 
+function disconnectDuringPurchase() {
+    const purchase = billing.purchase.bind(billing);
+    jest.spyOn(billing, 'purchase').mockImplementationOnce((offerId, appAccountToken) => {
+        device.setOnline(false);
+        return purchase(offerId, appAccountToken);
+    });
+}
+
 /** The server handles the next call of `functionName`, but the client sees a connection failure. */
 function dropNextResponse(functionName) {
     const originalFetch = globalThis.fetch;
@@ -73,8 +81,16 @@ describe('a subscription', () => {
         });
     });
 
-    test('that was paid offline is verified and finished after a restart', async () => {
+    test('takes no payment while the server is unreachable', async () => {
         device.setOnline(false);
+
+        await expect(purchaseYear()).rejects.toMatchObject({ code: 'offline' });
+
+        expect(await billing.listUnfinishedTransactions()).toEqual([]);
+    });
+
+    test('that was paid offline is verified and finished after a restart', async () => {
+        disconnectDuringPurchase();
         expect(await purchaseYear()).toBe('unverified');
         expect(await billing.listUnfinishedTransactions()).toHaveLength(1);
 

@@ -1,31 +1,43 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 
-import { formatAppAccountToken } from '@/domain/schema';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { computeSha256 } from '../sha256';
+import { type AppAccountTokenRecord, appAccountTokenRecordSchema } from '@/domain/schema';
 
-export function computeAppAccountToken(userId: string): string {
-    return formatAppAccountToken(computeSha256(userId));
+import { createDocument } from '../create-document';
+import type { FunctionDependencies } from '../dependencies';
+
+export function getAppAccountTokenRef(firestore: Firestore, userId: string): DocumentReference {
+    return firestore.collection('appAccountTokens').doc(userId);
 }
 
-/**
- * The account from which `appAccountToken` is derived. A digest cannot be inverted, so it is found
- * only among `candidateIds` and the accounts that have had an entitlement written.
- */
+/** Idempotent. The token is stored before any payment, so it identifies the payer. */
+export function issueAppAccountToken(
+    { firestore }: FunctionDependencies,
+    userId: string,
+): Promise<AppAccountTokenRecord> {
+    const tokenRef = getAppAccountTokenRef(firestore, userId);
+
+    return firestore.runTransaction(async (transaction) => {
+        const snapshot = await transaction.get(tokenRef);
+        if (snapshot.exists) return appAccountTokenRecordSchema.parse(snapshot.data());
+
+        const record = { appAccountToken: randomUUID() };
+        transaction.create(tokenRef, createDocument(record));
+        return record;
+    });
+}
+
+/** The account to which `appAccountToken` was issued. `null` if that account is deleted. */
 export async function findPayerId(
     firestore: Firestore,
     transaction: Transaction,
     appAccountToken: string,
-    candidateIds: (string | null)[],
 ): Promise<string | null> {
-    const token = appAccountToken.toLowerCase();
-    const candidateId = candidateIds.find(
-        (userId) => userId !== null && computeAppAccountToken(userId) === token,
+    const { docs } = await transaction.get(
+        firestore
+            .collection('appAccountTokens')
+            .where('appAccountToken', '==', appAccountToken.toLowerCase()),
     );
-    if (candidateId) return candidateId;
-
-    const accounts = await transaction.get(
-        firestore.collection('accounts').where('appAccountToken', '==', token),
-    );
-    return accounts.docs.at(0)?.id ?? null;
+    return docs.at(0)?.id ?? null;
 }

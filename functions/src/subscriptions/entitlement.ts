@@ -6,7 +6,6 @@ import { type Entitlement, entitlementSchema } from '@/domain/schema';
 
 import { createDocument } from '../create-document';
 import type { FunctionDependencies } from '../dependencies';
-import { computeAppAccountToken } from './app-account-token';
 
 export function createEntitlement(expiresAt: number, nowMs: number): Entitlement {
     return { isSubscriber: nowMs < expiresAt, subscriptionExpiresAt: expiresAt };
@@ -28,10 +27,7 @@ export function writeEntitlement(
     entitlement: Entitlement,
 ): void {
     const accountRef = firestore.collection('accounts').doc(userId);
-    const appAccountToken = computeAppAccountToken(userId);
-    transaction.set(accountRef, createDocument({ ...entitlement, userId, appAccountToken }), {
-        merge: true,
-    });
+    transaction.set(accountRef, createDocument({ ...entitlement, userId }), { merge: true });
 }
 
 export async function assertSubscriber(

@@ -13,24 +13,15 @@ const billingPeriodSchema = z.object({
 });
 
 export const purchaseSchema = z.object({
-    /** The owner. `null` until an account verifies the purchase, and after the owner's deletion. */
+    /** The owner. `null` until a token or a caller names one, and after the owner's deletion. */
     userId: z.string().nullable(),
-    /** The latest period has the token of an account that has yet to verify it. */
-    isReserved: z.boolean().default(false),
-    /** Renewals carry the token of a deleted account, so an unknown token reserves nothing. */
-    isPayerDeleted: z.boolean().default(false),
     periodsByTransactionId: z.record(z.string(), billingPeriodSchema),
 });
 
 type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 export type Purchase = z.infer<typeof purchaseSchema>;
 
-export const EMPTY_PURCHASE: Purchase = {
-    userId: null,
-    isReserved: false,
-    isPayerDeleted: false,
-    periodsByTransactionId: {},
-};
+export const EMPTY_PURCHASE: Purchase = { userId: null, periodsByTransactionId: {} };
 
 export function queryPurchases(firestore: Firestore, userId: string): Query {
     return firestore.collection('purchases').where('userId', '==', userId);
@@ -74,6 +65,14 @@ export function addPeriod(purchase: Purchase, transaction: StoreTransaction): Pu
         ...purchase,
         periodsByTransactionId: { ...periods, [transaction.transactionId]: period },
     };
+}
+
+/** True unless another period of `purchase` starts after that of `transaction`. */
+export function isLatestPeriod(purchase: Purchase, transaction: StoreTransaction): boolean {
+    return Object.entries(purchase.periodsByTransactionId).every(
+        ([transactionId, { startedAt }]) =>
+            transactionId === transaction.transactionId || startedAt <= transaction.purchaseDate,
+    );
 }
 
 function getAccessEndMs({ expiresAt, graceExpiresAt, revokedAt }: BillingPeriod): number {

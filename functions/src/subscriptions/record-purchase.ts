@@ -8,11 +8,11 @@ import { PlanRepository } from '../plans/plan-repository';
 import { resumeActivePlan } from '../plans/resume-active-plan';
 import { findPayerId } from './app-account-token';
 import { createEntitlement, readEntitlement, writeEntitlement } from './entitlement';
-import { resolveOwnership } from './ownership';
 import {
     addPeriod,
     computeExpiryMs,
     EMPTY_PURCHASE,
+    isLatestPeriod,
     type Purchase,
     purchaseSchema,
     queryPurchases,
@@ -77,6 +77,7 @@ async function updateOwnerEntitlement(
 
 /**
  * Merges `storeTransaction` into its purchase and updates the entitlements that depend on it.
+ * The owner is the payer of the latest period, or else the stored owner, or else the caller.
  * `callerId` is `null` for a notification. Resolves to the entitlement of the owner, if any.
  */
 export function recordPurchase(
@@ -91,12 +92,13 @@ export function recordPurchase(
     return firestore.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(purchaseRef);
         const stored = snapshot.exists ? purchaseSchema.parse(snapshot.data()) : EMPTY_PURCHASE;
-        const payerId = appAccountToken
-            ? await findPayerId(firestore, transaction, appAccountToken, [callerId, stored.userId])
-            : null;
+        const payerId =
+            appAccountToken && isLatestPeriod(stored, storeTransaction)
+                ? await findPayerId(firestore, transaction, appAccountToken)
+                : null;
         const purchase: Purchase = {
             ...addPeriod(stored, storeTransaction),
-            ...resolveOwnership(stored, storeTransaction, { payerId, callerId }),
+            userId: payerId ?? stored.userId ?? callerId,
         };
 
         // Every read of a transaction must precede its first write.

@@ -13,7 +13,7 @@ export const storeTransactionSchema = z.object({
     expiresDate: z.number(),
     signedDate: z.number(),
     revocationDate: z.number().nullish(),
-    /** Absent or empty for a purchase that was made outside the app, as with an offer code. */
+    /** Absent or empty for a purchase outside the app, as with an offer code or Family Sharing. */
     appAccountToken: z.string().nullish(),
 });
 

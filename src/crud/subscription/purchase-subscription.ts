@@ -1,4 +1,4 @@
-import { isRefusal } from '@/api';
+import { isRefusal, issueAppAccountToken } from '@/api';
 import { enqueueTransaction, verifyTransaction } from '@/sync';
 
 import type { AccountContext } from '../account-context';
@@ -8,12 +8,16 @@ import { hasActiveEntitlement } from './get-entitlement';
 export type PurchaseOutcome =
     'subscribed' | 'pending' | 'cancelled' | 'unverified' | 'otherAccount';
 
-/** Rejects if the store fails, or if its transaction is invalid or has expired. */
+/**
+ * Rejects before any payment if the server is unreachable. Also rejects if the store fails, or if
+ * its transaction is invalid or has expired.
+ */
 export async function purchaseSubscription(
     account: AccountContext,
     offerId: string,
 ): Promise<PurchaseOutcome> {
-    const result = await account.services.billing.purchase(offerId, account.userId);
+    const appAccountToken = await issueAppAccountToken(account.api);
+    const result = await account.services.billing.purchase(offerId, appAccountToken);
     if (result.status !== 'purchased') return result.status;
 
     const { transaction } = result;

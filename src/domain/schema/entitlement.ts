@@ -11,12 +11,8 @@ export const entitlementSchema = z.object({
     subscriptionExpiresAt: z.number().nullable(),
 });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
+/** The UUID that the App Store records with an account's purchases. */
+export const appAccountTokenRecordSchema = z.object({ appAccountToken: z.uuid() });
 
-/**
- * The UUID that the App Store records with an account's purchases. `userIdDigest` is the SHA-256
- * of the user id, in lower-case hexadecimal. The result has version 8 and the RFC 9562 variant.
- */
-export function formatAppAccountToken(userIdDigest: string): string {
-    return userIdDigest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
-}
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type AppAccountTokenRecord = z.infer<typeof appAccountTokenRecordSchema>;

@@ -22,6 +22,7 @@ const followerRequestSchema = versionedSchema.extend(
 /** The app and the functions both derive the name and request type of a callable from this map. */
 export const callableRequestSchemas = {
     deleteWorkout: versionedSchema.extend({ workoutId: recordIdSchema }),
+    issueAppAccountToken: versionedSchema,
     verifyPurchase: versionedSchema.extend({
         signedTransaction: z.string().min(1).max(MAX_SIGNED_TRANSACTION_LENGTH),
     }),

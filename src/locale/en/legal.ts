@@ -41,7 +41,7 @@ export const legal = {
             },
             {
                 title: 'Your choices',
-                text: 'In Settings you can export your workouts, or delete your account and everything in it. If you subscribed, we keep Apple’s purchase number and the dates of any refund, with no link to you.',
+                text: 'In Settings you can export your workouts, or delete your account and everything in it. If you subscribed, we keep Apple’s purchase number and the dates of refunds and later renewals, with no link to you.',
             },
             { title: 'No tracking', text: 'Unweary has no ads and no analytics.' },
         ],

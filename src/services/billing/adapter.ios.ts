@@ -1,8 +1,6 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
 
-import { formatAppAccountToken, SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
-
-import type { BillingService, Offer, PurchaseResult } from '.';
+import type { BillingService, Offer } from '.';
 import { storeBilling } from '../../../modules/store-billing';
 
 const PERIODS: Offer['period'][] = ['year', 'month'];
@@ -15,15 +13,11 @@ async function getOffers(): Promise<Offer[]> {
     });
 }
 
-async function purchaseOffer(offerId: string, userId: string): Promise<PurchaseResult> {
-    const userIdDigest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, userId);
-    return storeBilling.purchaseProduct(offerId, formatAppAccountToken(userIdDigest));
-}
-
 export function createBillingAdapter(): BillingService {
     return {
         getOffers,
-        purchase: purchaseOffer,
+        purchase: (offerId, appAccountToken) =>
+            storeBilling.purchaseProduct(offerId, appAccountToken),
         restore: () => storeBilling.restoreTransactions(),
         onEntitlementChange(listener) {
             const subscription = storeBilling.addListener('onTransaction', listener);

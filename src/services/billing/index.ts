@@ -23,8 +23,8 @@ export type PurchaseResult =
 export interface BillingService {
     /** Longest period first. Empty if this device cannot buy a subscription. */
     getOffers(): Promise<Offer[]>;
-    /** The store records a token derived from `userId`, by which the server credits that account. */
-    purchase(offerId: string, userId: string): Promise<PurchaseResult>;
+    /** The store signs `appAccountToken` into the transaction and its renewals. */
+    purchase(offerId: string, appAccountToken: string): Promise<PurchaseResult>;
     /** The store account's active subscriptions. It can show the store's sign-in prompt. */
     restore(): Promise<StoreTransaction[]>;
     /** Reports the transactions that occur outside `purchase`. */
