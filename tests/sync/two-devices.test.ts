@@ -59,6 +59,18 @@ describe('a synced workout', () => {
         expect(await loadTrack(secondDevice.account, recording.id)).toEqual(recording.track);
     });
 
+    test('has its downloaded track on a full disk', async () => {
+        const warn = jest.spyOn(console, 'warn').mockImplementation();
+        secondDevice.services.keyValue.isDiskFull = true;
+
+        const track = await loadTrack(secondDevice.account, recording.id).finally(() => {
+            secondDevice.services.keyValue.isDiskFull = false;
+            warn.mockRestore();
+        });
+
+        expect(track).toEqual(recording.track);
+    });
+
     test('has no track offline before a download', async () => {
         secondDevice.setOnline(false);
 
