@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
 import type { BillingService, Offer, PurchaseResult, StoreTransaction } from '@/services/billing';
 import type { ClockService } from '@/services/clock';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 import { createFakeReceipt } from './functions/fake-receipt';
 

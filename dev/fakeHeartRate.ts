@@ -4,7 +4,7 @@ import type {
     HeartRateSensor,
     HeartRateService,
 } from '@/services/heart-rate';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 export class FakeHeartRate implements HeartRateService {
     bluetoothStatus: BluetoothStatus = 'ready';

@@ -4,7 +4,7 @@ import type {
     LocationService,
     TrackingNotification,
 } from '@/services/location';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 export class FakeLocation implements LocationService {
     permission: LocationPermission = 'granted';

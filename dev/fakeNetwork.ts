@@ -1,5 +1,5 @@
 import type { NetworkService } from '@/services/network';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 export class FakeNetwork implements NetworkService {
     isOnline = true;

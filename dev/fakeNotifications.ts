@@ -3,7 +3,7 @@ import type {
     NotificationService,
     ScheduledNotification,
 } from '@/services/notifications';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 export class FakeNotifications implements NotificationService {
     permission: NotificationPermission = 'undetermined';

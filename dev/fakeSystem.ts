@@ -1,4 +1,4 @@
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 import type { SystemService } from '@/services/system';
 
 export class FakeSystem implements SystemService {

@@ -6,7 +6,7 @@ import {
     type WatchWorkoutFile,
 } from '@/domain/watch';
 import type { ClockService } from '@/services/clock';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 import type { WatchPayload, WatchService } from '@/services/watch';
 
 import { createWatchWorkoutFile, type WatchWorkoutOptions } from './simulation/watch-workout';

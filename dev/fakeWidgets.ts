@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import type { TimelineRefresher, WidgetService } from '@/services/widgets';
 import type { WidgetKind, WidgetTimeline } from '@/widgets/content';
 

@@ -1,7 +1,7 @@
 import type { Services } from '@/services';
 import type { LocationService } from '@/services/location';
 import type { NetworkService } from '@/services/network';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import type { SystemService } from '@/services/system';
 import type { WatchService } from '@/services/watch';
 

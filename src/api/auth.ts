@@ -15,7 +15,7 @@ import {
 } from 'firebase/auth';
 
 import type { AppleCredential } from '@/services/apple-auth';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { ApiError } from './api-error';
 import {

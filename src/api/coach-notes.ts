@@ -1,7 +1,7 @@
 import { doc } from 'firebase/firestore';
 
 import { type CoachNote, coachNoteSchema } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { type DocumentObserver, watchDocument } from './watch-document';

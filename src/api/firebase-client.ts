@@ -17,7 +17,7 @@ import { connectFunctionsEmulator, type Functions, getFunctions } from 'firebase
 
 import type { Services } from '@/services';
 import type { KeyValueService } from '@/services/key-value';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { ApiError, toApiError } from './api-error';
 

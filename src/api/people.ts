@@ -26,7 +26,7 @@ import {
     profileSchema,
     recordIdSchema,
 } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { parseDocument, parseDocuments } from './documents';

@@ -7,7 +7,7 @@ import {
 
 import { MAX_PHOTO_COUNT, type Photo, photoSchema } from '@/domain/schema';
 import { SlotConflictError } from '@/services/media';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { addSchemaVersion, addUpdatedAt, parseDocument } from './documents';

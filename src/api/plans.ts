@@ -7,7 +7,7 @@ import {
     type PlanWorkout,
     planWorkoutSchema,
 } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { parseDocument } from './documents';

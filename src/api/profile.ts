@@ -9,7 +9,7 @@ import {
     type SettingsPatch,
     settingsSchema,
 } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { addSchemaVersion, addUpdatedAt } from './documents';

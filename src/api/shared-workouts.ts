@@ -23,7 +23,7 @@ import {
     type Workout,
     workoutSchema,
 } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { type ValueObserver, watchOptionalDocument, watchQuery } from './watch-value';

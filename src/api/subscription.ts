@@ -2,7 +2,7 @@ import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 
 import { appAccountTokenRecordSchema, type Entitlement, entitlementSchema } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { type AccountEntitlement, accountEntitlementSchema } from '@/storage/formats';
 
 import type { AccountApi } from './account-api';

@@ -14,7 +14,7 @@ import {
 import type { z } from 'zod';
 
 import type { ChangeCursor, ServerTime } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { createChangeCursor } from './change-cursor';

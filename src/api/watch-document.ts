@@ -1,7 +1,7 @@
 import type { DocumentReference } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { parseDocument } from './documents';
 import { type ValueObserver, watchDocumentSnapshots } from './watch-value';

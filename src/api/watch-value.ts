@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { toApiError } from './api-error';
 import { parseDocument, parseDocuments } from './documents';

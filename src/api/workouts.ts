@@ -8,7 +8,7 @@ import {
     type WorkoutPatch,
     workoutSchema,
 } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { AccountApi } from './account-api';
 import { ApiError } from './api-error';

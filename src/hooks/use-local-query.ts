@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import type { StoredFormat, TypedStorage } from '@/storage/typed-storage';
 import { showToast } from '@/stores/toast';
 

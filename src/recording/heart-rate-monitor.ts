@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Services } from '@/services';
 import type { HeartRateSensor } from '@/services/heart-rate';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 import type { StoredFormat, TypedStorage } from '@/storage/typed-storage';
 
 import { HeartRateHistory } from './heart-rate-history';

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NormalizedRoute } from '@/domain/schema';
 import type { LocationSample } from '@/services/location';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { ActiveRecording } from './active-recording';
 import { CuePlayer } from './cue-player';

@@ -12,7 +12,7 @@ import {
 import { HeartRateMonitor, type RecorderState } from '@/recording';
 import type { Services } from '@/services';
 import { removeImageCopies } from '@/services/image-picker/image-copies';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { activeAccountFormat } from '@/storage/formats';
 import { openDeviceStorage, type TypedStorage } from '@/storage/typed-storage';
 

@@ -1,4 +1,4 @@
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import {
     findTokens,

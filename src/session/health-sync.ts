@@ -1,6 +1,6 @@
 import type { AccountContext } from '@/crud/account-context';
 import { writeHealthBacklog } from '@/crud/health';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { healthBacklogFormat, settingsFormat } from '@/storage/formats';
 
 const INPUT_FORMATS = [healthBacklogFormat, settingsFormat];

@@ -4,7 +4,7 @@ import { createDefaultSettings, getSettings } from '@/crud/settings';
 import type { RecorderState } from '@/recording';
 import type { Services } from '@/services';
 import type { LiveActivityService } from '@/services/live-activity';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import { createActivityContent, type ActivitySnapshot } from '@/widgets/activity-content';
 

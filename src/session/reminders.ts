@@ -10,7 +10,7 @@ import { formatSessionSummary } from '@/locale/plan-summaries';
 import type { Services } from '@/services';
 import { getToday } from '@/services/clock';
 import type { ScheduledNotification } from '@/services/notifications';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import {
     devicePreferencesFormat,

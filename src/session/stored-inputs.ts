@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import type { StoredFormat, TypedStorage } from '@/storage/typed-storage';
 
 import type { AppState } from './app-runtime';

@@ -8,7 +8,7 @@ import {
     type WatchAccount,
 } from '@/domain/watch';
 import type { Services } from '@/services';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import type { WatchService } from '@/services/watch';
 import { devicePreferencesFormat } from '@/storage/device-preferences';

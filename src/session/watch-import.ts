@@ -1,6 +1,6 @@
 import type { AccountContext } from '@/crud/account-context';
 import { importWatchWorkouts } from '@/crud/watch';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import type { WatchService } from '@/services/watch';
 import type { SyncState } from '@/sync';

@@ -14,7 +14,7 @@ import {
 } from '@/domain/dates';
 import type { Services } from '@/services';
 import { getToday } from '@/services/clock';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import { TaskRunner } from '@/services/task-runner';
 import type { WidgetService } from '@/services/widgets';
 import { entitlementFormat, settingsFormat, workoutFormat } from '@/storage/formats';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueService, KeyValueStore } from '@/services/key-value';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 
 export interface StoredFormat<Value> {
     /** The key prefix. It must not contain `/`. */

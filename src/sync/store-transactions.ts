@@ -1,5 +1,5 @@
 import type { StoreTransaction } from '@/services/billing';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import { verifyTransactionOperation } from './operations/subscription';
 import type { SyncContext } from './sync-context';

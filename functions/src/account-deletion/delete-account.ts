@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { disconnectStrava } from '../strava/authorization';
 import { getTokensRef } from '../strava/connection';
@@ -25,7 +25,7 @@ async function closeAccount(
     userId: string,
 ): Promise<void> {
     const expiresAt = Timestamp.fromMillis(getNowMs() + MARKER_LIFETIME_MS);
-    await getDeletionMarkerRef(firestore, userId).set(createDocument({ expiresAt }));
+    await getDeletionMarkerRef(firestore, userId).set(addDocumentMetadata({ expiresAt }));
     await auth.deleteUser(userId).catch((error: FirebaseError) => {
         if (error.code !== 'auth/user-not-found') throw error;
     });

@@ -14,7 +14,7 @@ import {
 import { decodeTrack } from '@/domain/track';
 
 import { getWorkoutRef } from '../community/references';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { PlanRepository } from '../plans/plan-repository';
 import { assertSubscriber } from '../subscriptions/entitlement';
@@ -103,7 +103,7 @@ function startAttempt(
             }
             if (action === 'failAttempt') {
                 const note: CoachNote = { ...storedNote, status: 'failed' };
-                transaction.set(noteRef, createDocument(note));
+                transaction.set(noteRef, addDocumentMetadata(note));
                 return { note, subject: null };
             }
         }
@@ -117,7 +117,7 @@ function startAttempt(
             attemptCount: (storedNote?.attemptCount ?? 0) + 1,
             createdAt: getNowMs(),
         };
-        transaction.set(noteRef, createDocument(note));
+        transaction.set(noteRef, addDocumentMetadata(note));
         return { note, subject };
     });
 }
@@ -142,7 +142,7 @@ function storeResult(firestore: Firestore, userId: string, note: CoachNote): Pro
     return firestore.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(getNoteRef(firestore, userId, note.workoutId));
         if (snapshot.get('attemptCount') === note.attemptCount) {
-            transaction.set(snapshot.ref, createDocument(note));
+            transaction.set(snapshot.ref, addDocumentMetadata(note));
         }
     });
 }

@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import type { BlockedUser, CallableRequest } from '@/domain/schema';
 
 import { getDeletionMarkerRef } from '../account-deletion/marker';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteInteractions } from './interactions';
 import { getBlockedUsersRef, getFollowRef } from './references';
@@ -28,7 +28,7 @@ export async function blockUser(
         transaction.delete(getFollowRef(firestore, userId, blockerId));
         if (block.exists || deletionMarker.exists) return;
         const blockedUser: BlockedUser = { userId, createdAt: getNowMs() };
-        transaction.create(block.ref, createDocument(blockedUser));
+        transaction.create(block.ref, addDocumentMetadata(blockedUser));
     });
     await deleteInteractions(dependencies, userId, blockerId);
 }

@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { FeedEntry } from '@/domain/schema';
 
 import { splitIntoBatches } from '../batches';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import { isAccepted, isShared } from './access';
 import { getFeedRef, getFollowRef, getWorkoutRef } from './references';
 
@@ -36,7 +36,7 @@ async function syncFeedBatch(
             if (isAccepted(follows[index]) && isShared(workout)) {
                 const startedAt = workout.get('startedAt');
                 const entry: FeedEntry = { workoutId: workout.id, authorId, startedAt };
-                transaction.set(entryRef, createDocument(entry));
+                transaction.set(entryRef, addDocumentMetadata(entry));
             } else {
                 transaction.delete(entryRef);
             }

@@ -3,7 +3,7 @@ import type { Change } from 'firebase-functions/firestore';
 
 import { type Follow, followSchema } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { isAccepted } from './access';
 import { syncFollowerFeed } from './feed';
@@ -22,7 +22,7 @@ function changeMatchingFollow(
         const follow = await transaction.get(getFollowRef(firestore, followerId, followeeId));
         if (follow.get('requestId') !== requestId || follow.get('status') !== status) return;
         if (action === 'delete') transaction.delete(follow.ref);
-        else transaction.update(follow.ref, createDocument({ status: 'accepted' }));
+        else transaction.update(follow.ref, addDocumentMetadata({ status: 'accepted' }));
     });
 }
 

@@ -6,7 +6,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { type CallableRequest, commentSchema, reactionSchema } from '@/domain/schema';
 
 import { deleteDocuments, splitIntoBatches } from '../batches';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { type NotificationCause, syncNotification } from './notifications';
 import { getNotificationsRef, getWorkoutRef } from './references';
@@ -49,7 +49,7 @@ async function syncInteraction(
 
         const { count } = aggregate.data();
         if (count !== workout.get(countField)) {
-            transaction.update(workoutRef, createDocument({ [countField]: count }));
+            transaction.update(workoutRef, addDocumentMetadata({ [countField]: count }));
         }
         const cause = interaction.get('userId') === ownerId ? null : getCause(interaction);
         syncNotification(dependencies, transaction, notification, cause);

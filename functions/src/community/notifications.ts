@@ -3,7 +3,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest, Notification } from '@/domain/schema';
 
 import { BATCH_SIZE, deleteDocuments } from '../batches';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { getNotificationsRef } from './references';
 
@@ -25,7 +25,10 @@ export function syncNotification(
         return;
     }
     if (Object.entries(cause).every(([key, value]) => notification.get(key) === value)) return;
-    transaction.set(ref, createDocument({ ...cause, id, isRead: false, createdAt: getNowMs() }));
+    transaction.set(
+        ref,
+        addDocumentMetadata({ ...cause, id, isRead: false, createdAt: getNowMs() }),
+    );
 }
 
 export async function deleteWorkoutNotifications(
@@ -55,7 +58,7 @@ export async function markNotificationsRead(
         notificationCount = await firestore.runTransaction(async (transaction) => {
             const notifications = await transaction.get(unreadQuery);
             for (const { ref } of notifications.docs) {
-                transaction.update(ref, createDocument({ isRead: true }));
+                transaction.update(ref, addDocumentMetadata({ isRead: true }));
             }
             return notifications.size;
         });

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CallableRequest, ContentReport, ReportTarget } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { isAccepted, isShared } from './access';
 import { getFollowRef, getWorkoutRef } from './references';
@@ -65,6 +65,6 @@ export async function reportContent(
     const reportRef = firestore.doc(`contentReports/${reporterId}_${reportId}`);
     await firestore.runTransaction(async (transaction) => {
         const storedReport = await transaction.get(reportRef);
-        if (!storedReport.exists) transaction.create(reportRef, createDocument(report));
+        if (!storedReport.exists) transaction.create(reportRef, addDocumentMetadata(report));
     });
 }

@@ -9,7 +9,7 @@ import {
     workoutSchema,
 } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 
 const linkableWorkoutSchema = workoutSchema.pick({ id: true, type: true, localDate: true });
 
@@ -84,13 +84,13 @@ export class PlanRepository {
     }
 
     writePlan(plan: Plan): void {
-        this.transaction.set(this.plansRef.doc(plan.id), createDocument(plan));
+        this.transaction.set(this.plansRef.doc(plan.id), addDocumentMetadata(plan));
     }
 
     writePlanWorkouts(planWorkouts: PlanWorkout[]): void {
         for (const planWorkout of planWorkouts) {
             const planWorkoutRef = this.planWorkoutsRef.doc(planWorkout.id);
-            this.transaction.set(planWorkoutRef, createDocument(planWorkout));
+            this.transaction.set(planWorkoutRef, addDocumentMetadata(planWorkout));
         }
     }
 }

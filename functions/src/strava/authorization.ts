@@ -5,7 +5,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { CallableRequest, StravaAuthorizationOutcome } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { createAuthorizationUrl, exchangeCode, revokeToken, UPLOAD_SCOPE } from './api/oauth';
 import { StravaError } from './api/request';
@@ -44,7 +44,7 @@ export async function startStravaAuthorization(
 ): Promise<{ authorizationUrl: string }> {
     const state = randomBytes(STATE_BYTE_COUNT).toString('base64url');
     const expiresAt = Timestamp.fromMillis(getNowMs() + STATE_LIFETIME_MS);
-    await getStateRef(firestore, userId).set(createDocument({ state, expiresAt }));
+    await getStateRef(firestore, userId).set(addDocumentMetadata({ state, expiresAt }));
     return { authorizationUrl: createAuthorizationUrl(getStravaSettings(), state) };
 }
 

@@ -3,7 +3,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import type { Entitlement, StravaConnection } from '@/domain/schema';
 
 import { getDeletionMarkerRef } from '../account-deletion/marker';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { StravaGrant } from './api/oauth';
 
 const FREE_ENTITLEMENT: Entitlement = { isSubscriber: false, subscriptionExpiresAt: null };
@@ -34,7 +34,7 @@ async function writeConnection(
     );
     if (deletionMarker.exists) return;
     const fields = { ...FREE_ENTITLEMENT, ...account.data(), ...connection, userId };
-    transaction.set(account.ref, createDocument(fields));
+    transaction.set(account.ref, addDocumentMetadata(fields));
 }
 
 /** With `refreshToken`, does nothing if a new authorization has replaced that token. */
@@ -66,6 +66,6 @@ export async function linkAthlete(
     await firestore.runTransaction(async (transaction) => {
         const connection = { stravaLinked: true, stravaRevoked: false };
         await writeConnection(firestore, transaction, userId, connection);
-        transaction.set(getTokensRef(firestore, userId), createDocument(grant));
+        transaction.set(getTokensRef(firestore, userId), addDocumentMetadata(grant));
     });
 }

@@ -6,7 +6,7 @@ import { HttpsError } from 'firebase-functions/https';
 import type { CallableRequest } from '@/domain/schema';
 
 import { getWorkoutRef } from '../community/references';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { getTokensRef } from './connection';
 
@@ -36,7 +36,7 @@ export function uploadToStrava(
         }
         if (['pending', 'done'].includes(workout.get('stravaStatus'))) return;
         if (!tokens.exists) throw new HttpsError('failed-precondition', 'stravaLinked is false');
-        transaction.update(workout.ref, createDocument({ stravaStatus: 'pending' }));
+        transaction.update(workout.ref, addDocumentMetadata({ stravaStatus: 'pending' }));
     });
 }
 
@@ -55,7 +55,7 @@ export async function requestAutomaticUpload(
             getTokensRef(firestore, ownerId),
         );
         if (tokens.exists && workout.get('stravaStatus') === 'none') {
-            transaction.update(workout.ref, createDocument({ stravaStatus: 'pending' }));
+            transaction.update(workout.ref, addDocumentMetadata({ stravaStatus: 'pending' }));
         }
     });
 }

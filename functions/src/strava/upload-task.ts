@@ -5,7 +5,7 @@ import { type Workout, workoutSchema } from '@/domain/schema';
 import { decodeTrack } from '@/domain/track';
 
 import { getWorkoutRef } from '../community/references';
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import type { StravaUploadTask } from '../tasks/task';
 import { sendAuthorizedRequest } from './access-token';
@@ -90,7 +90,7 @@ function storeResult(
     return firestore.runTransaction(async (transaction) => {
         const workout = await transaction.get(getWorkoutRef(firestore, workoutId));
         if (workout.exists && workout.get('stravaStatus') !== 'done') {
-            transaction.update(workout.ref, createDocument(fields));
+            transaction.update(workout.ref, addDocumentMetadata(fields));
         }
     });
 }

@@ -4,7 +4,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 
 import { type AppAccountTokenRecord, appAccountTokenRecordSchema } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 
 export function getAppAccountTokenRef(firestore: Firestore, userId: string): DocumentReference {
@@ -23,7 +23,7 @@ export function issueAppAccountToken(
         if (snapshot.exists) return appAccountTokenRecordSchema.parse(snapshot.data());
 
         const record = { appAccountToken: randomUUID() };
-        transaction.create(tokenRef, createDocument(record));
+        transaction.create(tokenRef, addDocumentMetadata(record));
         return record;
     });
 }

@@ -4,7 +4,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { getEntitlementStatus } from '@/domain/plan-state';
 import { type Entitlement, entitlementSchema } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 
 export function createEntitlement(expiresAt: number, nowMs: number): Entitlement {
@@ -27,7 +27,7 @@ export function writeEntitlement(
     entitlement: Entitlement,
 ): void {
     const accountRef = firestore.collection('accounts').doc(userId);
-    transaction.set(accountRef, createDocument({ ...entitlement, userId }), { merge: true });
+    transaction.set(accountRef, addDocumentMetadata({ ...entitlement, userId }), { merge: true });
 }
 
 export async function assertSubscriber(

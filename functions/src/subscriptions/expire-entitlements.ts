@@ -1,4 +1,4 @@
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 
 const PAGE_SIZE = 200;
@@ -19,7 +19,7 @@ export async function expireEntitlements({
         accountCount = await firestore.runTransaction(async (transaction) => {
             const accounts = await transaction.get(expiredAccountsQuery);
             for (const { ref } of accounts.docs) {
-                transaction.update(ref, createDocument({ isSubscriber: false }));
+                transaction.update(ref, addDocumentMetadata({ isSubscriber: false }));
             }
             return accounts.size;
         });

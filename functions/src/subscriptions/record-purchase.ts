@@ -2,7 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Entitlement } from '@/domain/schema';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import type { FunctionDependencies } from '../dependencies';
 import { PlanRepository } from '../plans/plan-repository';
 import { resumeActivePlan } from '../plans/resume-active-plan';
@@ -123,7 +123,7 @@ export function recordPurchase(
         if (formerOwner) {
             writeEntitlement(firestore, transaction, formerOwner.userId, formerOwner.entitlement);
         }
-        transaction.set(purchaseRef, createDocument(purchase));
+        transaction.set(purchaseRef, addDocumentMetadata(purchase));
         return owner;
     });
 }

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { createDocument } from '../create-document';
+import { addDocumentMetadata } from '../document-metadata';
 import { getAppAccountTokenRef } from './app-account-token';
 import { type Purchase, purchaseSchema, queryPurchases } from './purchase';
 
@@ -21,7 +21,7 @@ export function releasePurchases(firestore: Firestore, userId: string): Promise<
         const { docs } = await transaction.get(queryPurchases(firestore, userId));
         for (const snapshot of docs) {
             const purchase = anonymizePurchase(purchaseSchema.parse(snapshot.data()));
-            transaction.set(snapshot.ref, createDocument(purchase));
+            transaction.set(snapshot.ref, addDocumentMetadata(purchase));
         }
         transaction.delete(getAppAccountTokenRef(firestore, userId));
     });

@@ -1,6 +1,6 @@
 import { watchCoachNote } from '@/api';
 import type { CoachNote } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { coachNoteRefusalFormat } from '@/storage/coach-note-refusals';
 import { coachNoteFormat } from '@/storage/formats';
 import { storeCoachNote } from '@/storage/workouts';

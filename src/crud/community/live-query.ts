@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 
-import { combineSubscriptions, ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, ListenerSet, type Unsubscribe } from '@/services/listeners';
 import { profileFormat, workoutFormat } from '@/storage/formats';
 import { evictSharedWorkout, evictUnwatchedWorkout, type RemoteSource } from '@/sync/community';
 

@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid';
 
 import { type PlanInput, planInputSchema } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { planRequestFormat } from '@/storage/formats';
 import { endPlanOperation, getPlanQueue } from '@/sync';
 

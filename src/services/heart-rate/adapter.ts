@@ -2,7 +2,7 @@ import type { EventSubscription } from 'react-native';
 import BleManager, { BleScanMode, BleState } from 'react-native-ble-manager';
 
 import type { HeartRateConnectionListener, HeartRateSensor, HeartRateService } from '.';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 import { getBluetoothStatus, requestBluetoothAccess } from './bluetooth-access';
 import { parseHeartRateMeasurement } from './measurement';
 

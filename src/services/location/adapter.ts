@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
 import type { LocationPermission, LocationSample, LocationService, TrackingNotification } from '.';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 import { BackdatedFixWatcher } from './backdated-fix-watcher';
 import { convertLocations, convertPermission } from './conversion';
 import { SampleBuffer } from './sample-buffer';

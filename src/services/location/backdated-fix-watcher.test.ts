@@ -1,5 +1,5 @@
 import { FakeRecordingDevice } from '../../../dev/fake-recording-device';
-import { ListenerSet } from '../subscription';
+import { ListenerSet } from '../listeners';
 import { BackdatedFixWatcher } from './backdated-fix-watcher';
 
 let device, positionListeners, watcher, forwardedSamples, lastTaskTimestampMs;

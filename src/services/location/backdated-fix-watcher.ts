@@ -1,5 +1,5 @@
 import type { LocationSample } from '.';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 interface BackdatedFixWatcherDependencies {
     watchPosition(listener: (sample: LocationSample) => void): Unsubscribe;

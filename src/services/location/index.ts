@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 /** Only `granted` allows a recording. `disabled`: location services are off for the device. */
 export type LocationPermission = 'undetermined' | 'granted' | 'approximate' | 'denied' | 'disabled';

@@ -1,5 +1,5 @@
 import type { LocationSample } from '.';
-import { ListenerSet, type Unsubscribe } from '../subscription';
+import { ListenerSet, type Unsubscribe } from '../listeners';
 
 /** 12 hours at 1 Hz: the longest recording. */
 const MAX_BUFFERED_SAMPLE_COUNT = 43_200;

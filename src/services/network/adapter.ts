@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import type { NetworkService } from '.';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 function watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
     let isSubscribed = true;

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 export interface NetworkService {
     /** Calls `listener` with the current state as soon as it is known, then on each change. */

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 

@@ -3,7 +3,7 @@ import { openSettings, sendIntent } from 'expo-linking';
 import { Appearance, AppState, type AppStateStatus, Platform } from 'react-native';
 
 import type { SystemService } from '.';
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 function watchAppState(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 export interface SystemService {
     /** Opens this app's page in the system settings. */

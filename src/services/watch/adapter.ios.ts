@@ -10,7 +10,7 @@ import {
 
 import type { WatchPayload, WatchService } from '.';
 import { VERSE_AUDIO_ASSETS } from '../../../assets/verses/audio-assets';
-import { combineSubscriptions, type Unsubscribe } from '../subscription';
+import { combineSubscriptions, type Unsubscribe } from '../listeners';
 
 /** The library copies each received file to this subdirectory of the document directory. */
 const RECEIVED_DIRECTORY_NAME = 'FilesReceived';

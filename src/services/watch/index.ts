@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 /** The output of an encoder in src/domain/watch. */
 export type WatchPayload = Record<string, string>;

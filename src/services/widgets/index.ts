@@ -1,6 +1,6 @@
 import type { WidgetKind, WidgetTimeline } from '@/widgets/content';
 
-import type { Unsubscribe } from '../subscription';
+import type { Unsubscribe } from '../listeners';
 
 export type TimelineRefresher = () => Promise<WidgetTimeline>;
 

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { AccountApi, ValueObserver } from '@/api';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { PendingWrite } from './writes';
 

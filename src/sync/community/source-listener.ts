@@ -1,5 +1,5 @@
 import { type AccountApi, isRefusal } from '@/api';
-import { ListenerSet, type Unsubscribe } from '@/services/subscription';
+import { ListenerSet, type Unsubscribe } from '@/services/listeners';
 import type { SourceSnapshot } from '@/storage/source-cache';
 
 import { type ListenerEvents, RestartingListener } from '../restarting-listener';

@@ -1,6 +1,6 @@
 import type { AccountApi } from '@/api';
 import type { ClockService } from '@/services/clock';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import type { SourceCache, SourceSnapshot } from '@/storage/source-cache';
 
 import type { RemoteSource } from './remote-source';

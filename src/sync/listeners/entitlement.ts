@@ -1,5 +1,5 @@
 import { watchEntitlement } from '@/api';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { FREE_ENTITLEMENT } from '@/storage/entitlement';
 import { entitlementFormat } from '@/storage/formats';
 

@@ -1,5 +1,5 @@
 import { watchFeedEntries } from '@/api';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { sourceKeysFormat } from '@/storage/formats';
 
 import { evictSharedWorkout, listCachedWorkoutIds } from '../community/feed-cache';

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 
 import type { ListenerEvents } from '../restarting-listener';
 import type { SyncContext } from '../sync-context';

@@ -1,5 +1,5 @@
 import { type ChangeObserver, watchPlans, watchPlanWorkouts } from '@/api';
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/listeners';
 import {
     activePlanIdFormat,
     entitlementFormat,

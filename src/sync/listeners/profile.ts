@@ -1,5 +1,5 @@
 import { type DocumentObserver, watchProfile, watchSettings } from '@/api';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { profileFormat, settingsFormat } from '@/storage/formats';
 import type { StoredFormat } from '@/storage/typed-storage';
 

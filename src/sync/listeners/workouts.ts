@@ -1,6 +1,6 @@
 import { watchDeletedWorkouts, watchWorkouts } from '@/api';
 import type { Workout } from '@/domain/schema';
-import type { Unsubscribe } from '@/services/subscription';
+import type { Unsubscribe } from '@/services/listeners';
 import { initialDownloadFormat } from '@/storage/formats';
 import { removeWorkout, storeWorkouts } from '@/storage/workouts';
 
