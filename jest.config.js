@@ -14,10 +14,8 @@ const BABEL_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation'];
 
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
-const SCREEN_TESTS = [
-    '<rootDir>/{src,dev,tests/support}/**/*.test.tsx',
-    '<rootDir>/tests/{acceptance,screens}/**/*.test.{ts,tsx}',
-];
+/** These run on both platforms. `npm run test:android` adds tests/screens on Android. */
+const CROSS_PLATFORM_TESTS = ['<rootDir>/{src,dev,tests/support,tests/acceptance}/**/*.test.tsx'];
 
 const createIgnorePattern = (packages) => `/node_modules/(?!(${packages.join('|')}))`;
 
@@ -56,15 +54,17 @@ const createNativeProject = (platform, testMatch) => ({
 module.exports = {
     // Jest's default leaves one core free, which runs the files in series on a 2-core machine.
     maxWorkers: '100%',
+    // A worker retains memory from each screen test file, and would grow to 3 GB.
+    workerIdleMemoryLimit: '1GB',
     // The first test of a file loads the app, which is slow without a transform cache.
     testTimeout: 180_000,
     projects: [
         nodeProject,
         createNativeProject('ios', [
-            ...SCREEN_TESTS,
+            ...CROSS_PLATFORM_TESTS,
+            '<rootDir>/tests/{screens,faults}/**/*.test.tsx',
             '<rootDir>/tests/sync/**/*.test.ts',
-            '<rootDir>/tests/faults/**/*.test.tsx',
         ]),
-        createNativeProject('android', SCREEN_TESTS),
+        createNativeProject('android', CROSS_PLATFORM_TESTS),
     ],
 };

@@ -25,7 +25,9 @@ function FakeSignInButton({ height, onPress }: AppleSignInButtonProps): ReactEle
                 pressed && styles.pressed,
             ]}
         >
-            <Text style={styles.label}>Continue with Apple</Text>
+            <Text allowFontScaling={false} style={styles.label}>
+                Continue with Apple
+            </Text>
         </Pressable>
     );
 }

@@ -8,6 +8,17 @@ import {
     startRecording,
 } from '../support/browser-steps';
 
+function updateStoredPlan(page, fields) {
+    return page.evaluate((fields) => {
+        for (const [key, json] of Object.entries(localStorage)) {
+            if (!key.includes('plan/')) continue;
+            const envelope = JSON.parse(json);
+            Object.assign(envelope.value, fields);
+            localStorage.setItem(key, JSON.stringify(envelope));
+        }
+    }, fields);
+}
+
 test('paywall and setup', async ({ page }) => {
     await signUp(page);
     await clickTab(page, 'Plan');
@@ -75,6 +86,11 @@ test('frozen plan', async ({ page }) => {
     await captureState(page, 'home-plan-frozen', 'Your plan is on hold');
     await clickTab(page, 'Plan');
     await captureState(page, 'plan-frozen', /^Renew$/);
+    // Offline, so that the server's plan does not replace the edited one.
+    await updateDevSettings(page, { isOffline: true });
+    await updateStoredPlan(page, { hasRaceDate: true });
+    await page.reload();
+    await captureState(page, 'plan-frozen-race', 'Your race date stays fixed');
 });
 
 test('race plan after a lapse', async ({ page }) => {
@@ -86,12 +102,9 @@ test('race plan after a lapse', async ({ page }) => {
         for (const [key, json] of Object.entries(localStorage)) {
             if (key.includes('planWorkouts/'))
                 localStorage.setItem(key, json.replaceAll('"done"', '"skipped"'));
-            if (!key.includes('plan/')) continue;
-            const envelope = JSON.parse(json);
-            envelope.value.resumeDate = new Date().toLocaleDateString('en-CA');
-            localStorage.setItem(key, JSON.stringify(envelope));
         }
     });
+    await updateStoredPlan(page, { resumeDate: new Date().toLocaleDateString('en-CA') });
     await page.reload();
     await captureState(page, 'home-plan-resumed', 'Browse other plans');
     await page.goto('/plan');
@@ -131,4 +144,18 @@ test('coach note', async ({ page }) => {
     await captureState(page, 'summary-coach-note-unrequested', 'Get my note');
     await clickButton(page, 'Get my note');
     await captureState(page, 'summary-coach-note', /\b[Mm]iles? \d.*\./);
+});
+
+test.describe('refused coach note', () => {
+    test.use({ allowedConsoleError: /status of 403/ });
+
+    test('summary', async ({ page }) => {
+        await page.route('**/requestCoachNote', (route) =>
+            route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
+        );
+        await signInAs(page, 'subscriber');
+        await page.getByRole('button', { name: /· Run/ }).nth(1).click();
+        await clickButton(page, 'Get my note');
+        await captureState(page, 'summary-coach-note-refused', /^Retry$/);
+    });
 });

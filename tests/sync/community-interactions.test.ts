@@ -23,7 +23,13 @@ import {
     writeServerDocument,
 } from '../support/server';
 import { createSignedInDevice } from './support/device';
-import { closeQuery, getValue, openQuery, waitForValue } from './support/live-queries';
+import {
+    closeQuery,
+    getValue,
+    openLoadedQuery,
+    openQuery,
+    waitForValue,
+} from './support/live-queries';
 
 let device;
 let friend;
@@ -150,7 +156,7 @@ describe("a friend's workout", () => {
     });
 
     test('loses a comment that its owner deletes', async () => {
-        const thread = openQuery(createCommentsQuery(device.account, workoutId));
+        const thread = await openLoadedQuery(createCommentsQuery(device.account, workoutId));
         addComment(device.account, workoutId, 'Well done');
         await waitForValue(thread, { comments: [{ isPending: false }] });
 
@@ -162,7 +168,7 @@ describe("a friend's workout", () => {
     test('hides the comments of a blocked user', async () => {
         const commenter = await createFriend('Test Commenter');
         await establishFollow(commenter.session, friend.session);
-        const thread = openQuery(createCommentsQuery(device.account, workoutId));
+        const thread = await openLoadedQuery(createCommentsQuery(device.account, workoutId));
         addComment(commenter.session, workoutId, 'Well done');
         await waitForValue(thread, { comments: [{ text: 'Well done' }] });
 
