@@ -105,6 +105,7 @@ export async function startFirst5kPlan(page: Page) {
     await clickTab(page, 'Plan');
     await clickButton(page, 'Subscribe');
     await clickButton(page, /First 5K/);
+    await expect(page.getByRole('button', { name: 'Increase' })).toBeInViewport();
     await page.getByRole('radio', { name: '3', exact: true }).click();
     await clickButton(page, 'Build my plan');
     await page.getByRole('heading', { name: 'Week 1 of 8' }).waitFor();

@@ -2,7 +2,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
@@ -12,6 +11,7 @@ import { ChoiceSheet } from '@/components/overlays/choice-sheet';
 import { Pressable } from '@/components/primitives/pressable';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { TextInput } from '@/components/primitives/text-input';
 import { FITNESS_LEVELS, getTrainingPaces, type PaceZone } from '@/domain/plan';
 import type { Sport } from '@/domain/schema';
 import { METERS_PER_UNIT } from '@/domain/units';
@@ -127,7 +127,8 @@ export function FitnessCard({ sport, fitness }: FitnessCardProps): ReactElement 
 const styles = StyleSheet.create((theme, runtime) => ({
     input: {
         height: theme.typography.numberDisplay.lineHeight,
-        padding: 0,
+        paddingHorizontal: 0,
+        paddingVertical: 0,
         fontFamily: theme.typography.numberDisplay.fontFamily,
         fontSize:
             theme.typography[runtime.screen.width < 360 ? 'numberLarge' : 'numberDisplay'].fontSize,
