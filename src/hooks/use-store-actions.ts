@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { ApiError, isRefusal } from '@/api';
 import {
     type PurchaseOutcome,
     purchaseSubscription,
@@ -18,6 +19,11 @@ interface StoreActions {
     restorePurchases(): void;
 }
 
+function getErrorMessage(error: Error): string {
+    const isRequestFailure = error instanceof ApiError && !isRefusal(error);
+    return i18n.t(isRequestFailure ? `errors.api.${error.code}` : 'subscription.outcome.failed');
+}
+
 /** `onResult` receives the text for the outcome of each action. */
 export function useStoreActions(onResult: (message: string) => void): StoreActions {
     const session = useSession();
@@ -25,7 +31,7 @@ export function useStoreActions(onResult: (message: string) => void): StoreActio
     const callbacks = {
         onSuccess: (outcome: PurchaseOutcome | RestoreOutcome) =>
             onResult(i18n.t(`subscription.outcome.${outcome}`)),
-        onError: () => onResult(i18n.t('subscription.outcome.failed')),
+        onError: (error: Error) => onResult(getErrorMessage(error)),
     };
     const purchase = useMutation({
         mutationFn: (offerId: string) => purchaseSubscription(session, offerId),

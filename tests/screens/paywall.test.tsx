@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { ApiError } from '@/api';
+
 import { launchSignedIn, openSettings, pressButton, pressTab } from '../support/actions';
 
-let device;
+let device, runtime;
 
 beforeEach(async () => {
-    ({ device } = await launchSignedIn());
+    ({ device, runtime } = await launchSignedIn());
 });
 
 test.each(['/plans', '/plans/first-5k', '/plan-day/any'])(
@@ -45,6 +47,16 @@ test.each([
     await pressButton('Subscribe');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('does not blame the store for a server timeout before the payment', async () => {
+    await pressTab('Plan');
+    const { api } = runtime.store.getState().session;
+    jest.spyOn(api, 'callFunction').mockRejectedValueOnce(new ApiError('timeout'));
+
+    await pressButton('Subscribe');
+
+    expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
 });
 
 test('a pending purchase unlocks the catalogue when it is approved', async () => {
