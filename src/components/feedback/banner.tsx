@@ -48,7 +48,7 @@ const styles = StyleSheet.create((theme) => ({
         paddingHorizontal: theme.getSpacing(4),
         borderRadius: theme.radius.large,
     },
-    content: { flexGrow: 1, flexBasis: 220, paddingVertical: theme.getSpacing(3) },
+    content: { flexGrow: 1, flexBasis: 250, paddingVertical: theme.getSpacing(3) },
     message: { flex: 1 },
     action: {
         minWidth: theme.size.touchTarget,
