@@ -1,12 +1,16 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { Agent, fetch } = require('undici');
 
 const { ListenChannelXMLHttpRequest } = require('./listen-channel-xhr');
 
-/** The emulators close sockets that Node still has in its pool, and reuse causes ECONNRESET. */
+/**
+ * The emulators close idle sockets while a test file loads, and reusing one fails. Node's own
+ * `fetch` shares its pool with the worker's earlier files, so this agent is separate and keeps none.
+ */
+const dispatcher = new Agent({ pipelining: 0 });
+
 function fetchWithoutKeepAlive(url, options) {
-    const headers = new Headers(options?.headers);
-    headers.set('Connection', 'close');
-    return fetch(url, { ...options, headers });
+    return fetch(url, { ...options, dispatcher });
 }
 
 /**
