@@ -1,10 +1,10 @@
-import { downloadPlans } from '@/api';
 import { type ActivePlan, createPlan, getActivePlan } from '@/crud/plan';
 import { purchaseSubscription } from '@/crud/subscription';
 import { type PlanInput, SUBSCRIPTION_PRODUCT_IDS } from '@/domain/schema';
 import type { AppRuntime } from '@/session';
 
 import { waitForState } from '../../dev/wait-for-state';
+import { waitForListeners } from './listeners';
 
 function waitForSession(runtime: AppRuntime) {
     return waitForState(runtime.store, (state) => state.session);
@@ -18,9 +18,7 @@ export async function subscribeAthlete(runtime: AppRuntime) {
         throw new Error(`outcome must be "subscribed", received "${outcome}"`);
     }
     await waitForState(session.syncStore, (state) => state.hasLoadedPlans);
-    // The emulator misses a write that commits while it adds a listener. This read follows the plan
-    // listeners on their stream, so it completes after they are added.
-    await downloadPlans(session.api, ['absent']);
+    await waitForListeners(session);
 }
 
 /** Resolves to the new plan. The signed-in account must be a subscriber. */

@@ -12,6 +12,7 @@ import { addPhotos, loadMediaUrl } from '@/crud/media';
 import { deleteWorkout, updateWorkout } from '@/crud/workout';
 
 import { createFriend, establishFollow, shareWorkout } from '../support/community';
+import { waitForListeners } from '../support/listeners';
 import { createServerWorkout } from '../support/server';
 import { createSignedInDevice } from './support/device';
 import { closeQuery, getValue, openQuery, waitForValue } from './support/live-queries';
@@ -44,6 +45,7 @@ beforeEach(async () => {
     ]);
     feed = openQuery(createFeedQuery(device.account));
     await waitForValue(feed, { items: [{ workout: { title: 'Shared run' } }] });
+    await waitForListeners(device.account);
 });
 
 test('starts from the cached first page after an offline launch', async () => {
@@ -101,6 +103,7 @@ describe('withdrawal', () => {
                 createPersonWorkoutsQuery(device.account, friend.session.userId),
             );
             await waitForValue(profile, [{ workout: { id: workoutId } }]);
+            await waitForListeners(device.account);
 
             withdrawWorkout();
 

@@ -16,6 +16,7 @@ import { updateWorkout } from '@/crud/workout';
 import { communityWriteOperation } from '@/sync';
 
 import { createFriend, establishFollow, shareWorkout, waitForUpload } from '../support/community';
+import { waitForListeners } from '../support/listeners';
 import {
     createServerTimestamp,
     createServerWorkout,
@@ -23,13 +24,7 @@ import {
     writeServerDocument,
 } from '../support/server';
 import { createSignedInDevice } from './support/device';
-import {
-    closeQuery,
-    getValue,
-    openLoadedQuery,
-    openQuery,
-    waitForValue,
-} from './support/live-queries';
+import { closeQuery, getValue, openQuery, waitForValue } from './support/live-queries';
 
 let device;
 let friend;
@@ -49,6 +44,7 @@ describe("a friend's workout", () => {
         ]);
         detail = openQuery(createSharedWorkoutQuery(device.account, workoutId));
         await waitForValue(detail, { hasReacted: false });
+        await waitForListeners(device.account);
     });
 
     test('counts a reaction continuously from the write until the recount', async () => {
@@ -156,7 +152,8 @@ describe("a friend's workout", () => {
     });
 
     test('loses a comment that its owner deletes', async () => {
-        const thread = await openLoadedQuery(createCommentsQuery(device.account, workoutId));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
+        await waitForListeners(device.account);
         addComment(device.account, workoutId, 'Well done');
         await waitForValue(thread, { comments: [{ isPending: false }] });
 
@@ -168,7 +165,8 @@ describe("a friend's workout", () => {
     test('hides the comments of a blocked user', async () => {
         const commenter = await createFriend('Test Commenter');
         await establishFollow(commenter.session, friend.session);
-        const thread = await openLoadedQuery(createCommentsQuery(device.account, workoutId));
+        const thread = openQuery(createCommentsQuery(device.account, workoutId));
+        await waitForListeners(device.account);
         addComment(commenter.session, workoutId, 'Well done');
         await waitForValue(thread, { comments: [{ text: 'Well done' }] });
 

@@ -16,9 +16,10 @@ import {
 import { updateDisplayName } from '@/crud/profile';
 
 import { createFriend, establishFollow, waitForUpload } from '../support/community';
+import { waitForListeners } from '../support/listeners';
 import { deleteServerDocument, readServerDocument, writeServerDocument } from '../support/server';
 import { createSignedInDevice } from './support/device';
-import { getValue, openLoadedQuery, openQuery, waitForValue } from './support/live-queries';
+import { getValue, openQuery, waitForValue } from './support/live-queries';
 
 let device;
 let friend;
@@ -40,10 +41,9 @@ describe('people', () => {
     });
 
     test('accepting a request offline moves the user to the followers at once', async () => {
-        const requests = await openLoadedQuery(
-            createPeopleQuery(device.account, 'incomingRequests'),
-        );
-        const followers = await openLoadedQuery(createPeopleQuery(device.account, 'followers'));
+        const requests = openQuery(createPeopleQuery(device.account, 'incomingRequests'));
+        const followers = openQuery(createPeopleQuery(device.account, 'followers'));
+        await waitForListeners(device.account);
         requestFollow(friend.session, device.account.userId);
         await waitForValue(requests, { totalCount: 1 });
         device.setOnline(false);
@@ -89,10 +89,9 @@ describe('people', () => {
         let followers;
 
         beforeEach(async () => {
-            const requests = await openLoadedQuery(
-                createPeopleQuery(device.account, 'incomingRequests'),
-            );
-            followers = await openLoadedQuery(createPeopleQuery(device.account, 'followers'));
+            const requests = openQuery(createPeopleQuery(device.account, 'incomingRequests'));
+            followers = openQuery(createPeopleQuery(device.account, 'followers'));
+            await waitForListeners(device.account);
             requestFollow(friend.session, device.account.userId);
             await waitForValue(requests, { totalCount: 1 });
             await waitForValue(followers, { totalCount: 0 });
@@ -140,7 +139,8 @@ describe('people', () => {
     });
 
     test('marking notifications read clears the badge at once and on the server', async () => {
-        const unread = await openLoadedQuery(createUnreadQuery(device.account));
+        const unread = openQuery(createUnreadQuery(device.account));
+        await waitForListeners(device.account);
         requestFollow(friend.session, device.account.userId);
         await waitForValue(unread, true);
 

@@ -13,13 +13,6 @@ export function openQuery(query) {
     return query;
 }
 
-/** Call it before a write that the query must report; see "Emulator defects" in docs/testing.md. */
-export async function openLoadedQuery(query) {
-    openQuery(query);
-    await waitFor(() => expect(getValue(query)).toBeDefined());
-    return query;
-}
-
 export function closeQuery(query) {
     subscriptionsByQuery.get(query)();
     subscriptionsByQuery.delete(query);
