@@ -14,8 +14,11 @@ const BABEL_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation'];
 
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
-/** These run on both platforms. `npm run test:android` adds tests/screens on Android. */
-const CROSS_PLATFORM_TESTS = ['<rootDir>/{src,dev,tests/support,tests/acceptance}/**/*.test.tsx'];
+/** These run on both platforms. `npm run test:android` runs the other screen tests on Android. */
+const CROSS_PLATFORM_TESTS = [
+    '<rootDir>/{src,dev,tests/support}/**/*.test.tsx',
+    '<rootDir>/tests/acceptance/recording.test.tsx',
+];
 
 const createIgnorePattern = (packages) => `/node_modules/(?!(${packages.join('|')}))`;
 
@@ -62,7 +65,7 @@ module.exports = {
         nodeProject,
         createNativeProject('ios', [
             ...CROSS_PLATFORM_TESTS,
-            '<rootDir>/tests/{screens,faults}/**/*.test.tsx',
+            '<rootDir>/tests/{acceptance,screens,faults}/**/*.test.tsx',
             '<rootDir>/tests/sync/**/*.test.ts',
         ]),
         createNativeProject('android', CROSS_PLATFORM_TESTS),
